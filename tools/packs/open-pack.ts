@@ -1,0 +1,19 @@
+import { existsSync } from 'node:fs';
+
+import type { OpenPack } from '@/api/regions/open-pack';
+import { readPackInfo } from '@/repositories/regions/pack-info';
+
+import { type NodeConnection, openNodeConnection } from '../lib/node-database';
+
+export interface NodePack extends OpenPack {
+  database: NodeConnection;
+}
+
+/** Opens a pack from a file path or from the result of `buildPack`. */
+export async function openPack(source: string | Buffer): Promise<NodePack> {
+  if (typeof source === 'string' && !existsSync(source)) {
+    throw new Error(`Pack file "${source}" does not exist`);
+  }
+  const database = openNodeConnection(source);
+  return { info: await readPackInfo(database), database };
+}
