@@ -1,0 +1,53 @@
+export type SubjectKind = 'suspect' | 'vehicle';
+
+/** The attributes of each kind of subject, in the order of the radio message. */
+export const ATTRIBUTE_KEYS = {
+  suspect: ['weapon', 'sex', 'age', 'height', 'build', 'hair', 'clothing', 'escapeMode', 'escapeDirection'],
+  vehicle: ['vehicleType', 'make', 'color', 'licencePlate', 'escapeDirection'],
+} as const;
+
+export type AttributeKey = (typeof ATTRIBUTE_KEYS)[SubjectKind][number];
+
+/** The chosen values as displayed ("schwarze Jacke"), so that a log keeps its wording when the chips change. */
+export type DescriptionAttributes = Partial<Record<AttributeKey, string[]>>;
+
+export interface DescriptionContent {
+  text: string;
+  attributes: DescriptionAttributes;
+}
+
+export interface AudioClip {
+  /** Relative to the file store's root. */
+  path: string;
+  durationMs: number;
+  /** True when a call, the screen lock or leaving the app ended the recording. */
+  wasInterrupted: boolean;
+}
+
+/** Versions are appended and never changed. */
+export interface DescriptionVersion extends DescriptionContent {
+  id: string;
+  /** Starts at 1 for each subject. */
+  number: number;
+  /** The clip that was recorded for this version; later versions do not repeat it. */
+  audio: AudioClip | null;
+  savedAt: string;
+}
+
+/** Identifies a subject within its operation: "Täter 2" is `{ kind: 'suspect', number: 2 }`. */
+export interface SubjectRef {
+  kind: SubjectKind;
+  number: number;
+}
+
+/** A suspect or a getaway vehicle. It exists from its first version on. */
+export interface DescriptionSubject extends SubjectRef {
+  /** Oldest first; never empty. */
+  versions: DescriptionVersion[];
+}
+
+export const EMPTY_DESCRIPTION: DescriptionContent = { text: '', attributes: {} };
+
+export function isSameSubject(first: SubjectRef, second: SubjectRef): boolean {
+  return first.kind === second.kind && first.number === second.number;
+}

@@ -1,0 +1,28 @@
+import type { SqlExecutor, SqlReader } from '@/api/database';
+
+/** Returns the unsaved input of an operation by key. */
+export async function findDrafts(reader: SqlReader, operationId: string): Promise<Record<string, unknown>> {
+  const rows = await reader.runQuery<{ key: string; value: string }>(
+    'SELECT key, value_json AS value FROM operation_drafts WHERE operation_id = ?',
+    [operationId],
+  );
+  return Object.fromEntries(rows.map(({ key, value }) => [key, JSON.parse(value)]));
+}
+
+/** Does nothing once the operation is closed or deleted. */
+export async function upsertDraft(
+  executor: SqlExecutor,
+  operationId: string,
+  key: string,
+  value: unknown,
+): Promise<void> {
+  await executor.runStatement(
+    `INSERT OR REPLACE INTO operation_drafts (operation_id, key, value_json)
+     SELECT id, ?, ? FROM operations WHERE id = ? AND status <> 'closed'`,
+    [key, JSON.stringify(value), operationId],
+  );
+}
+
+export async function deleteDrafts(executor: SqlExecutor, operationId: string): Promise<void> {
+  await executor.runStatement('DELETE FROM operation_drafts WHERE operation_id = ?', [operationId]);
+}

@@ -1,0 +1,43 @@
+import type { SqlExecutor, SqlReader } from '@/api/database';
+import type { LocationFix } from '@/models/operations/location-fix';
+import type { TrackGap, TrackPoint } from '@/models/operations/track';
+
+/** Inserts any number of points with one statement. */
+export async function insertTrackPoints(
+  executor: SqlExecutor,
+  operationId: string,
+  points: readonly Omit<LocationFix, 'headingDegrees'>[],
+): Promise<void> {
+  const rows = points.map((point) => [point.timestampMs, point.lat, point.lng, point.accuracyMeters, point.speedKmh]);
+  await executor.runStatement(
+    `INSERT INTO track_points (operation_id, timestamp_ms, lat, lng, accuracy_meters, speed_kmh)
+     SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)`,
+    [operationId, JSON.stringify(rows)],
+  );
+}
+
+/** Returns the points after `afterMs`, oldest first. The phase follows from the arrival time, which an undo can change. */
+export function findTrackPoints(reader: SqlReader, operationId: string, afterMs = 0): Promise<TrackPoint[]> {
+  return reader.runQuery<TrackPoint>(
+    `SELECT timestamp_ms AS timestampMs, lat, lng, accuracy_meters AS accuracyMeters, speed_kmh AS speedKmh,
+       iif(timestamp_ms >= (SELECT round(unixepoch(arrived_at, 'subsec') * 1000) FROM operations WHERE id = ?),
+         'onScene', 'approach') AS phase
+     FROM track_points WHERE operation_id = ? AND timestamp_ms > ? ORDER BY timestamp_ms`,
+    [operationId, operationId, afterMs],
+  );
+}
+
+export async function insertTrackGap(executor: SqlExecutor, operationId: string, gap: TrackGap): Promise<void> {
+  await executor.runStatement('INSERT INTO track_gaps (operation_id, started_at, ended_at) VALUES (?, ?, ?)', [
+    operationId,
+    gap.startedAt,
+    gap.endedAt,
+  ]);
+}
+
+export function findTrackGaps(reader: SqlReader, operationId: string): Promise<TrackGap[]> {
+  return reader.runQuery<TrackGap>(
+    'SELECT started_at AS startedAt, ended_at AS endedAt FROM track_gaps WHERE operation_id = ? ORDER BY started_at',
+    [operationId],
+  );
+}
