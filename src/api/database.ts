@@ -22,3 +22,18 @@ export interface Database extends SqlExecutor {
   /** Commits when `task` resolves and rolls back when it rejects. Inside `task`, using the `Database` itself deadlocks. */
   runTransaction<Result>(task: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
 }
+
+/** The encrypted database file. A key is 64 hexadecimal digits. */
+export interface DatabaseFile {
+  exists(): Promise<boolean>;
+  /** Creates a missing file. A wrong `key` shows at the first query, as "file is not a database". */
+  open(key: string): Promise<SqlConnection>;
+  delete(): Promise<void>;
+}
+
+/** Holds the database key in the device's keystore. */
+export interface KeyStore {
+  getKey(): Promise<string | null>;
+  setKey(key: string): Promise<void>;
+  deleteKey(): Promise<void>;
+}

@@ -1,0 +1,3 @@
+import type { FakeApp } from '../fake-app';
+
+export async function installDemoPackOnce(app: FakeApp): Promise<void> {}

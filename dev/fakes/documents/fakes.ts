@@ -1,0 +1,3 @@
+import type { DocumentDependencies } from '@/api/documents/dependencies';
+
+export type DocumentFakes = DocumentDependencies;

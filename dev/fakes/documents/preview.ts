@@ -1,0 +1,6 @@
+import type { FakeContext } from '../fake-context';
+import type { DocumentFakes } from './fakes';
+
+export function createPreviewDocumentFakes(context: FakeContext): DocumentFakes {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { OperationDependencies } from '@/api/operations/dependencies';
+
+export type OperationFakes = OperationDependencies;

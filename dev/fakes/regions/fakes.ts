@@ -1,0 +1,3 @@
+import type { RegionDependencies } from '@/api/regions/dependencies';
+
+export type RegionFakes = RegionDependencies;

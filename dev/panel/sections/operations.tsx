@@ -1,0 +1,5 @@
+import type { SectionProps } from '../controls';
+
+export function OperationSection({ app }: SectionProps) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { SectionProps } from '../controls';
+
+export function RegionSection({ app }: SectionProps) {
+  return null;
+}

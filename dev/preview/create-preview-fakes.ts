@@ -1,0 +1,23 @@
+import { createAddressFakes } from '../fakes/addresses';
+import { createMapFakes } from '../fakes/maps';
+import { createNavigationFakes } from '../fakes/navigation';
+import { createSettingsFakes } from '../fakes/settings';
+import { createFakeContext, type FakeHost } from '../fakes/fake-context';
+import type { Fakes } from '../fakes/fakes';
+import { createPreviewDocumentFakes } from '../fakes/documents/preview';
+import { createPreviewOperationFakes } from '../fakes/operations/preview';
+import { createPreviewRegionFakes } from '../fakes/regions/preview';
+
+export function createPreviewFakes(host: FakeHost): Fakes {
+  const context = createFakeContext(host);
+  return {
+    ...context,
+    ...createAddressFakes(context),
+    ...createMapFakes(context),
+    ...createNavigationFakes(context),
+    ...createSettingsFakes(context),
+    ...createPreviewDocumentFakes(context),
+    ...createPreviewOperationFakes(context),
+    ...createPreviewRegionFakes(context),
+  };
+}

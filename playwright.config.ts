@@ -1,0 +1,32 @@
+import { execFileSync } from 'node:child_process';
+
+import { defineConfig } from '@playwright/test';
+
+const port = process.env.PREVIEW_PORT ?? '8081';
+const chromiumPath = process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+
+export default defineConfig({
+  testDir: 'e2e',
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: { width: 390, height: 844 },
+    locale: 'de-DE',
+    timezoneId: 'Europe/Berlin',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: chromiumPath },
+  },
+  webServer: {
+    command: `npm run dev -- --port ${port}`,
+    cwd: __dirname,
+    url: `http://localhost:${port}`,
+    env: { BROWSER: 'none' },
+    reuseExistingServer: !process.env.CI,
+    timeout: 600_000,
+  },
+});

@@ -1,0 +1,94 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+import { type ByteRange, type FileStore, type StoredFile, TEMPORARY_DIRECTORY } from '@/api/files';
+import { StorageFullError } from '@/lib/errors';
+
+/** Left free so that the database can still grow. */
+const RESERVED_BYTE_COUNT = 20_000_000;
+
+// expo-file-system has no error code for a full disk, so space is checked first and the size afterwards.
+function assertFreeSpace(byteCount: number): void {
+  if (Paths.availableDiskSpace < byteCount + RESERVED_BYTE_COUNT) {
+    throw new StorageFullError(byteCount, Paths.availableDiskSpace);
+  }
+}
+
+function assertByteCount(file: File, expectedByteCount: number): void {
+  if (file.size !== expectedByteCount) {
+    throw new StorageFullError(expectedByteCount, Paths.availableDiskSpace);
+  }
+}
+
+function readRange(file: File, { offset, length }: ByteRange): Uint8Array {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+}
+
+function listDirectory(directory: Directory, path: string): StoredFile[] {
+  return directory.list().flatMap((entry) => {
+    const entryPath = path ? `${path}/${entry.name}` : entry.name;
+    return entry instanceof Directory ? listDirectory(entry, entryPath) : [{ path: entryPath, byteCount: entry.size }];
+  });
+}
+
+export function createFileStore(): FileStore {
+  const root = new Directory(Paths.document, 'store');
+
+  function prepareFile(path: string): File {
+    const file = new File(root, path);
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    return file;
+  }
+
+  async function replaceFile(path: string, byteCount: number, write: (file: File) => void | Promise<void>) {
+    assertFreeSpace(byteCount);
+    const partialFile = prepareFile(`${TEMPORARY_DIRECTORY}/${randomUUID()}`);
+    await write(partialFile);
+    assertByteCount(partialFile, byteCount);
+    await partialFile.move(prepareFile(path), { overwrite: true });
+  }
+
+  return {
+    getUri: (path) => new File(root, path).uri,
+    async getByteCount(path) {
+      const file = new File(root, path);
+      return file.exists ? file.size : null;
+    },
+    getFreeByteCount: async () => Math.max(0, Paths.availableDiskSpace - RESERVED_BYTE_COUNT),
+    async listFiles(path) {
+      const directory = new Directory(root, path);
+      return directory.exists ? listDirectory(directory, path) : [];
+    },
+    readBytes: async (path, range) => (range ? readRange(new File(root, path), range) : new File(root, path).bytes()),
+    readBase64: (path) => new File(root, path).base64(),
+    writeBytes: (path, bytes) => replaceFile(path, bytes.length, (file) => file.write(bytes)),
+    async appendBytes(path, bytes) {
+      assertFreeSpace(bytes.length);
+      const file = prepareFile(path);
+      const previousByteCount = file.exists ? file.size : 0;
+      file.write(bytes, { append: true });
+      assertByteCount(file, previousByteCount + bytes.length);
+    },
+    importFile: (sourceUri, path) => new File(sourceUri).move(prepareFile(path), { overwrite: true }),
+    copyFile(sourcePath, targetPath) {
+      const source = new File(root, sourcePath);
+      return replaceFile(targetPath, source.size, (file) => source.copy(file));
+    },
+    moveFile: (sourcePath, targetPath) => new File(root, sourcePath).move(prepareFile(targetPath), { overwrite: true }),
+    async deletePath(path) {
+      const { exists, isDirectory } = Paths.info(Paths.join(root, path));
+      if (exists) {
+        (isDirectory ? new Directory(root, path) : new File(root, path)).delete();
+      }
+    },
+    async clearCache() {
+      Paths.cache.list().forEach((entry) => entry.delete());
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import type { MapViewDependencies } from '@/api/maps/dependencies';
+
+export function createMapViewAdapters(): MapViewDependencies {
+  return {};
+}

@@ -1,0 +1,3 @@
+export type MapDependencies = object;
+
+export type MapViewDependencies = object;

@@ -1,0 +1,12 @@
+import { Screen } from '@/components/common/screen';
+import { t } from '@/lib/i18n';
+
+export { ErrorBoundary } from '@/components/common/route-error-boundary';
+
+export default function HomeRoute() {
+  return (
+    <Screen isTabRoot title={t('common.tabs.map')}>
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+import { router } from 'expo-router';
+
+/** Goes back, or to the map when the screen was opened by a link. */
+export function navigateBack(): void {
+  if (router.canGoBack()) {
+    router.back();
+  } else {
+    router.replace('/');
+  }
+}

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+
+import { TextField, type TextFieldProps } from '@/components/ui/text-field';
+
+import { Dialog, DialogActions } from './dialog';
+
+interface PromptFormProps {
+  field: TextFieldProps;
+  initialText?: string;
+  confirmLabel: string;
+  /** Returns the error to show, or null for valid text. */
+  findError?(text: string): string | null;
+  /** Receives the trimmed text. Close the dialog only once it is saved, so that a failure keeps the input. */
+  onSubmit(text: string): void;
+  onCancel(): void;
+}
+
+function PromptForm({ field, initialText = '', confirmLabel, findError, onSubmit, onCancel }: PromptFormProps) {
+  const [text, setText] = useState(initialText);
+  const [error, setError] = useState<string | null>(null);
+
+  function handleSubmit(): void {
+    const foundError = findError?.(text.trim()) ?? null;
+    setError(foundError);
+    if (foundError === null) {
+      onSubmit(text.trim());
+    }
+  }
+
+  return (
+    <>
+      <TextField
+        autoFocus
+        {...field}
+        value={text}
+        error={error ?? undefined}
+        onChangeText={setText}
+        onSubmitEditing={field.multiline ? undefined : handleSubmit}
+      />
+      <DialogActions confirmLabel={confirmLabel} onConfirm={handleSubmit} onCancel={onCancel} />
+    </>
+  );
+}
+
+interface PromptDialogProps extends PromptFormProps {
+  isOpen: boolean;
+  title: string;
+}
+
+export function PromptDialog({ isOpen, title, ...form }: PromptDialogProps) {
+  return (
+    <Dialog isOpen={isOpen} title={title} onClose={form.onCancel}>
+      <PromptForm {...form} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,3 @@
+export function ActiveOperationBar() {
+  return null;
+}

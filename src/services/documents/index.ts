@@ -1,0 +1,24 @@
+import type { BackgroundService, ServiceContext } from '@/services/service-context';
+import type { RegionServices } from '@/services/regions';
+import type { AddressServices } from '@/services/addresses';
+import type { TemplateServices } from '@/services/templates';
+import type { MapServices } from '@/services/maps';
+import type { OperationServices } from '@/services/operations';
+import type { NavigationServices } from '@/services/navigation';
+import type { ArchiveServices } from '@/services/archive';
+
+export type DocumentServices = BackgroundService;
+
+export function createDocumentServices(
+  context: ServiceContext & {
+    regions: RegionServices;
+    addresses: AddressServices;
+    templates: TemplateServices;
+    maps: MapServices;
+    operations: OperationServices;
+    navigation: NavigationServices;
+    archive: ArchiveServices;
+  },
+): DocumentServices {
+  return { async start() {}, stop() {} };
+}
