@@ -1,15 +1,21 @@
-import Sqlite from 'better-sqlite3-multiple-ciphers';
+import { createHash } from 'node:crypto';
 
-import { getEnclosingBounds } from '@/models/maps/coordinates';
-import { PACK_APPLICATION_ID, PACK_FORMAT_VERSION, packInfoSchema } from '@/models/regions/pack-info';
-import { PACK_INFO_SCHEMA } from '@/repositories/regions/pack-info';
+import Sqlite, { type Database } from 'better-sqlite3-multiple-ciphers';
+
+import { type Bounds, getBoundsAround, isInsideBounds } from '@/models/maps/coordinates';
+import { getChecksumChunks } from '@/models/regions/pack-file';
+import { PACK_APPLICATION_ID, PACK_FORMAT_VERSION, type PackInfo, packInfoSchema } from '@/models/regions/pack-info';
+import { PACK_SCHEMA } from '@/repositories/regions/pack-schema';
 
 import { writeAddresses } from './addresses/write-addresses';
-import type { BuildContext } from './build-context';
 import { writeMapFeatures } from './maps/write-map-features';
 import { writeRoadGraph } from './navigation/write-road-graph';
 import { createOsmData } from './osm/osm-data';
+import { describeSources, getPackBounds } from './pack-metadata';
 import type { PackSources } from './pack-sources';
+import { writeMotorways } from './regions/write-motorways';
+import { createPrecinctLookup, writePrecincts } from './regions/write-precincts';
+import { writeTimetable } from './regions/write-timetable';
 
 export interface BuildOptions {
   id: string;
@@ -17,45 +23,68 @@ export interface BuildOptions {
   sources: PackSources;
   /** The build time as an ISO timestamp; defaults to now. */
   version?: string;
+  /** A GTFS-Realtime feed whose trip ids match `sources.timetable`. */
+  realtimeUrl?: string;
   reportProgress?: (message: string) => void;
 }
 
-/** Returns the content of the pack file. */
-export function buildPack(options: BuildOptions): Buffer {
-  const { id, name, sources, version = new Date().toISOString(), reportProgress = () => {} } = options;
-  const { osm = createOsmData({}), officialAddresses = [] } = sources;
-  const points = [...osm.nodes, ...officialAddresses, ...osm.ways.flatMap(osm.getWayCoordinates)];
-  const info = packInfoSchema.parse({
-    id,
-    name,
-    version,
-    bounds: getEnclosingBounds(points),
-    sources: [{ kind: 'osm', attribution: '© OpenStreetMap-Mitwirkende, ODbL', dataDate: osm.dataDate }],
-  });
+/** Stops and kilometre points this far outside the region still serve locations at its edge. */
+const MARGIN_METERS = 1200;
 
-  const database = new Sqlite(':memory:');
-  const context: BuildContext = {
-    database,
-    osm,
-    officialAddresses,
-    stops: [],
-    findPrecinctId: () => null,
-    reportProgress,
-  };
-  database.pragma(`application_id = ${PACK_APPLICATION_ID}`);
-  database.pragma(`user_version = ${PACK_FORMAT_VERSION}`);
-  database.transaction(() => {
-    database.exec(PACK_INFO_SCHEMA);
-    database.prepare('INSERT INTO pack_info VALUES (?)').run(JSON.stringify(info));
+function addMargin({ south, west, north, east }: Bounds): Bounds {
+  const southWest = getBoundsAround({ lat: south, lng: west }, MARGIN_METERS);
+  const northEast = getBoundsAround({ lat: north, lng: east }, MARGIN_METERS);
+  return { south: southWest.south, west: southWest.west, north: northEast.north, east: northEast.east };
+}
+
+function writeTables(database: Database, info: PackInfo, options: BuildOptions): void {
+  const { sources, realtimeUrl = null, reportProgress = () => {} } = options;
+  const { osm, officialAddresses = [], precincts = [], kilometrePoints = [], timetable } = sources;
+  const bounds = addMargin(info.bounds);
+  database.exec(PACK_SCHEMA);
+  database.prepare('INSERT INTO pack_info VALUES (?)').run(JSON.stringify(info));
+
+  reportProgress('Writing precincts and motorways');
+  writePrecincts(database, precincts);
+  const regionalPoints = kilometrePoints.filter((point) => isInsideBounds(point, bounds));
+  writeMotorways(database, regionalPoints, osm ?? createOsmData({}));
+  if (timetable) {
+    reportProgress('Writing the timetable');
+  }
+  const stops = timetable ? writeTimetable(database, timetable, bounds, realtimeUrl) : [];
+  if (osm) {
+    const findPrecinctId = createPrecinctLookup(precincts);
+    const context = { database, osm, officialAddresses, stops, findPrecinctId, reportProgress };
     reportProgress('Writing addresses');
     writeAddresses(context);
     reportProgress('Writing map features');
     writeMapFeatures(context);
     reportProgress('Writing the road graph');
     writeRoadGraph(context);
-  })();
-  database.exec('VACUUM');
-  const content = database.serialize();
-  database.close();
-  return content;
+  }
+}
+
+export function appendChecksum(content: Buffer): Buffer {
+  const computeHash = (bytes: Buffer) => createHash('sha256').update(bytes).digest();
+  const chunkHashes = getChecksumChunks(content.length).map(({ offset, length }) =>
+    computeHash(content.subarray(offset, offset + length)),
+  );
+  return Buffer.concat([content, computeHash(Buffer.concat(chunkHashes))]);
+}
+
+/** Returns the content of the pack file. */
+export function buildPack(options: BuildOptions): Buffer {
+  const { id, name, sources, version = new Date().toISOString() } = options;
+  const bounds = getPackBounds(sources);
+  const info = packInfoSchema.parse({ id, name, version, bounds, sources: describeSources(sources) });
+  const database = new Sqlite(':memory:');
+  try {
+    database.pragma(`application_id = ${PACK_APPLICATION_ID}`);
+    database.pragma(`user_version = ${PACK_FORMAT_VERSION}`);
+    database.transaction(writeTables)(database, info, options);
+    database.exec('VACUUM');
+    return appendChecksum(database.serialize());
+  } finally {
+    database.close();
+  }
 }

@@ -11,9 +11,15 @@ export interface NodePack extends OpenPack {
 
 /** Opens a pack from a file path or from the result of `buildPack`. */
 export async function openPack(source: string | Buffer): Promise<NodePack> {
+  const description = typeof source === 'string' ? `"${source}"` : 'The buffer';
   if (typeof source === 'string' && !existsSync(source)) {
-    throw new Error(`Pack file "${source}" does not exist`);
+    throw new Error(`Pack file ${description} does not exist`);
   }
   const database = openNodeConnection(source);
-  return { info: await readPackInfo(database), database };
+  try {
+    return { info: await readPackInfo(database), database };
+  } catch (error) {
+    await database.close();
+    throw new Error(`${description} is not a region pack: ${(error as Error).message}`, { cause: error });
+  }
 }

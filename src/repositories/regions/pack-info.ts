@@ -1,8 +1,6 @@
 import type { SqlReader } from '@/api/database';
 import { type PackInfo, packInfoSchema } from '@/models/regions/pack-info';
 
-export const PACK_INFO_SCHEMA = 'CREATE TABLE pack_info (json TEXT NOT NULL) STRICT;';
-
 export async function readPackInfo(pack: SqlReader): Promise<PackInfo> {
   const [row] = await pack.runQuery<{ json: string }>('SELECT json FROM pack_info');
   return packInfoSchema.parse(JSON.parse(row.json));
