@@ -1,6 +1,12 @@
 import { type Coordinates, offsetCoordinates } from '@/models/maps/coordinates';
 
-import { createOsmData, type OsmData, type OsmNode, type OsmRelation, type OsmTags } from '../../tools/packs/osm/osm-data';
+import {
+  createOsmData,
+  type OsmData,
+  type OsmNode,
+  type OsmRelation,
+  type OsmTags,
+} from '../../tools/packs/osm/osm-data';
 
 /** Metres east and north of the map's origin. */
 export type MapPoint = [number, number];

@@ -22,7 +22,9 @@ function listWayVisits(edges: readonly SourceEdge[], arcs: readonly number[]): W
   for (const arc of arcs) {
     const edge = edges[getEdge(arc)];
     const isForward = isForwardArc(arc);
-    const [startNodeId, endNodeId] = isForward ? [edge.startNodeId, edge.endNodeId] : [edge.endNodeId, edge.startNodeId];
+    const [startNodeId, endNodeId] = isForward
+      ? [edge.startNodeId, edge.endNodeId]
+      : [edge.endNodeId, edge.startNodeId];
     const previous = visits.at(-1);
     if (previous?.wayId === edge.wayId && previous.isForward === isForward) previous.endNodeId = endNodeId;
     else visits.push({ wayId: edge.wayId, isForward, startNodeId, endNodeId });

@@ -59,6 +59,7 @@ function matchSegment(route: Route, segmentIndex: number, fix: LocationFix, rule
   const heading = getReliableHeading(fix);
   return {
     segmentIndex,
+    isBeyondEnd: fraction === 1,
     offsetMeters: start.offsetMeters + (end.offsetMeters - start.offsetMeters) * fraction,
     offsetSeconds: start.offsetSeconds + (end.offsetSeconds - start.offsetSeconds) * fraction,
     distanceMeters: ruler.distance(point, [fix.lng, fix.lat]),
@@ -81,7 +82,9 @@ function findBestMatch(route: Route, progress: RouteProgress, fix: LocationFix):
   for (let index = progress.segmentIndex + 1; index < route.points.length - 1; index += 1) {
     if (route.points[index].offsetMeters > maxOffsetMeters) break;
     const match = matchSegment(route, index, fix, ruler);
-    if (getScore(match) < getScore(best)) best = match;
+    // Beyond a corner, the next segment's direction applies; this is how a missed turn shows.
+    const isPastBest = best.isBeyondEnd && best.segmentIndex === index - 1;
+    if (isPastBest || getScore(match) < getScore(best)) best = match;
   }
   return best;
 }

@@ -40,7 +40,11 @@ function listCellsByBearing({ raster, mask, query }: SearchArea): PolarCell[] {
     if (value === 0) return;
     const { x, y } = getCellCenter(raster, cell);
     const [east, north] = [x - center.x, y - center.y];
-    cells.push({ cell, bearing: ((Math.atan2(east, north) * 180) / Math.PI + 360) % 360, radius: Math.hypot(east, north) });
+    cells.push({
+      cell,
+      bearing: ((Math.atan2(east, north) * 180) / Math.PI + 360) % 360,
+      radius: Math.hypot(east, north),
+    });
   });
   return cells.sort((first, second) => first.bearing - second.bearing);
 }
@@ -64,7 +68,8 @@ function traceWedge(area: SearchArea, allCells: PolarCell[], { start, width }: W
   const values = new Float32Array(area.mask.length);
   for (const { cell, bearing, radius } of allCells) {
     const angle = getClockwiseAngle(start, bearing);
-    const degreesInside = angle <= width ? Math.min(angle, width - angle, 90) : -Math.min(angle - width, 360 - angle, 90);
+    const degreesInside =
+      angle <= width ? Math.min(angle, width - angle, 90) : -Math.min(angle - width, 360 - angle, 90);
     const cellsInside = radius * Math.sin((degreesInside * Math.PI) / 180);
     values[cell] = Math.min(1, Math.max(0, 0.5 + cellsInside / 2));
   }
@@ -96,7 +101,9 @@ function nameDirections(wedges: Wedge[]): (CompassPoint | null)[] {
   if (wedges.length === 1) return [null];
   const bearings = wedges.map(({ cells }) => cells[cells.length >> 1].bearing);
   const mainPoints = bearings.map((bearing) => getCompassPoint(bearing, 8));
-  return new Set(mainPoints).size === wedges.length ? mainPoints : bearings.map((bearing) => getCompassPoint(bearing, 16));
+  return new Set(mainPoints).size === wedges.length
+    ? mainPoints
+    : bearings.map((bearing) => getCompassPoint(bearing, 16));
 }
 
 /** Divides `area` around its centre into `sectorCount` sectors of equal size, clockwise from north. */

@@ -33,14 +33,16 @@ export interface ReachedSpan {
 const REVERSE_TIME_FACTOR = 2;
 const MAX_SNAP_DISTANCE_METERS = 500;
 
-/** Returns the factor on the travel time of an edge, from the edge's direction as seen from the centre. */
-function createTimeFactor(network: StreetNetwork, { center, headingDegrees }: ReachQuery): (edge: number) => number {
+/** Returns the factor on the travel time of an arc, from the direction of the arc's end as seen from the centre. */
+function createTimeFactor(network: StreetNetwork, { center, headingDegrees }: ReachQuery): (arc: number) => number {
   if (headingDegrees === null) return () => 1;
   const headingRadians = (headingDegrees * Math.PI) / 180;
   const [headingEast, headingNorth] = [Math.sin(headingRadians), Math.cos(headingRadians)];
   const lngScale = Math.cos((center.lat * Math.PI) / 180);
-  return (edge) => {
-    const pointIndex = 2 * network.edgePointOffsets[edge];
+  const { edgePointOffsets } = network;
+  return (arc) => {
+    const edge = getEdge(arc);
+    const pointIndex = 2 * (isForwardArc(arc) ? edgePointOffsets[edge + 1] - 1 : edgePointOffsets[edge]);
     const east = (network.points[pointIndex] - center.lng * MICRODEGREES_PER_DEGREE) * lngScale;
     const north = network.points[pointIndex + 1] - center.lat * MICRODEGREES_PER_DEGREE;
     const cosine = (east * headingEast + north * headingNorth) / (Math.hypot(east, north) || 1);
@@ -71,7 +73,7 @@ export function findReachedSpans(network: StreetNetwork, query: ReachQuery): Rea
     // A completed edge was entered from this arc's end node, which therefore has an earlier time.
     if (isEdgeComplete[edge] === 1 || !isArcPermitted(network, arc)) return;
     const speedKmh = mode === 'foot' ? ESCAPE_SPEEDS_KMH.foot : edgeSpeedsKmh[edge];
-    const arcSeconds = ((edgeLengthsMeters[edge] * 3.6) / speedKmh) * getTimeFactor(edge);
+    const arcSeconds = ((edgeLengthsMeters[edge] * 3.6) / speedKmh) * getTimeFactor(arc);
     const arrivalSeconds = departureSeconds + arcSeconds * (1 - fromFraction);
     const isEndReached = arrivalSeconds <= elapsedSeconds;
     const toFraction = isEndReached ? 1 : fromFraction + (elapsedSeconds - departureSeconds) / arcSeconds;

@@ -38,5 +38,14 @@ export function createCircleArea(query: ReachQuery): SearchArea {
   const raster = createRaster(getBoundsAround(query.center, radiusMeters), 0);
   const mask = new Uint8Array(raster.width * raster.height);
   fillRings(raster, mask, [ring]);
-  return { query, basis: 'circle', polygons: [[ring]], radiusMeters, isClipped: false, raster, mask, listStreets: () => [] };
+  return {
+    query,
+    basis: 'circle',
+    polygons: [[ring]],
+    radiusMeters,
+    isClipped: false,
+    raster,
+    mask,
+    listStreets: () => [],
+  };
 }

@@ -5,7 +5,11 @@ const manoeuvre = { type: 'right' };
 function listAnnouncements(startMeters, speedKmh) {
   const announcements = [];
   for (let meters = startMeters; meters >= 0; meters -= 10) {
-    const due = findDueAnnouncement({ manoeuvre, manoeuvreDistanceMeters: meters }, speedKmh, announcements.at(-1) ?? null);
+    const due = findDueAnnouncement(
+      { manoeuvre, manoeuvreDistanceMeters: meters },
+      speedKmh,
+      announcements.at(-1) ?? null,
+    );
     if (due !== null) announcements.push(due);
   }
   return announcements.map(({ stage, distanceMeters }) => `${stage} ${distanceMeters}`);

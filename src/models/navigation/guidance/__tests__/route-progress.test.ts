@@ -17,7 +17,14 @@ const graph = buildRoadGraph(
 const route = planRoute(graph, toPosition(0, 0), toPosition(300, 300));
 
 function createFix([east, north, headingDegrees], index, overrides) {
-  return { ...toPosition(east, north), timestampMs: index * 1000, accuracyMeters: 5, speedKmh: 36, headingDegrees, ...overrides };
+  return {
+    ...toPosition(east, north),
+    timestampMs: index * 1000,
+    accuracyMeters: 5,
+    speedKmh: 36,
+    headingDegrees,
+    ...overrides,
+  };
 }
 
 function driveAlong(samples, overrides = {}) {
@@ -41,9 +48,28 @@ it('moves on to the arrival after the turn', () => {
 });
 
 it.each([
-  ['a wrong turn', [[-10, 300, 270], [-20, 300, 270]]],
-  ['a missed turn', [[0, 310, 0], [0, 320, 0], [0, 330, 0]]],
-  ['turning round', [[0, 290, 180], [0, 280, 180]]],
+  [
+    'a wrong turn',
+    [
+      [-10, 300, 270],
+      [-20, 300, 270],
+    ],
+  ],
+  [
+    'a missed turn',
+    [
+      [0, 310, 0],
+      [0, 320, 0],
+      [0, 330, 0],
+    ],
+  ],
+  [
+    'turning round',
+    [
+      [0, 290, 180],
+      [0, 280, 180],
+    ],
+  ],
 ])('leaves the route within three fixes of %s', (_, samples) => {
   expect(isOffRoute(driveAlong([...northward(300), ...samples]))).toBe(true);
 });
@@ -53,11 +79,30 @@ it('stays on the route after a single outlier', () => {
 });
 
 it('ignores the heading of a standing vehicle', () => {
-  expect(isOffRoute(driveAlong([[0, 0, 0], [0, 1, 180], [1, 0, 170]], { speedKmh: 0 }))).toBe(false);
+  expect(
+    isOffRoute(
+      driveAlong(
+        [
+          [0, 0, 0],
+          [0, 1, 180],
+          [1, 0, 170],
+        ],
+        { speedKmh: 0 },
+      ),
+    ),
+  ).toBe(false);
 });
 
 it('stays on the route while leaving a car park beside it', () => {
-  expect(isOffRoute(driveAlong([[-90, 0, 90], [-80, 0, 90], [-70, 0, 90]]))).toBe(false);
+  expect(
+    isOffRoute(
+      driveAlong([
+        [-90, 0, 90],
+        [-80, 0, 90],
+        [-70, 0, 90],
+      ]),
+    ),
+  ).toBe(false);
 });
 
 it('catches up after a gap without fixes', () => {
@@ -68,10 +113,17 @@ it('catches up after a gap without fixes', () => {
 
 it('never leaves the route under 7 m of position noise', () => {
   const samples = [...northward(300), ...eastward(300)];
-  const noise = fc.array(fc.integer({ min: -7, max: 7 }), { minLength: 2 * samples.length, maxLength: 2 * samples.length });
+  const noise = fc.array(fc.integer({ min: -7, max: 7 }), {
+    minLength: 2 * samples.length,
+    maxLength: 2 * samples.length,
+  });
 
   const property = fc.property(noise, (offsets) => {
-    const noisy = samples.map(([east, north, heading], index) => [east + offsets[2 * index], north + offsets[2 * index + 1], heading]);
+    const noisy = samples.map(([east, north, heading], index) => [
+      east + offsets[2 * index],
+      north + offsets[2 * index + 1],
+      heading,
+    ]);
     let progress = startProgress(route, createFix(noisy[0], 0));
     noisy.forEach((sample, index) => {
       progress = advanceProgress(route, progress, createFix(sample, index));

@@ -13,8 +13,14 @@ const gridLines = Array.from({ length: GRID_SIZE * (GRID_SIZE - 1) }, (_, index)
   const across = (index % GRID_SIZE) * BLOCK_METERS;
   const along = Math.floor(index / GRID_SIZE) * BLOCK_METERS;
   return [
-    [[across, along], [across, along + BLOCK_METERS]],
-    [[along, across], [along + BLOCK_METERS, across]],
+    [
+      [across, along],
+      [across, along + BLOCK_METERS],
+    ],
+    [
+      [along, across],
+      [along + BLOCK_METERS, across],
+    ],
   ];
 }).flat();
 

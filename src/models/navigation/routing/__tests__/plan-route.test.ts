@@ -29,9 +29,12 @@ describe('access', () => {
     return Math.round(planOnMap({ streets, nodes }, toPosition(-50, 0), toPosition(250, 0)).distanceMeters / 10) * 10;
   }
 
-  it.each([[{}], [{ oneway: 'yes' }], [{ access: 'no', motorcar: 'yes' }]])('drives through a street with %j', (tags) => {
-    expect(measureTrip(tags)).toBe(300);
-  });
+  it.each([[{}], [{ oneway: 'yes' }], [{ access: 'no', motorcar: 'yes' }]])(
+    'drives through a street with %j',
+    (tags) => {
+      expect(measureTrip(tags)).toBe(300);
+    },
+  );
 
   it.each([
     [{ oneway: '-1' }],
@@ -65,7 +68,11 @@ describe('turn restrictions', () => {
     createStreet({ name: 'Bogen' }, [0, 200], [-200, 200], [-200, 0]),
   ];
   const planWithRestriction = (tags, to) =>
-    planOnMap({ streets, restrictions: [{ tags, from: 0, via: { point: [0, 0] }, to }] }, toPosition(0, -100), toPosition(-150, 0));
+    planOnMap(
+      { streets, restrictions: [{ tags, from: 0, via: { point: [0, 0] }, to }] },
+      toPosition(0, -100),
+      toPosition(-150, 0),
+    );
 
   it('avoids a forbidden turn', () => {
     expect(planWithRestriction({ restriction: 'no_left_turn' }, 1).distanceMeters).toBeGreaterThan(600);
@@ -151,13 +158,18 @@ describe('snapping', () => {
   });
 
   it('ends on the nearest connected street if the nearest one cannot be entered', () => {
-    const streets = [createStreet({}, [0, 0], [200, 0], [400, 0]), createStreet({ oneway: 'yes' }, [200, 100], [200, 0])];
+    const streets = [
+      createStreet({}, [0, 0], [200, 0], [400, 0]),
+      createStreet({ oneway: 'yes' }, [200, 100], [200, 0]),
+    ];
 
     expect(getEndDistance(planOnMap({ streets }, toPosition(0, 0), toPosition(200, 90)), 200, 0)).toBeLessThan(1);
   });
 
   it('returns null for a destination more than 1 km from any road', () => {
-    expect(planOnMap({ streets: [createStreet({}, [0, 0], [200, 0])] }, toPosition(0, 0), toPosition(0, 1500))).toBeNull();
+    expect(
+      planOnMap({ streets: [createStreet({}, [0, 0], [200, 0])] }, toPosition(0, 0), toPosition(0, 1500)),
+    ).toBeNull();
   });
 
   it('returns a route of length 0 when origin and destination coincide', () => {
@@ -232,7 +244,9 @@ describe('manoeuvres', () => {
       createStreet({ name: 'Rechts' }, [0, 0], [50, 200]),
     ];
 
-    expect(listInstructions(planOnMap({ streets }, toPosition(0, -100), toPosition(-50, 200)))[0]).toBe('keepLeft Links');
+    expect(listInstructions(planOnMap({ streets }, toPosition(0, -100), toPosition(-50, 200)))[0]).toBe(
+      'keepLeft Links',
+    );
   });
 
   it('joins two left turns across a central reservation into a U-turn', () => {

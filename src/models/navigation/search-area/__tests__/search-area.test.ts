@@ -16,7 +16,10 @@ function isInside(polygons, east, north) {
   const crossings = polygons.flat().flatMap((ring) =>
     ring.filter((from, index) => {
       const to = ring[(index + 1) % ring.length];
-      return from.lat > lat !== to.lat > lat && lng < from.lng + ((to.lng - from.lng) * (lat - from.lat)) / (to.lat - from.lat);
+      return (
+        from.lat > lat !== to.lat > lat &&
+        lng < from.lng + ((to.lng - from.lng) * (lat - from.lat)) / (to.lat - from.lat)
+      );
     }),
   );
   return crossings.length % 2 === 1;
@@ -132,7 +135,10 @@ describe('divideArea', () => {
 
       expect(new Set(sectors.map((sector) => sector.direction)).size).toBe(sectorCount);
       for (const { polygons } of sectors) {
-        expect((measureSquareDegrees(polygons) * sectorCount) / measureSquareDegrees(circle.polygons)).toBeCloseTo(1, 1);
+        expect((measureSquareDegrees(polygons) * sectorCount) / measureSquareDegrees(circle.polygons)).toBeCloseTo(
+          1,
+          1,
+        );
       }
     });
 
