@@ -1,0 +1,42 @@
+import type { SqlReader } from '@/api/database';
+import type { Bounds } from '@/models/maps/coordinates';
+import { buildCellCondition } from '@/models/maps/grid';
+import type { Poi, PoiKind } from '@/models/maps/poi';
+
+export const POI_GRID_LEVEL = 14;
+
+export const PACK_MAP_SCHEMA = `
+  CREATE TABLE map_tiles (
+    grid_level INTEGER NOT NULL,
+    cell INTEGER NOT NULL,
+    content BLOB NOT NULL,
+    PRIMARY KEY (grid_level, cell)
+  ) STRICT;
+  CREATE TABLE map_pois (
+    kind TEXT NOT NULL,
+    cell INTEGER NOT NULL,
+    name TEXT NOT NULL,
+    detail TEXT NOT NULL,
+    lat REAL NOT NULL,
+    lng REAL NOT NULL
+  ) STRICT;
+  CREATE INDEX map_pois_by_cell ON map_pois (cell, kind);
+`;
+
+export interface TileRow {
+  cell: number;
+  content: Uint8Array;
+}
+
+export function findTiles(pack: SqlReader, gridLevel: number, cells: readonly number[]): Promise<TileRow[]> {
+  return pack.runQuery(`SELECT cell, content FROM map_tiles WHERE grid_level = ? AND cell IN (${cells.join()})`, [gridLevel]);
+}
+
+export function findPois(pack: SqlReader, kind: PoiKind, bounds: Bounds): Promise<Poi[]> {
+  return pack.runQuery(
+    `SELECT kind, name, detail, lat, lng FROM map_pois
+     WHERE ${buildCellCondition('cell', bounds, POI_GRID_LEVEL)}
+       AND kind = ? AND lat BETWEEN ? AND ? AND lng BETWEEN ? AND ?`,
+    [kind, bounds.south, bounds.north, bounds.west, bounds.east],
+  );
+}
