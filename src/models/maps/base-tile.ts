@@ -4,8 +4,30 @@ import { PbfReader, PbfWriter } from 'pbf';
 import { type LngLat, readPath, writePath } from '@/models/maps/geometry-encoding';
 
 export const AREA_CLASSES = ['site', 'grass', 'forest', 'water', 'building'] as const;
-export const LINE_CLASSES = ['motorway', 'ramp', 'primary', 'secondary', 'street', 'service', 'path', 'tunnel', 'rail', 'waterway'] as const;
-export const POINT_CLASSES = ['city', 'district', 'parkName', 'waterName', 'station', 'stop', 'hospital', 'police', 'fuel', 'parking'] as const;
+export const LINE_CLASSES = [
+  'motorway',
+  'ramp',
+  'primary',
+  'secondary',
+  'street',
+  'service',
+  'path',
+  'tunnel',
+  'rail',
+  'waterway',
+] as const;
+export const POINT_CLASSES = [
+  'city',
+  'district',
+  'parkName',
+  'waterName',
+  'station',
+  'stop',
+  'hospital',
+  'police',
+  'fuel',
+  'parking',
+] as const;
 
 /** A tile stores the index into this list, so a change needs a new pack format version. */
 const FEATURE_CLASSES = [...AREA_CLASSES, ...LINE_CLASSES, ...POINT_CLASSES] as const;
@@ -21,7 +43,9 @@ export interface TileFeature {
   paths: LngLat[][];
 }
 
-export type BaseFeature = Feature<Geometry, { class: FeatureClass; name?: string; isOneWay?: boolean }> & { id: number };
+export type BaseFeature = Feature<Geometry, { class: FeatureClass; name?: string; isOneWay?: boolean }> & {
+  id: number;
+};
 
 export interface DetailLevel {
   name: 'street' | 'district' | 'city' | 'region';
@@ -49,7 +73,9 @@ const FLAG_BIT_COUNT = 2;
 export function encodeTileFeature({ id, featureClass, name, isOneWay, paths }: TileFeature): Uint8Array {
   const writer = new PbfWriter();
   writer.writeVarint(id);
-  writer.writeVarint((FEATURE_CLASSES.indexOf(featureClass) << FLAG_BIT_COUNT) | (name ? HAS_NAME : 0) | (isOneWay ? IS_ONE_WAY : 0));
+  writer.writeVarint(
+    (FEATURE_CLASSES.indexOf(featureClass) << FLAG_BIT_COUNT) | (name ? HAS_NAME : 0) | (isOneWay ? IS_ONE_WAY : 0),
+  );
   if (name) {
     writer.writeString(name);
   }

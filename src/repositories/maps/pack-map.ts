@@ -29,7 +29,9 @@ export interface TileRow {
 }
 
 export function findTiles(pack: SqlReader, gridLevel: number, cells: readonly number[]): Promise<TileRow[]> {
-  return pack.runQuery(`SELECT cell, content FROM map_tiles WHERE grid_level = ? AND cell IN (${cells.join()})`, [gridLevel]);
+  return pack.runQuery(`SELECT cell, content FROM map_tiles WHERE grid_level = ? AND cell IN (${cells.join()})`, [
+    gridLevel,
+  ]);
 }
 
 export function findPois(pack: SqlReader, kind: PoiKind, bounds: Bounds): Promise<Poi[]> {

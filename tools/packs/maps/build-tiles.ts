@@ -1,6 +1,13 @@
 import { type BoundingBox, clipPolygon } from 'lineclip';
 
-import { AREA_CLASSES, DETAIL_LEVELS, type DetailLevel, encodeTileFeature, type FeatureClass, POINT_CLASSES } from '@/models/maps/base-tile';
+import {
+  AREA_CLASSES,
+  DETAIL_LEVELS,
+  type DetailLevel,
+  encodeTileFeature,
+  type FeatureClass,
+  POINT_CLASSES,
+} from '@/models/maps/base-tile';
 import type { LngLat } from '@/models/maps/geometry-encoding';
 import { getCellBounds, getGridCells } from '@/models/maps/grid';
 
@@ -35,8 +42,16 @@ const STREET_SIZES = {
 };
 
 const GENERALIZATIONS: Record<DetailLevel['name'], Generalization> = {
-  street: { toleranceMeters: 0.4, minSizes: STREET_SIZES, namedLines: ['motorway', 'primary', 'secondary', 'street', 'service', 'path', 'tunnel', 'waterway'] },
-  district: { toleranceMeters: 2.5, minSizes: DISTRICT_SIZES, namedLines: ['motorway', 'primary', 'secondary', 'street', 'waterway'] },
+  street: {
+    toleranceMeters: 0.4,
+    minSizes: STREET_SIZES,
+    namedLines: ['motorway', 'primary', 'secondary', 'street', 'service', 'path', 'tunnel', 'waterway'],
+  },
+  district: {
+    toleranceMeters: 2.5,
+    minSizes: DISTRICT_SIZES,
+    namedLines: ['motorway', 'primary', 'secondary', 'street', 'waterway'],
+  },
   city: { toleranceMeters: 14, minSizes: CITY_SIZES, namedLines: ['motorway'] },
   region: { toleranceMeters: 70, minSizes: REGION_SIZES, namedLines: ['motorway'] },
 };
@@ -69,7 +84,9 @@ function splitArea(rings: LngLat[][], gridLevel: number): Part[] {
   if (cells.length <= MAX_REPEATED_CELL_COUNT) {
     return [{ cells, paths }];
   }
-  return cells.map((cell) => ({ cells: [cell], paths: clipRings(paths, cell, gridLevel) })).filter((part) => part.paths.length > 0);
+  return cells
+    .map((cell) => ({ cells: [cell], paths: clipRings(paths, cell, gridLevel) }))
+    .filter((part) => part.paths.length > 0);
 }
 
 /** Lines are repeated in each cell that they cross and never clipped, which would break their labels and dashes. */

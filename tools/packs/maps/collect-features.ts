@@ -27,7 +27,10 @@ interface Area {
 const isClosed = (nodeIds: number[]) => nodeIds.length > 3 && nodeIds[0] === nodeIds.at(-1);
 
 function getPath(osm: OsmData, nodeIds: number[]): LngLat[] {
-  return nodeIds.map(osm.getCoordinates).filter((point) => point !== undefined).map(toLngLat);
+  return nodeIds
+    .map(osm.getCoordinates)
+    .filter((point) => point !== undefined)
+    .map(toLngLat);
 }
 
 /** Closes the ring even where the extract lacks some of its nodes or ways. */
@@ -40,7 +43,9 @@ function getRelationAreas(osm: OsmData, { members, tags }: OsmRelation): Area[] 
   const getRings = (isInner: boolean) => {
     const ways = members.filter(({ type, role }) => type === 'way' && (role === 'inner') === isInner);
     const sequences = ways.map(({ ref }) => osm.getWay(ref)?.nodeIds).filter((nodeIds) => nodeIds !== undefined);
-    return joinWays(sequences, false).map((nodeIds) => getRing(osm, nodeIds)).filter((ring) => ring.length > 0);
+    return joinWays(sequences, false)
+      .map((nodeIds) => getRing(osm, nodeIds))
+      .filter((ring) => ring.length > 0);
   };
   const holes = getRings(true);
   return getRings(false).map((outer) => {
@@ -66,7 +71,9 @@ function* iterateAreas(osm: OsmData, isRelevant: (tags: OsmTags) => boolean): Ge
 export function collectPlaces(osm: OsmData): Place[] {
   const isRelevant = (tags: OsmTags) => classifyPoint(tags) !== null || classifyPoi(tags) !== null;
   return [
-    ...osm.nodes.filter(({ tags }) => isRelevant(tags)).map((node) => ({ tags: node.tags, point: toLngLat(node), sizeMeters: 0 })),
+    ...osm.nodes
+      .filter(({ tags }) => isRelevant(tags))
+      .map((node) => ({ tags: node.tags, point: toLngLat(node), sizeMeters: 0 })),
     ...Array.from(iterateAreas(osm, isRelevant), ({ tags, rings: [outer] }) => ({
       tags,
       point: getPathCenter(outer),
@@ -84,7 +91,10 @@ function getLineName(featureClass: FeatureClass, tags: OsmTags): string {
 
 /** Joins the ways of each street, because a label needs a line that is longer than its text. */
 function* iterateLines(osm: OsmData): Generator<SourceFeature> {
-  const groups = new Map<string, { featureClass: FeatureClass; name: string; isOneWay: boolean; sequences: number[][] }>();
+  const groups = new Map<
+    string,
+    { featureClass: FeatureClass; name: string; isOneWay: boolean; sequences: number[][] }
+  >();
   for (const { nodeIds, tags } of osm.ways) {
     const featureClass = classifyLine(tags);
     if (featureClass !== null) {

@@ -11,7 +11,13 @@ import { collectPlaces, iterateFeatures, type Place } from './collect-features';
 
 /** The stops of a timetable know their lines, so they replace those of OSM. */
 function collectPois(places: Place[], stops: TransitStop[]): Poi[] {
-  const pois = stops.map(({ name, lines, lat, lng }): Poi => ({ kind: 'transit', name, detail: lines.join(', '), lat, lng }));
+  const pois = stops.map(({ name, lines, lat, lng }): Poi => ({
+    kind: 'transit',
+    name,
+    detail: lines.join(', '),
+    lat,
+    lng,
+  }));
   for (const { tags, point } of places) {
     const kind = classifyPoi(tags);
     if (kind !== null && (kind !== 'transit' || stops.length === 0)) {

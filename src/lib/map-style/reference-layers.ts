@@ -1,0 +1,78 @@
+import { BOLD_FONT, interpolateByZoom, type MapLayer, MEDIUM_FONT } from '@/lib/map-style/layer';
+import { type MapPalette, OVERLAY_COLORS } from '@/lib/map-style/palette';
+
+export const HOUSE_NUMBER_MIN_ZOOM = 16;
+export const KILOMETRE_MARKER_MIN_ZOOM = 10.5;
+
+export function createPrecinctLineLayers(palette: MapPalette): MapLayer[] {
+  const line = { type: 'line', source: 'precincts', minzoom: 8, layout: { 'line-join': 'round' } } as const;
+  return [
+    {
+      ...line,
+      id: 'precinct-band',
+      paint: { 'line-color': palette.precinct, 'line-opacity': 0.08, 'line-width': interpolateByZoom(10, 3, 15, 10) },
+    },
+    {
+      ...line,
+      id: 'precinct-line',
+      paint: { 'line-color': palette.precinct, 'line-opacity': 0.5, 'line-width': interpolateByZoom(10, 0.8, 15, 1.5) },
+    },
+  ];
+}
+
+export function createHouseNumberLayer(palette: MapPalette): MapLayer {
+  return {
+    id: 'house-numbers',
+    type: 'symbol',
+    source: 'house-numbers',
+    minzoom: HOUSE_NUMBER_MIN_ZOOM,
+    layout: {
+      'text-field': ['get', 'name'],
+      'text-font': MEDIUM_FONT,
+      'text-size': interpolateByZoom(16, 9.5, 17, 11, 19, 15),
+      'text-padding': 1,
+    },
+    paint: { 'text-color': palette.secondaryLabel, 'text-halo-color': palette.building, 'text-halo-width': 1 },
+  };
+}
+
+export function createReferenceLabelLayers(palette: MapPalette): MapLayer[] {
+  const precinctLabel = {
+    type: 'symbol',
+    source: 'precinct-labels',
+    paint: { 'text-color': palette.precinct, 'text-halo-color': palette.halo, 'text-halo-width': 1.5 },
+  } as const;
+  const precinctText = { 'text-field': ['get', 'name'], 'text-font': BOLD_FONT };
+  return [
+    { ...precinctLabel, id: 'precinct-labels', minzoom: 9, maxzoom: 13, layout: { ...precinctText, 'text-size': 13 } },
+    {
+      // Outer rings run clockwise, so the offset puts each name on its own side of the boundary.
+      ...precinctLabel,
+      id: 'precinct-boundary-labels',
+      minzoom: 13,
+      layout: {
+        ...precinctText,
+        'text-size': 11,
+        'symbol-placement': 'line',
+        'symbol-spacing': 320,
+        'text-offset': [0, 1.1],
+        'text-padding': 0,
+        'text-keep-upright': false,
+      },
+    },
+    {
+      id: 'kilometre-markers',
+      type: 'symbol',
+      source: 'kilometre-markers',
+      minzoom: KILOMETRE_MARKER_MIN_ZOOM,
+      layout: {
+        'icon-image': 'kilometre-sign',
+        'icon-padding': 6,
+        'text-field': ['get', 'name'],
+        'text-font': BOLD_FONT,
+        'text-size': 10,
+      },
+      paint: { 'text-color': OVERLAY_COLORS.outline },
+    },
+  ];
+}
