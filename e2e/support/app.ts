@@ -24,7 +24,11 @@ interface OpenAppOptions {
 }
 
 async function waitForPreview(page: Page) {
-  await page.waitForFunction(() => window.preview !== undefined, undefined, { timeout: 170_000 });
+  await page.waitForFunction(
+    () => (window.preview?.services.startup.store.getState().status ?? 'opening') !== 'opening',
+    undefined,
+    { timeout: 170_000 },
+  );
 }
 
 /** Opens a fresh install with the demo pack, at `path`. */
