@@ -37,7 +37,7 @@ export function createDeviceDependencies(): Dependencies {
 
   return {
     ...shared,
-    ...createAddressAdapters(shared),
+    ...createAddressAdapters(),
     ...createDocumentAdapters(shared),
     ...createMapAdapters(shared),
     ...createNavigationAdapters(shared),

@@ -1,5 +1,5 @@
-import type { ServiceContext } from '@/services/service-context';
 import type { RegionServices } from '@/services/regions';
+import type { ServiceContext } from '@/services/service-context';
 
 export type AddressServices = object;
 

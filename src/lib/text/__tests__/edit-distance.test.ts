@@ -8,7 +8,8 @@ function getMatrixDistance(first: string, second: string) {
   );
   for (let row = 1; row <= first.length; row += 1) {
     for (let column = 1; column <= second.length; column += 1) {
-      const isTransposition = row > 1 && column > 1 && first[row - 1] === second[column - 2] && first[row - 2] === second[column - 1];
+      const isTransposition =
+        row > 1 && column > 1 && first[row - 1] === second[column - 2] && first[row - 2] === second[column - 1];
       rows[row][column] = Math.min(
         rows[row - 1][column] + 1,
         rows[row][column - 1] + 1,
@@ -34,7 +35,9 @@ describe('getEditDistance', () => {
 
     fc.assert(
       fc.property(word, word, fc.integer({ min: 0, max: 3 }), (first, second, maxDistance) => {
-        expect(getEditDistance(first, second, maxDistance)).toBe(Math.min(getMatrixDistance(first, second), maxDistance + 1));
+        expect(getEditDistance(first, second, maxDistance)).toBe(
+          Math.min(getMatrixDistance(first, second), maxDistance + 1),
+        );
       }),
       { seed: 1, numRuns: 1000 },
     );

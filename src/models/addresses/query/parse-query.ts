@@ -1,0 +1,165 @@
+import type { HouseNumber } from '@/models/addresses/house-number';
+import { getSoundKey } from '@/models/addresses/matching/sound-key';
+import { getRangeMask, type TokenMask } from '@/models/addresses/query/token-mask';
+import { type Token, tokenizeText } from '@/models/addresses/query/tokenize';
+import { ALTERNATIVE_SPELLINGS, CONNECTOR_WORDS, DETAIL_WORDS, FLOOR_WORDS } from '@/models/addresses/query/vocabulary';
+
+export const MAX_QUERY_LENGTH = 200;
+/** Later tokens count as details. The limit keeps token masks within 31 bits. */
+const MAX_TOKEN_COUNT = 20;
+const MAX_PHRASE_TOKEN_COUNT = 6;
+const MAX_HOUSE_NUMBER_DIGITS = 4;
+const PHRASE_BOUNDARY = /[,;/&+]/;
+const CONNECTOR_SIGN = /[/&+]/;
+const RANGE_SIGN = /^\s*[-–—]\s*$/;
+const SUB_NUMBER_SIGN = /^\s*\/\s*$/;
+
+export interface TokenSpan {
+  firstToken: number;
+  lastToken: number;
+  mask: TokenMask;
+}
+
+/** Consecutive tokens joined without spaces, so that split and joined compounds compare as equal. */
+export interface Phrase extends TokenSpan {
+  text: string;
+  soundKey: string;
+  maxEditCount: number;
+}
+
+export interface QueryNumber extends TokenSpan, HouseNumber {
+  /** The end of a typed range; equals `number` otherwise. */
+  lastNumber: number;
+  /** For display, such as "12c" or "20-24". */
+  label: string;
+}
+
+export interface SearchQuery {
+  source: string;
+  tokens: Token[];
+  phrases: Phrase[];
+  /** The numbers that can be a house number. Which one is depends on the name, as in "Straße des 17. Juni 100". */
+  numbers: QueryNumber[];
+  /** The first token of details such as "3. OG links", or the token count. */
+  detailStart: number;
+  /** True when a word or sign asks for an intersection. */
+  hasConnector: boolean;
+}
+
+function createSpan(firstToken: number, lastToken: number): TokenSpan {
+  return { firstToken, lastToken, mask: getRangeMask(firstToken, lastToken) };
+}
+
+function isFloorNumber(tokens: Token[], index: number): boolean {
+  return tokens[index].isNumber && FLOOR_WORDS.has(tokens[index + 1]?.text);
+}
+
+function findDetailStart(tokens: Token[]): number {
+  const firstNumber = tokens.findIndex((token) => token.isNumber);
+  const followsNumber = (index: number) => firstNumber >= 0 && index > firstNumber;
+  const start = tokens.findIndex((token, index) => {
+    // A first number without a full stop is the house number: "Steindamm 21 OG", "Hauptstr 5 Stock(stadt)".
+    const isOrdinal = followsNumber(index) || tokens[index + 1]?.separator.includes('.');
+    return (
+      (index > 0 && isOrdinal && isFloorNumber(tokens, index)) || (followsNumber(index) && DETAIL_WORDS.has(token.text))
+    );
+  });
+  return start < 0 ? tokens.length : start;
+}
+
+function isLetterSuffix(token: Token | undefined): boolean {
+  return token !== undefined && !token.isNumber && token.text.length === 1 && /^[\s-]*$/.test(token.separator);
+}
+
+function readNumber(tokens: Token[], index: number): QueryNumber {
+  const number = Number(tokens[index].text);
+  const next = tokens.at(index + 1);
+  const plain = { number, lastNumber: number, suffix: '' };
+  if (next !== undefined && isLetterSuffix(next)) {
+    const endsLetterRange = isLetterSuffix(tokens[index + 2]) && RANGE_SIGN.test(tokens[index + 2].separator);
+    return {
+      ...plain,
+      ...createSpan(index, index + (endsLetterRange ? 2 : 1)),
+      suffix: next.text,
+      label: number + next.text,
+    };
+  }
+  if (next?.isNumber && next.text.length <= MAX_HOUSE_NUMBER_DIGITS) {
+    const span = createSpan(index, index + 1);
+    if (RANGE_SIGN.test(next.separator)) {
+      return { ...plain, ...span, lastNumber: Number(next.text), label: `${number}-${next.text}` };
+    }
+    if (SUB_NUMBER_SIGN.test(next.separator)) {
+      return { ...plain, ...span, suffix: `/${next.text}`, label: `${number}/${next.text}` };
+    }
+  }
+  return { ...plain, ...createSpan(index, index), label: String(number) };
+}
+
+function findNumbers(tokens: Token[], detailStart: number): QueryNumber[] {
+  return tokens
+    .slice(0, detailStart)
+    .flatMap((token, index) =>
+      token.isNumber && token.text.length <= MAX_HOUSE_NUMBER_DIGITS ? [readNumber(tokens, index)] : [],
+    );
+}
+
+function getMaxEditCount(text: string): number {
+  if (text.length < 4 || /\d/.test(text)) {
+    return 0;
+  }
+  return text.length < 9 ? 1 : 2;
+}
+
+function createPhrase(text: string, span: TokenSpan): Phrase {
+  const maxEditCount = getMaxEditCount(text);
+  return { ...span, text, maxEditCount, soundKey: maxEditCount > 0 ? getSoundKey(text) : '' };
+}
+
+function findPhrases(tokens: Token[]): Phrase[] {
+  const phrases: Phrase[] = [];
+  for (let first = 0; first < tokens.length; first += 1) {
+    let text = '';
+    let alternativeText = '';
+    for (let last = first; last < Math.min(tokens.length, first + MAX_PHRASE_TOKEN_COUNT); last += 1) {
+      const token = tokens[last];
+      if (last > first && PHRASE_BOUNDARY.test(token.separator)) {
+        break;
+      }
+      text += token.text;
+      alternativeText += ALTERNATIVE_SPELLINGS.get(token.text) ?? token.text;
+      const span = createSpan(first, last);
+      phrases.push(createPhrase(text, span));
+      if (alternativeText !== text) {
+        phrases.push({ ...createPhrase(alternativeText, span), maxEditCount: 0 });
+      }
+      // Numbers in names are matched on their own, so a phrase never has to continue past one that follows a word.
+      if (token.isNumber && last > first) {
+        break;
+      }
+    }
+  }
+  return phrases;
+}
+
+function hasConnector(source: string, tokens: Token[]): boolean {
+  const trailingText = source.slice(tokens.at(-1)?.end);
+  return (
+    CONNECTOR_SIGN.test(trailingText) ||
+    tokens.some((token) => !token.isNumber && (CONNECTOR_WORDS.has(token.text) || CONNECTOR_SIGN.test(token.separator)))
+  );
+}
+
+export function parseQuery(text: string): SearchQuery {
+  const source = text.slice(0, MAX_QUERY_LENGTH).normalize('NFKC').replace(/\s+/g, ' ').trim();
+  const tokens = tokenizeText(source).slice(0, MAX_TOKEN_COUNT);
+  const detailStart = findDetailStart(tokens);
+  return {
+    source,
+    tokens,
+    phrases: findPhrases(tokens),
+    numbers: findNumbers(tokens, detailStart),
+    detailStart,
+    hasConnector: hasConnector(source, tokens),
+  };
+}

@@ -1,0 +1,152 @@
+import type { SqlReader } from '@/api/database';
+import type { TermPrefix } from '@/models/addresses/matching/index-terms';
+import type { TokenMask } from '@/models/addresses/query/token-mask';
+import type {
+  AreaKind,
+  FeatureAddress,
+  Intersection,
+  SearchArea,
+  SearchFeature,
+} from '@/models/addresses/search-feature';
+import type { Coordinates } from '@/models/maps/coordinates';
+import { LOCALITY_COLUMNS } from '@/repositories/addresses/pack-schema';
+
+// Every range scan has a limit, so the work per keystroke does not grow with the size of the pack.
+const TERMS_PER_VARIANT = 12;
+const AREAS_PER_PREFIX = 12;
+const STREETS_PER_RANGE = 32;
+const POIS_PER_RANGE = 6;
+const NEAR_AREAS_PER_KIND = 2;
+
+/** An area to search in, and the tokens of the query that name it. */
+export interface SearchScope {
+  areaId: number;
+  mask: TokenMask;
+}
+
+export interface Vocabulary {
+  /** Terms that may be what a misspelt phrase means. */
+  terms: string[];
+  areas: SearchArea[];
+}
+
+export interface NumberRequest {
+  featureId: number;
+  number: number | null;
+}
+
+/** Selects the rows whose `column` begins with `prefix`. U+FFFF sorts after every letter of a term. */
+const buildPrefixCondition = (column: string, prefix: string) =>
+  `${column} >= ${prefix} AND ${column} < ${prefix} || char(65535)`;
+
+/** Orders by distance from the row of `origin`. A degree of longitude is about 0.63 degrees of latitude in Germany. */
+const DISTANCE_ORDER = '(lat - origin_lat) * (lat - origin_lat) + (lng - origin_lng) * (lng - origin_lng) * 0.4';
+const WITH_ORIGIN = 'WITH origin (origin_lat, origin_lng) AS (VALUES (?, ?))';
+
+const buildNearAreaQuery = (kind: AreaKind) =>
+  `SELECT * FROM (SELECT id FROM origin, search_areas WHERE kind = '${kind}' ORDER BY ${DISTANCE_ORDER} LIMIT ${NEAR_AREAS_PER_KIND})`;
+
+const NEAR_AREAS_SQL = `${WITH_ORIGIN}
+  ${buildNearAreaQuery('city')} UNION ALL ${buildNearAreaQuery('postcode')} UNION ALL ${buildNearAreaQuery('district')}`;
+
+export async function findNearAreaIds(database: SqlReader, { lat, lng }: Coordinates): Promise<number[]> {
+  const rows = await database.runQuery<{ id: number }>(NEAR_AREAS_SQL, [lat, lng]);
+  return rows.map(({ id }) => id);
+}
+
+const VOCABULARY_SQL = `
+  ${WITH_ORIGIN}, similar AS MATERIALIZED (
+    SELECT DISTINCT found.value AS term FROM json_each(?) AS prefix, json_each((
+      SELECT json_group_array(term) FROM (
+        SELECT term FROM term_variants WHERE ${buildPrefixCondition('variant', 'prefix.value')} LIMIT ${TERMS_PER_VARIANT}
+      )
+    )) AS found
+  ), area_ids AS (
+    SELECT search_areas.id FROM json_each(?) AS prefix JOIN search_areas ON search_areas.id IN (
+      SELECT area_id FROM origin, area_terms JOIN search_areas ON id = area_id
+      WHERE ${buildPrefixCondition('term', 'prefix.value')} ORDER BY ${DISTANCE_ORDER} LIMIT ${AREAS_PER_PREFIX}
+    )
+    UNION SELECT area_id FROM similar CROSS JOIN area_terms USING (term)
+  )
+  SELECT
+    (SELECT json_group_array(term) FROM similar) AS terms,
+    (SELECT json_group_array(json_object('id', id, 'kind', kind, 'words', words)) FROM area_ids CROSS JOIN search_areas USING (id)) AS areas`;
+
+/** Finds the terms with a variant that begins with one of `variantPrefixes`, and the areas that the query may name. */
+export async function findVocabulary(
+  database: SqlReader,
+  termPrefixes: string[],
+  variantPrefixes: string[],
+  origin: Coordinates,
+): Promise<Vocabulary> {
+  const parameters = [origin.lat, origin.lng, JSON.stringify(variantPrefixes), JSON.stringify(termPrefixes)];
+  const [row] = await database.runQuery<{ terms: string; areas: string }>(VOCABULARY_SQL, parameters);
+  return { terms: JSON.parse(row.terms), areas: JSON.parse(row.areas) };
+}
+
+const buildFeatureIdQuery = (isStreet: 0 | 1, limit: number) => `
+  SELECT id FROM ranges JOIN search_features ON id IN (
+    SELECT feature_id FROM feature_terms
+    WHERE area_id = ranges.area_id AND is_street = ${isStreet} AND ${buildPrefixCondition('term', 'ranges.prefix')} LIMIT ${limit}
+  )`;
+
+const FEATURES_SQL = `
+  WITH prefixes AS MATERIALIZED (SELECT value ->> 'prefix' AS prefix, value ->> 'mask' AS mask FROM json_each(?)),
+  scopes AS MATERIALIZED (SELECT value ->> 'areaId' AS area_id, value ->> 'mask' AS mask FROM json_each(?)),
+  ranges AS MATERIALIZED (SELECT prefix, area_id FROM prefixes JOIN scopes ON prefixes.mask & scopes.mask = 0),
+  ids AS (${buildFeatureIdQuery(1, STREETS_PER_RANGE)} UNION ${buildFeatureIdQuery(0, POIS_PER_RANGE)})
+  SELECT json_group_array(json_object('id', id, 'category', category, 'words', words, 'areaIds', json(area_ids), 'lat', lat, 'lng', lng)) AS features
+  FROM ids CROSS JOIN search_features USING (id)`;
+
+/** Finds the features with a term that begins with one of `prefixes`, in each scope that other tokens name. */
+export async function findFeatures(
+  database: SqlReader,
+  prefixes: TermPrefix[],
+  scopes: SearchScope[],
+): Promise<SearchFeature[]> {
+  // One JSON value crosses the native boundary faster than a few hundred rows.
+  const [row] = await database.runQuery<{ features: string }>(FEATURES_SQL, [
+    JSON.stringify(prefixes),
+    JSON.stringify(scopes),
+  ]);
+  return JSON.parse(row.features);
+}
+
+const buildNeighbourQuery = (comparison: string, order: string) => `(
+  SELECT number FROM house_numbers
+  WHERE feature_id = requests.feature_id AND number ${comparison} requests.number AND (number - requests.number) % 2 = 0
+  ORDER BY number ${order} LIMIT 1
+)`;
+
+const FEATURE_ADDRESSES_SQL = `
+  WITH requests AS MATERIALIZED (SELECT value ->> 'featureId' AS feature_id, value ->> 'number' AS number FROM json_each(?))
+  SELECT feature.id AS featureId, name, street, house_number AS houseNumber, lines, NULL AS number, '' AS suffix, lat, lng, ${LOCALITY_COLUMNS}
+  FROM requests
+  CROSS JOIN search_features AS feature ON feature.id = requests.feature_id
+  CROSS JOIN localities ON localities.id = locality_id
+  UNION ALL
+  SELECT feature.id, name, name, address.house_number, '', found.number, suffix, address.lat, address.lng, ${LOCALITY_COLUMNS}
+  FROM requests
+  CROSS JOIN house_numbers AS found ON found.feature_id = requests.feature_id
+    AND found.number IN (${buildNeighbourQuery('<=', 'DESC')}, ${buildNeighbourQuery('>=', 'ASC')})
+  CROSS JOIN addresses AS address ON address.id = address_id
+  CROSS JOIN search_features AS feature ON feature.id = requests.feature_id
+  CROSS JOIN localities ON localities.id = address.locality_id`;
+
+/** Returns each feature itself, and its addresses with the requested number or else the next ones on that side. */
+export function findFeatureAddresses(database: SqlReader, requests: NumberRequest[]): Promise<FeatureAddress[]> {
+  return database.runQuery<FeatureAddress>(FEATURE_ADDRESSES_SQL, [JSON.stringify(requests)]);
+}
+
+const INTERSECTIONS_SQL = `
+  SELECT feature_id AS featureId, street.name, crossing.name AS crossStreet, crossing.words AS crossWords,
+    intersections.lat, intersections.lng, ${LOCALITY_COLUMNS}
+  FROM json_each(?) AS request
+  CROSS JOIN intersections ON feature_id = request.value
+  CROSS JOIN search_features AS street ON street.id = feature_id
+  CROSS JOIN search_features AS crossing ON crossing.id = cross_feature_id
+  CROSS JOIN localities ON localities.id = intersections.locality_id`;
+
+export function findIntersections(database: SqlReader, streetIds: number[]): Promise<Intersection[]> {
+  return database.runQuery<Intersection>(INTERSECTIONS_SQL, [JSON.stringify(streetIds)]);
+}
