@@ -3,9 +3,12 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativewind } = require('nativewind/metro');
 
+const { addPrintMiddleware } = require('./preview/print-middleware');
+
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
 // expo-sqlite runs as WebAssembly in a browser.
 config.resolver.assetExts.push('wasm');
+config.server.enhanceMiddleware = addPrintMiddleware;
 
 module.exports = withNativewind(config, { inlineRem: 16, disableTypeScriptGeneration: true });

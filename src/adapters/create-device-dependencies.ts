@@ -38,7 +38,7 @@ export function createDeviceDependencies(): Dependencies {
   return {
     ...shared,
     ...createAddressAdapters(),
-    ...createDocumentAdapters(shared),
+    ...createDocumentAdapters(),
     ...createMapAdapters(shared),
     ...createNavigationAdapters(shared),
     ...createOperationAdapters(shared),

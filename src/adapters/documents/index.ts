@@ -1,6 +1,9 @@
-import type { SharedDependencies } from '@/api/dependencies';
 import type { DocumentDependencies } from '@/api/documents/dependencies';
 
-export function createDocumentAdapters(shared: SharedDependencies): DocumentDependencies {
-  return {};
+import { imageConverter } from './image-converter';
+import { pdfPrinter } from './pdf-printer';
+import { photoPicker } from './photo-picker';
+
+export function createDocumentAdapters(): DocumentDependencies {
+  return { pdfPrinter, photoPicker, imageConverter };
 }

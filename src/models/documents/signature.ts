@@ -23,7 +23,7 @@ export function hasSignatureInk(strokes: readonly SignatureStroke[]): boolean {
   return inkLength >= MIN_INK_LENGTH;
 }
 
-export function getStrokeBounds(strokes: readonly SignatureStroke[]): {
+function getStrokeBounds(strokes: readonly SignatureStroke[]): {
   left: number;
   top: number;
   right: number;
@@ -37,6 +37,12 @@ export function getStrokeBounds(strokes: readonly SignatureStroke[]): {
     bounds.bottom = Math.max(bounds.bottom, y);
   }
   return bounds;
+}
+
+/** Returns the factor, at most 1, at which all of `strokes` lie on a pad of the given size. */
+export function getScaleToFit(strokes: readonly SignatureStroke[], padWidth: number, padHeight: number): number {
+  const { right, bottom } = getStrokeBounds(strokes);
+  return Math.min(1, padWidth / Math.max(1, right), padHeight / Math.max(1, bottom));
 }
 
 /** Scales `strokes` uniformly into the bottom left of the image. */

@@ -1,24 +1,27 @@
+import { type Profile, profileSchema } from '@/models/documents/profile';
+import { selectProfile, upsertProfile } from '@/repositories/documents/profile-repository';
 import type { BackgroundService, ServiceContext } from '@/services/service-context';
-import type { RegionServices } from '@/services/regions';
-import type { AddressServices } from '@/services/addresses';
-import type { TemplateServices } from '@/services/templates';
-import type { MapServices } from '@/services/maps';
-import type { OperationServices } from '@/services/operations';
-import type { NavigationServices } from '@/services/navigation';
-import type { ArchiveServices } from '@/services/archive';
 
-export type DocumentServices = BackgroundService;
+import { exportPdf, type PdfRequest } from './pdf-export';
+import { createPhotoFolderService, type PhotoFolderService } from './photo-folder-service';
+import { createStatementService, type StatementService } from './statement-service';
 
-export function createDocumentServices(
-  context: ServiceContext & {
-    regions: RegionServices;
-    addresses: AddressServices;
-    templates: TemplateServices;
-    maps: MapServices;
-    operations: OperationServices;
-    navigation: NavigationServices;
-    archive: ArchiveServices;
-  },
-): DocumentServices {
-  return { async start() {}, stop() {} };
+export interface DocumentServices extends BackgroundService, StatementService, PhotoFolderService {
+  getProfile(): Promise<Profile>;
+  saveProfile(profile: Profile): Promise<void>;
+  exportPdf(request: PdfRequest): Promise<void>;
+}
+
+export function createDocumentServices(context: ServiceContext): DocumentServices {
+  const photoFolders = createPhotoFolderService(context);
+  return {
+    ...createStatementService(context),
+    ...photoFolders,
+    getProfile: () => selectProfile(context.database),
+    saveProfile: async (profile) => upsertProfile(context.database, profileSchema.parse(profile)),
+    exportPdf: (request) => exportPdf(context, request),
+    // No screen is open to report a failure, and the folder shows which photos it holds.
+    start: () => photoFolders.recoverPendingPhotos().catch(() => undefined),
+    stop() {},
+  };
 }

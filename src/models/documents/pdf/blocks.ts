@@ -66,6 +66,9 @@ export type PdfBlock =
   | { kind: 'sketch'; features: SketchFeature[] }
   | { kind: 'pageBreak' };
 
+/** The kinds of block that the screen can show as well as the PDF. */
+export type TextBlock = Extract<PdfBlock, { kind: 'heading' | 'paragraph' | 'note' | 'fields' }>;
+
 export interface PdfDocument {
   title: string;
   subtitle: string;

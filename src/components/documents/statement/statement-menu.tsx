@@ -1,0 +1,22 @@
+import { DocumentMenu } from '@/components/documents/document-menu';
+import type { MenuItem } from '@/components/documents/overflow-menu';
+import { useServices } from '@/hooks/use-app';
+import type { Statement } from '@/models/documents/statement';
+
+interface StatementMenuProps {
+  statement: Statement;
+  leadingItems?: MenuItem[];
+}
+
+export function StatementMenu({ statement, leadingItems }: StatementMenuProps) {
+  const { documents } = useServices();
+  return (
+    <DocumentMenu
+      kind="statement"
+      hasPdf={statement.pdfPath !== null}
+      leadingItems={leadingItems}
+      shareLastPdf={() => documents.shareLastStatementPdf(statement)}
+      deleteDocument={() => documents.deleteStatement(statement)}
+    />
+  );
+}

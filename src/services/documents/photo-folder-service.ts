@@ -1,0 +1,180 @@
+import type { PickedPhoto } from '@/api/documents/dependencies';
+import { UserError } from '@/lib/errors';
+import { formatDateTime } from '@/lib/format';
+import { t } from '@/lib/i18n';
+import { formatFullAddress } from '@/models/archive/address-text';
+import {
+  MAX_PHOTO_COUNT,
+  type Photo,
+  type PhotoFolder,
+  type PhotoFolderDetails,
+  type PhotoFolderDraft,
+} from '@/models/documents/photo-folder';
+import { buildPhotoFolderBlocks } from '@/models/documents/photo-folder-blocks';
+import { formatOfficerName } from '@/models/documents/profile';
+import {
+  appendPhotoRow,
+  deletePhotoFolderRow,
+  deletePhotoRow,
+  movePhotoRow,
+  selectPhotoFolders,
+  updatePhotoCaptions,
+  updatePhotoFolderPdfPath,
+  upsertPhotoFolder,
+} from '@/repositories/documents/photo-folder-repository';
+import { selectProfile } from '@/repositories/documents/profile-repository';
+import type { ServiceContext } from '@/services/service-context';
+
+import { type DocumentRef, findOperation, getDocumentDirectory, requireOperation } from './document-ref';
+import { exportPdf, sharePdfCopy } from './pdf-export';
+import { createTooManyPhotosError, importPhotos, type ImportProgress } from './photo-import';
+
+/** Holds the `DocumentRef` of the folder whose camera or picker is open. */
+const PENDING_FOLDER_KEY = 'documents.pendingPhotoFolder';
+
+export type PhotoSource = 'library' | 'camera';
+
+export class CameraDeniedError extends UserError {
+  constructor() {
+    super('The camera permission is denied', t('documents.photoFolder.errors.cameraDenied'));
+  }
+}
+
+export interface PhotoFolderService {
+  listPhotoFolders(operationId: string): Promise<PhotoFolder[]>;
+  /** An unknown `ref.id` gives a prefilled folder that is stored by its first change. Null means an unknown operation. */
+  openPhotoFolder(ref: DocumentRef): Promise<PhotoFolder | null>;
+  savePhotoFolderDraft(ref: DocumentRef, draft: PhotoFolderDraft): Promise<void>;
+  addPhotos(ref: DocumentRef, source: PhotoSource, onProgress?: (progress: ImportProgress) => void): Promise<void>;
+  /** Adds the photos of a camera or picker during which Android destroyed the app. */
+  recoverPendingPhotos(): Promise<void>;
+  movePhoto(ref: DocumentRef, photoId: string, targetIndex: number): Promise<void>;
+  /** The file stays until the next launch, for `restorePhoto`. */
+  removePhoto(photoId: string): Promise<void>;
+  restorePhoto(ref: DocumentRef, photo: Photo, index: number): Promise<void>;
+  exportPhotoFolder(ref: DocumentRef): Promise<void>;
+  shareLastPhotoFolderPdf(ref: DocumentRef): Promise<void>;
+  deletePhotoFolder(ref: DocumentRef): Promise<void>;
+}
+
+function getFileName(fileRef: string): string {
+  return `${t('documents.photoFolder.title')} ${fileRef}`;
+}
+
+export function createPhotoFolderService(context: ServiceContext): PhotoFolderService {
+  const { database, fileStore, clock, photoPicker, settingsStorage } = context;
+
+  async function openPhotoFolder({ id, operationId }: DocumentRef): Promise<PhotoFolder | null> {
+    const folder = (await selectPhotoFolders(database, operationId)).find((candidate) => candidate.id === id);
+    if (folder) return folder;
+    const operation = await findOperation(context, operationId);
+    if (!operation) return null;
+    const details: PhotoFolderDetails = {
+      fileRef: null,
+      subject: operation.reason,
+      photosPerPage: 2,
+      printsCaptureTime: true,
+    };
+    return { id, operationId, ...details, createdAt: clock.getNow().toISOString(), photos: [], pdfPath: null };
+  }
+
+  async function requireFolder(ref: DocumentRef): Promise<PhotoFolder> {
+    const folder = await openPhotoFolder(ref);
+    if (!folder) throw new Error(`No operation has operationId "${ref.operationId}"`);
+    return folder;
+  }
+
+  async function requestPhotos({ id, operationId, photos }: PhotoFolder, source: PhotoSource): Promise<PickedPhoto[]> {
+    if (photos.length >= MAX_PHOTO_COUNT) throw createTooManyPhotosError(photos.length + 1);
+    if (source === 'camera' && !(await photoPicker.requestCameraPermission())) throw new CameraDeniedError();
+    settingsStorage.setItem(PENDING_FOLDER_KEY, JSON.stringify({ id, operationId }));
+    try {
+      return await (source === 'camera'
+        ? photoPicker.capturePhoto()
+        : photoPicker.pickPhotos(MAX_PHOTO_COUNT - photos.length));
+    } finally {
+      settingsStorage.removeItem(PENDING_FOLDER_KEY);
+    }
+  }
+
+  /** Stores a new folder, so that photos can refer to it. */
+  async function storeFolder(ref: DocumentRef): Promise<PhotoFolder> {
+    const folder = await requireFolder(ref);
+    await upsertPhotoFolder(database, folder);
+    return folder;
+  }
+
+  return {
+    listPhotoFolders: (operationId) => selectPhotoFolders(database, operationId),
+    openPhotoFolder,
+
+    async savePhotoFolderDraft(ref, { captionsById, ...details }) {
+      await upsertPhotoFolder(database, { ...(await requireFolder(ref)), ...details });
+      await updatePhotoCaptions(database, captionsById);
+    },
+
+    async addPhotos(ref, source, onProgress) {
+      const sources = await requestPhotos(await requireFolder(ref), source);
+      if (sources.length === 0) return;
+      const defaultCapturedAt = source === 'camera' ? clock.getNow().toISOString() : null;
+      await importPhotos(context, { folder: await storeFolder(ref), sources, defaultCapturedAt, onProgress });
+    },
+
+    async recoverPendingPhotos() {
+      const refJson = settingsStorage.getItem(PENDING_FOLDER_KEY);
+      if (refJson === null) return;
+      settingsStorage.removeItem(PENDING_FOLDER_KEY);
+      const sources = await photoPicker.getPendingPhotos();
+      if (sources.length === 0) return;
+      await importPhotos(context, { folder: await storeFolder(JSON.parse(refJson)), sources, defaultCapturedAt: null });
+    },
+
+    movePhoto: (ref, photoId, targetIndex) =>
+      database.runTransaction((transaction) => movePhotoRow(transaction, ref.id, photoId, targetIndex)),
+    removePhoto: (photoId) => deletePhotoRow(database, photoId),
+    restorePhoto: (ref, photo, index) =>
+      database.runTransaction(async (transaction) => {
+        await appendPhotoRow(transaction, ref.id, photo);
+        await movePhotoRow(transaction, ref.id, photo.id, index);
+      }),
+
+    async exportPhotoFolder(ref) {
+      const folder = await requireFolder(ref);
+      if (folder.photos.length === 0) {
+        throw new UserError(`The folder with id "${ref.id}" has no photos`, t('documents.photoFolder.errors.empty'));
+      }
+      const operation = await requireOperation(context, ref.operationId);
+      const fileRef = folder.fileRef ?? operation.fileRef;
+      const coverFields = [
+        { label: t('documents.photoFolder.pdf.location'), value: formatFullAddress(operation.address) },
+        { label: t('documents.photoFolder.pdf.operationStart'), value: formatDateTime(operation.startedAt) },
+        { label: t('documents.photoFolder.pdf.photoCount'), value: String(folder.photos.length) },
+        { label: t('documents.photoFolder.pdf.author'), value: formatOfficerName(await selectProfile(database)) },
+        { label: t('documents.photoFolder.pdf.createdAt'), value: formatDateTime(clock.getNow()) },
+      ];
+      const dataUris: string[] = [];
+      for (const photo of folder.photos)
+        dataUris.push(`data:image/jpeg;base64,${await fileStore.readBase64(photo.path)}`);
+      const path = `${getDocumentDirectory(ref)}/photo-folder.pdf`;
+      await exportPdf(context, {
+        title: t('documents.photoFolder.title'),
+        subtitle: folder.subject,
+        fileName: getFileName(fileRef),
+        references: { fileRef, caseNumber: operation.caseNumber },
+        blocks: buildPhotoFolderBlocks(folder, coverFields, dataUris),
+        copy: { path, onStored: () => updatePhotoFolderPdfPath(database, ref.id, path) },
+      });
+    },
+
+    async shareLastPhotoFolderPdf(ref) {
+      const folder = await requireFolder(ref);
+      const fileRef = folder.fileRef ?? (await requireOperation(context, ref.operationId)).fileRef;
+      await sharePdfCopy(context, folder.pdfPath, getFileName(fileRef));
+    },
+
+    async deletePhotoFolder(ref) {
+      await deletePhotoFolderRow(database, ref.id);
+      await fileStore.deletePath(getDocumentDirectory(ref));
+    },
+  };
+}
