@@ -1,13 +1,9 @@
-import { type Coordinates, getDistanceMeters } from '@/models/maps/coordinates';
+import { getDistanceMeters } from '@/models/maps/coordinates';
+import type { KilometreMarker } from '@/models/regions/motorway';
 
 import type { OsmDraft, Point } from '../osm-draft';
 import { getCurve, getRange, subdividePath } from '../plane';
 import { getJunctionPoint, projectPlanPoint } from './plan';
-
-export interface KilometrePoint extends Coordinates {
-  ref: string;
-  kilometre: number;
-}
 
 const REF = 'A 7';
 const MEDIAN_EAST = -1420;
@@ -71,8 +67,8 @@ export function addMotorway(osm: OsmDraft): void {
 }
 
 /** Returns one point on the median per whole kilometre, ascending southwards. */
-export function getKilometrePoints(): KilometrePoint[] {
-  const points: KilometrePoint[] = [];
+export function getKilometrePoints(): KilometreMarker[] {
+  const points: KilometreMarker[] = [];
   let previous = projectPlanPoint([MEDIAN_EAST, 2000]);
   let distanceMeters = 0;
   for (let north = 2000; north > -STEP_COUNT * STEP_METERS; north -= 1) {
@@ -80,7 +76,7 @@ export function getKilometrePoints(): KilometrePoint[] {
     distanceMeters += getDistanceMeters(previous, current);
     previous = current;
     if (distanceMeters >= points.length * 1000) {
-      points.push({ ...current, ref: REF, kilometre: FIRST_KILOMETRE + points.length });
+      points.push({ ...current, road: REF, kilometre: FIRST_KILOMETRE + points.length });
     }
   }
   return points;

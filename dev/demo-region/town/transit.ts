@@ -1,6 +1,4 @@
-import { zipSync } from 'fflate';
-import Papa from 'papaparse';
-
+import type { GtfsTables } from '../../source-files/encode-gtfs';
 import type { OsmDraft, Point } from '../osm-draft';
 import { getRange } from '../plane';
 import { getJunctionPoint, type Junction, projectPlanPoint } from './plan';
@@ -71,6 +69,7 @@ const STOP_NAMES = Object.keys(STOP_JUNCTIONS) as StopName[];
 /** The service day runs from 04:00 to 28:00, so it includes times past 24:00. */
 const SERVICE_START_MINUTES = 4 * 60;
 const MINUTES_BETWEEN_STOPS = 2;
+const FIRST_YEAR = 2026;
 
 function getStopPoint(name: StopName): Point {
   const [east, north] = getJunctionPoint(STOP_JUNCTIONS[name]);
@@ -90,32 +89,38 @@ export function addStops(osm: OsmDraft): void {
   }
 }
 
-/** Returns a GTFS zip file whose lines run around the clock on every day from 2020 to 2099. */
-export function buildTimetable(): Uint8Array {
-  const trips = LINES.flatMap((line, lineIndex) =>
+/** Covers FIRST_YEAR to the end of next year. The importer takes three years per service. */
+function getCalendar() {
+  const everyDay = { monday: 1, tuesday: 1, wednesday: 1, thursday: 1, friday: 1, saturday: 1, sunday: 1 };
+  const periodCount = Math.floor((new Date().getFullYear() + 1 - FIRST_YEAR) / 3) + 1;
+  return getRange(0, periodCount - 1).map((index) => {
+    const year = FIRST_YEAR + index * 3;
+    return { service_id: String(year), ...everyDay, start_date: `${year}0101`, end_date: `${year + 2}1231` };
+  });
+}
+
+function getTrips(serviceId: string) {
+  return LINES.flatMap((line, lineIndex) =>
     [line.stops, [...line.stops].reverse()].flatMap((stops, direction) =>
       getRange(0, (24 * 60) / line.headwayMinutes - 1).map((index) => ({
-        id: `${line.name}-${direction}-${index}`,
+        id: `${serviceId}-${line.name}-${direction}-${index}`,
+        serviceId,
         line,
         stops,
         startMinutes: SERVICE_START_MINUTES + index * line.headwayMinutes + lineIndex + direction * 3,
       })),
     ),
   );
-  const everyDay = { monday: 1, tuesday: 1, wednesday: 1, thursday: 1, friday: 1, saturday: 1, sunday: 1 };
-  const tables: Record<string, object[]> = {
-    agency: [
-      {
-        agency_id: 'demo',
-        agency_name: 'Demo-Verkehrsbetriebe',
-        agency_url: 'https://example.org',
-        agency_timezone: 'Europe/Berlin',
-      },
-    ],
-    calendar: [{ service_id: 'daily', ...everyDay, start_date: '20200101', end_date: '20991231' }],
+}
+
+/** Returns a timetable whose lines run around the clock on every day. */
+export function generateTimetable(): GtfsTables {
+  const calendar = getCalendar();
+  const trips = calendar.flatMap((service) => getTrips(service.service_id));
+  return {
+    calendar,
     routes: LINES.map(({ name, type }) => ({
       route_id: name,
-      agency_id: 'demo',
       route_short_name: name,
       route_type: type,
     })),
@@ -123,9 +128,9 @@ export function buildTimetable(): Uint8Array {
       const { lat, lng } = projectPlanPoint(getStopPoint(name));
       return { stop_id: getStopId(name), stop_name: name, stop_lat: lat.toFixed(6), stop_lon: lng.toFixed(6) };
     }),
-    trips: trips.map(({ id, line, stops }) => ({
+    trips: trips.map(({ id, serviceId, line, stops }) => ({
       route_id: line.name,
-      service_id: 'daily',
+      service_id: serviceId,
       trip_id: id,
       trip_headsign: stops.at(-1),
     })),
@@ -142,7 +147,4 @@ export function buildTimetable(): Uint8Array {
       }),
     ),
   };
-  return zipSync(
-    Object.fromEntries(Object.entries(tables).map(([name, rows]) => [`${name}.txt`, Buffer.from(Papa.unparse(rows))])),
-  );
 }

@@ -1,7 +1,7 @@
 import type { MapLayer } from '@/lib/map-style/layer';
 import { createOverlayGeometryLayers, createOverlayPointLayers } from '@/lib/map-style/overlay-layers';
 import { createPackGeometryLayers, createPackLabelLayers } from '@/lib/map-style/pack-layers';
-import type { MapPalette } from '@/lib/map-style/palette';
+import type { MapPalette } from '@/lib/theme/map-palette';
 import {
   createHouseNumberLayer,
   createPrecinctLineLayers,

@@ -1,5 +1,5 @@
 import { BOLD_FONT, interpolateByZoom, type MapLayer, matchClasses, ROUND_LINE } from '@/lib/map-style/layer';
-import { HEATMAP_STOPS, type MapPalette, OVERLAY_COLORS } from '@/lib/map-style/palette';
+import { HEATMAP_STOPS, type MapPalette, OVERLAY_COLORS } from '@/lib/theme/map-palette';
 
 const FEATURE_COLOR = ['get', 'color'];
 

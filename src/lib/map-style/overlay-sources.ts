@@ -8,7 +8,7 @@ import {
   EMPTY_COLLECTION,
   getPathMiddle,
 } from '@/lib/map-style/features';
-import { OVERLAY_COLORS } from '@/lib/map-style/palette';
+import { OVERLAY_COLORS } from '@/lib/theme/map-palette';
 import type { Coordinates } from '@/models/maps/coordinates';
 import { type MapShape, SHAPE_GEOMETRIES } from '@/models/maps/map-shape';
 import type { DraftShape, MapArea, MapPin, MapPosition } from '@/models/maps/overlays';

@@ -6,7 +6,7 @@ import {
   MEDIUM_FONT,
   ROUND_LINE,
 } from '@/lib/map-style/layer';
-import { type MapPalette, OVERLAY_COLORS } from '@/lib/map-style/palette';
+import { type MapPalette, OVERLAY_COLORS } from '@/lib/theme/map-palette';
 
 const ROAD_ZOOMS = [8, 13, 15, 17, 20];
 

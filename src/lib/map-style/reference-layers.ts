@@ -1,5 +1,5 @@
 import { BOLD_FONT, interpolateByZoom, type MapLayer, MEDIUM_FONT } from '@/lib/map-style/layer';
-import { type MapPalette, OVERLAY_COLORS } from '@/lib/map-style/palette';
+import { type MapPalette, OVERLAY_COLORS } from '@/lib/theme/map-palette';
 
 export const HOUSE_NUMBER_MIN_ZOOM = 16;
 export const KILOMETRE_MARKER_MIN_ZOOM = 10.5;

@@ -1,3 +1,5 @@
+import { statusColors } from '@/lib/theme/colors';
+
 const LIGHT_PALETTE = {
   land: '#F1F0EB',
   site: '#E9E7E4',
@@ -58,20 +60,20 @@ export const MAP_PALETTES = { light: LIGHT_PALETTE, dark: DARK_PALETTE };
 
 /** The same in both themes. */
 export const OVERLAY_COLORS = {
-  route: '#3B82F6',
+  route: statusColors.enRoute,
   routeCasing: '#1D4ED8',
   stalePosition: '#8A93A3',
-  incident: '#EF4444',
-  cordon: '#EF4444',
-  cordonLine: '#EF4444',
-  searchArea: '#F59E0B',
-  staging: '#8B5CF6',
+  incident: statusColors.incident,
+  cordon: statusColors.incident,
+  cordonLine: statusColors.incident,
+  searchArea: statusColors.searchArea,
+  staging: statusColors.staging,
   marker: '#0D9488',
   pin: '#475569',
-  radius: '#F59E0B',
-  sectorOpen: '#F59E0B',
-  sectorAssigned: '#3B82F6',
-  sectorSearched: '#22C55E',
+  radius: statusColors.searchArea,
+  sectorOpen: statusColors.searchArea,
+  sectorAssigned: statusColors.enRoute,
+  sectorSearched: statusColors.onScene,
   outline: '#FFFFFF',
 };
 

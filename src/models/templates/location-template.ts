@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+import { t } from '@/lib/i18n';
+import { normalizeText, splitNormalizedWords } from '@/lib/text/normalize-text';
+import { type AddressRef, addressRefSchema } from '@/models/addresses/address-ref';
+import { getBearingDifference, getDistanceMeters } from '@/models/maps/coordinates';
+import { MAX_SHAPE_LABEL_LENGTH } from '@/models/maps/map-shape';
+
+export const MAX_TEMPLATE_NAME_LENGTH = 100;
+export const MAX_TEMPLATE_NOTES_LENGTH = 10_000;
+export const MAX_STAGING_POSITION_COUNT = 50;
+
+const stagingPositionSchema = z.object({ label: z.string().trim().max(MAX_SHAPE_LABEL_LENGTH), lat: z.number(), lng: z.number() });
+
+export const templateFieldsSchema = z.object({
+  name: z
+    .string()
+    .trim()
+    .min(1, { error: () => t('templates.errors.nameMissing') })
+    .max(MAX_TEMPLATE_NAME_LENGTH),
+  address: z
+    .custom<AddressRef | null>()
+    .refine((address) => address !== null, { error: () => t('templates.errors.addressMissing') })
+    .pipe(addressRefSchema),
+  notes: z.string().trim().max(MAX_TEMPLATE_NOTES_LENGTH),
+  stagingPositions: z.array(stagingPositionSchema).max(MAX_STAGING_POSITION_COUNT),
+});
+
+export type StagingPosition = z.infer<typeof stagingPositionSchema>;
+/** The values of the form, before validation. */
+export type TemplateInput = z.input<typeof templateFieldsSchema>;
+export type TemplateFields = z.output<typeof templateFieldsSchema>;
+
+export interface LocationTemplate extends TemplateFields {
+  id: string;
+}
+
+/** Tells a namesake in another town from the same address in another data source. */
+const SAME_ADDRESS_RADIUS_METERS = 300;
+const SAME_PLACE_RADIUS_METERS = 50;
+
+function isSameLocation(first: AddressRef, second: AddressRef): boolean {
+  const distanceMeters = getDistanceMeters(first, second);
+  if (first.kind === 'address' && second.kind === 'address') {
+    const getKey = ({ street, houseNumber }: AddressRef) => splitNormalizedWords(`${street} ${houseNumber}`).join('');
+    return distanceMeters <= SAME_ADDRESS_RADIUS_METERS && getKey(first) === getKey(second);
+  }
+  const isOppositeCarriageway =
+    first.headingDegrees !== null && second.headingDegrees !== null && getBearingDifference(first.headingDegrees, second.headingDegrees) > 90;
+  return distanceMeters <= SAME_PLACE_RADIUS_METERS && !isOppositeCarriageway;
+}
+
+/** Two addresses match by street and number, so that a neighbour never does. Other locations match within 50 m. */
+export function matchTemplate(templates: readonly LocationTemplate[], location: AddressRef): LocationTemplate | null {
+  const matches = templates
+    .filter(({ address }) => isSameLocation(address, location))
+    .sort((first, second) => getDistanceMeters(first.address, location) - getDistanceMeters(second.address, location));
+  return matches[0] ?? null;
+}
+
+/** Keeps the templates whose name or address contains every word of `query`. */
+export function filterTemplates(templates: readonly LocationTemplate[], query: string): LocationTemplate[] {
+  const words = splitNormalizedWords(query);
+  return templates.filter(({ name, address }) => {
+    const text = normalizeText(`${name} ${address.label} ${address.district} ${address.city}`);
+    return words.every((word) => text.includes(word));
+  });
+}
