@@ -35,7 +35,11 @@ function generateMunichFiles(): SourceFile[] {
 
 const DEMO_PACKS = {
   // The fake network answers this URL with delays.
-  'demo-hamburg': { name: 'Hamburg (Demo)', realtimeUrl: 'https://realtime.invalid/demo.pb', generateFiles: generateHamburgFiles },
+  'demo-hamburg': {
+    name: 'Hamburg (Demo)',
+    realtimeUrl: 'https://realtime.invalid/demo.pb',
+    generateFiles: generateHamburgFiles,
+  },
   'demo-munich': { name: 'München (Demo)', generateFiles: generateMunichFiles },
 };
 

@@ -132,7 +132,7 @@ export function generateTimetable(): GtfsTables {
       route_id: line.name,
       service_id: serviceId,
       trip_id: id,
-      trip_headsign: stops.at(-1),
+      trip_headsign: stops[stops.length - 1],
     })),
     stop_times: trips.flatMap(({ id, stops, startMinutes }) =>
       stops.map((name, index) => {

@@ -10,7 +10,11 @@ export const MAX_TEMPLATE_NAME_LENGTH = 100;
 export const MAX_TEMPLATE_NOTES_LENGTH = 10_000;
 export const MAX_STAGING_POSITION_COUNT = 50;
 
-const stagingPositionSchema = z.object({ label: z.string().trim().max(MAX_SHAPE_LABEL_LENGTH), lat: z.number(), lng: z.number() });
+const stagingPositionSchema = z.object({
+  label: z.string().trim().max(MAX_SHAPE_LABEL_LENGTH),
+  lat: z.number(),
+  lng: z.number(),
+});
 
 export const templateFieldsSchema = z.object({
   name: z
@@ -46,7 +50,9 @@ function isSameLocation(first: AddressRef, second: AddressRef): boolean {
     return distanceMeters <= SAME_ADDRESS_RADIUS_METERS && getKey(first) === getKey(second);
   }
   const isOppositeCarriageway =
-    first.headingDegrees !== null && second.headingDegrees !== null && getBearingDifference(first.headingDegrees, second.headingDegrees) > 90;
+    first.headingDegrees !== null &&
+    second.headingDegrees !== null &&
+    getBearingDifference(first.headingDegrees, second.headingDegrees) > 90;
   return distanceMeters <= SAME_PLACE_RADIUS_METERS && !isOppositeCarriageway;
 }
 

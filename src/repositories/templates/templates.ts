@@ -10,9 +10,14 @@ interface TemplateRow {
 }
 
 export async function findTemplates(database: SqlReader): Promise<LocationTemplate[]> {
-  const rows = await database.runQuery<TemplateRow>('SELECT id, name, address_json AS addressJson, notes FROM location_templates');
+  const rows = await database.runQuery<TemplateRow>(
+    'SELECT id, name, address_json AS addressJson, notes FROM location_templates',
+  );
   const templates = new Map<string | null, LocationTemplate>(
-    rows.map(({ addressJson, ...fields }) => [fields.id, { ...fields, address: JSON.parse(addressJson), stagingPositions: [] }]),
+    rows.map(({ addressJson, ...fields }) => [
+      fields.id,
+      { ...fields, address: JSON.parse(addressJson), stagingPositions: [] },
+    ]),
   );
   for (const { templateId, label, points } of await findTemplateShapes(database)) {
     templates.get(templateId)?.stagingPositions.push({ label, ...points[0] });
@@ -21,7 +26,10 @@ export async function findTemplates(database: SqlReader): Promise<LocationTempla
 }
 
 /** Writes the template's own row; its staging positions are rows of `map_shapes`. */
-export async function saveTemplateRow(database: SqlExecutor, { id, name, address, notes }: LocationTemplate): Promise<void> {
+export async function saveTemplateRow(
+  database: SqlExecutor,
+  { id, name, address, notes }: LocationTemplate,
+): Promise<void> {
   await database.runStatement(
     `INSERT INTO location_templates (id, name, address_json, notes) VALUES (?, ?, ?, ?)
      ON CONFLICT (id) DO UPDATE SET name = excluded.name, address_json = excluded.address_json, notes = excluded.notes`,

@@ -2,7 +2,12 @@ import type { SqlExecutor } from '@/api/database';
 import { normalizeText } from '@/lib/text/normalize-text';
 import type { AddressRef } from '@/models/addresses/address-ref';
 import { createMapShape, type MapShape } from '@/models/maps/map-shape';
-import { type LocationTemplate, matchTemplate, templateFieldsSchema, type TemplateInput } from '@/models/templates/location-template';
+import {
+  type LocationTemplate,
+  matchTemplate,
+  templateFieldsSchema,
+  type TemplateInput,
+} from '@/models/templates/location-template';
 import { deleteTemplateShapes, saveShape } from '@/repositories/maps/shapes';
 import { deleteTemplateRow, findTemplates, saveTemplateRow } from '@/repositories/templates/templates';
 import type { ServiceContext } from '@/services/service-context';
@@ -15,21 +20,36 @@ export interface TemplateServices {
   saveTemplate(input: TemplateInput, id?: string): Promise<LocationTemplate>;
   deleteTemplate(id: string): Promise<void>;
   /** Gives the operation its own copies, which later changes to `template` do not affect. */
-  copyStagingPositions(transaction: SqlExecutor, template: LocationTemplate, operationId: string, createdAt: string): Promise<void>;
+  copyStagingPositions(
+    transaction: SqlExecutor,
+    template: LocationTemplate,
+    operationId: string,
+    createdAt: string,
+  ): Promise<void>;
 }
 
 type ShapeOrigin = Pick<MapShape, 'createdAt'> & Partial<Pick<MapShape, 'operationId' | 'templateId'>>;
 
 export function createTemplateServices({ database, clock, random }: ServiceContext): TemplateServices {
-  async function insertStagingShapes(transaction: SqlExecutor, template: LocationTemplate, origin: ShapeOrigin): Promise<void> {
+  async function insertStagingShapes(
+    transaction: SqlExecutor,
+    template: LocationTemplate,
+    origin: ShapeOrigin,
+  ): Promise<void> {
     for (const { label, ...point } of template.stagingPositions) {
-      await saveShape(transaction, createMapShape({ ...origin, id: random.createId(), kind: 'staging', label, points: [point] }));
+      await saveShape(
+        transaction,
+        createMapShape({ ...origin, id: random.createId(), kind: 'staging', label, points: [point] }),
+      );
     }
   }
 
   return {
     async getTemplates() {
-      const entries = (await findTemplates(database)).map((template) => ({ template, key: normalizeText(template.name) }));
+      const entries = (await findTemplates(database)).map((template) => ({
+        template,
+        key: normalizeText(template.name),
+      }));
       return entries.sort((first, second) => (first.key < second.key ? -1 : 1)).map(({ template }) => template);
     },
     findTemplateAt: async (location) => matchTemplate(await findTemplates(database), location),
@@ -43,6 +63,7 @@ export function createTemplateServices({ database, clock, random }: ServiceConte
       return template;
     },
     deleteTemplate: (id) => deleteTemplateRow(database, id),
-    copyStagingPositions: (transaction, template, operationId, createdAt) => insertStagingShapes(transaction, template, { operationId, createdAt }),
+    copyStagingPositions: (transaction, template, operationId, createdAt) =>
+      insertStagingShapes(transaction, template, { operationId, createdAt }),
   };
 }
