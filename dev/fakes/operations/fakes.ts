@@ -1,3 +1,9 @@
 import type { OperationDependencies } from '@/api/operations/dependencies';
 
-export type OperationFakes = OperationDependencies;
+import type { FakeAudioRecorder } from './audio';
+import type { FakeLocationProvider } from './location-provider';
+
+export interface OperationFakes extends OperationDependencies {
+  locationProvider: FakeLocationProvider;
+  audioRecorder: FakeAudioRecorder;
+}

@@ -1,6 +1,11 @@
 import type { FakeContext } from '../fake-context';
 import type { OperationFakes } from './fakes';
+import { FIX_INTERVAL_MS } from './simulate-drive';
+import { createTestOperationFakes } from './test';
 
+/** Delivers a fix every second, like a phone. */
 export function createPreviewOperationFakes(context: FakeContext): OperationFakes {
-  return {};
+  const fakes = createTestOperationFakes(context);
+  setInterval(fakes.locationProvider.emitNextFix, FIX_INTERVAL_MS);
+  return fakes;
 }

@@ -1,6 +1,9 @@
 import type { SharedDependencies } from '@/api/dependencies';
 import type { OperationDependencies } from '@/api/operations/dependencies';
 
+import { audioPlayer, createAudioRecorder } from './audio';
+import { locationProvider } from './location-provider';
+
 export function createOperationAdapters(shared: SharedDependencies): OperationDependencies {
-  return {};
+  return { locationProvider, audioRecorder: createAudioRecorder(shared.settingsStorage), audioPlayer };
 }

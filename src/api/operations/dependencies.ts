@@ -1,1 +1,8 @@
-export type OperationDependencies = object;
+import type { AudioPlayer, AudioRecorder } from './audio';
+import type { LocationProvider } from './location-provider';
+
+export interface OperationDependencies {
+  locationProvider: LocationProvider;
+  audioRecorder: AudioRecorder;
+  audioPlayer: AudioPlayer;
+}

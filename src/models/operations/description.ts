@@ -51,3 +51,36 @@ export const EMPTY_DESCRIPTION: DescriptionContent = { text: '', attributes: {} 
 export function isSameSubject(first: SubjectRef, second: SubjectRef): boolean {
   return first.kind === second.kind && first.number === second.number;
 }
+
+export function getLatestVersion(subject: DescriptionSubject): DescriptionVersion {
+  return subject.versions[subject.versions.length - 1];
+}
+
+/** Trims all text, drops empty values and orders the attributes, so that equal contents have equal JSON. */
+export function normalizeDescription(kind: SubjectKind, content: DescriptionContent): DescriptionContent {
+  const attributes: DescriptionAttributes = {};
+  for (const key of ATTRIBUTE_KEYS[kind]) {
+    const values = (content.attributes[key] ?? []).map((value) => value.trim()).filter(Boolean);
+    if (values.length > 0) {
+      attributes[key] = values;
+    }
+  }
+  return { text: content.text.trim(), attributes };
+}
+
+export function isSameDescription(kind: SubjectKind, first: DescriptionContent, second: DescriptionContent): boolean {
+  return JSON.stringify(normalizeDescription(kind, first)) === JSON.stringify(normalizeDescription(kind, second));
+}
+
+/** Adds or removes `value`. With `isExclusive`, it replaces the other values of `key`. */
+export function toggleAttribute(
+  content: DescriptionContent,
+  key: AttributeKey,
+  value: string,
+  isExclusive: boolean,
+): DescriptionContent {
+  const values = content.attributes[key] ?? [];
+  const keptValues = isExclusive ? [] : values;
+  const toggled = values.includes(value) ? values.filter((other) => other !== value) : [...keptValues, value];
+  return { ...content, attributes: { ...content.attributes, [key]: toggled } };
+}

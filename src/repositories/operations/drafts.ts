@@ -1,7 +1,7 @@
 import type { SqlExecutor, SqlReader } from '@/api/database';
+import type { OperationDrafts } from '@/models/operations/drafts';
 
-/** Returns the unsaved input of an operation by key. */
-export async function findDrafts(reader: SqlReader, operationId: string): Promise<Record<string, unknown>> {
+export async function findDrafts(reader: SqlReader, operationId: string): Promise<OperationDrafts> {
   const rows = await reader.runQuery<{ key: string; value: string }>(
     'SELECT key, value_json AS value FROM operation_drafts WHERE operation_id = ?',
     [operationId],
@@ -21,6 +21,10 @@ export async function upsertDraft(
      SELECT id, ?, ? FROM operations WHERE id = ? AND status <> 'closed'`,
     [key, JSON.stringify(value), operationId],
   );
+}
+
+export async function deleteDraft(executor: SqlExecutor, operationId: string, key: string): Promise<void> {
+  await executor.runStatement('DELETE FROM operation_drafts WHERE operation_id = ? AND key = ?', [operationId, key]);
 }
 
 export async function deleteDrafts(executor: SqlExecutor, operationId: string): Promise<void> {

@@ -144,3 +144,7 @@ export async function updateTracking(
 export async function deleteOperation(executor: SqlExecutor, operationId: string): Promise<void> {
   await executor.runStatement('DELETE FROM operations WHERE id = ?', [operationId]);
 }
+
+export async function clearTracking(executor: SqlExecutor, operationId: string): Promise<void> {
+  await executor.runStatement('UPDATE operations SET tracker_json = NULL WHERE id = ?', [operationId]);
+}

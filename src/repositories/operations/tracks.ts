@@ -16,14 +16,14 @@ export async function insertTrackPoints(
   );
 }
 
-/** Returns the points after `afterMs`, oldest first. The phase follows from the arrival time, which an undo can change. */
-export function findTrackPoints(reader: SqlReader, operationId: string, afterMs = 0): Promise<TrackPoint[]> {
+/** Returns the points, oldest first. The phase follows from the arrival time, which an undo can change. */
+export function findTrackPoints(reader: SqlReader, operationId: string): Promise<TrackPoint[]> {
   return reader.runQuery<TrackPoint>(
     `SELECT timestamp_ms AS timestampMs, lat, lng, accuracy_meters AS accuracyMeters, speed_kmh AS speedKmh,
        iif(timestamp_ms >= (SELECT round(unixepoch(arrived_at, 'subsec') * 1000) FROM operations WHERE id = ?),
          'onScene', 'approach') AS phase
-     FROM track_points WHERE operation_id = ? AND timestamp_ms > ? ORDER BY timestamp_ms`,
-    [operationId, operationId, afterMs],
+     FROM track_points WHERE operation_id = ? ORDER BY timestamp_ms`,
+    [operationId, operationId],
   );
 }
 

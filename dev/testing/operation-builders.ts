@@ -1,0 +1,38 @@
+import { startOperation } from '@/models/operations/lifecycle';
+import type { LocationFix } from '@/models/operations/location-fix';
+import type { Operation } from '@/models/operations/operation';
+
+import { DEMO_ADDRESSES, DEMO_START_POSITION } from '../demo-region/locations';
+
+const STARTED_AT = '2027-01-10T09:00:00.000Z';
+
+/** Returns an operation en route to Hauptstraße 12. `insertOperation` stores it. */
+export function buildOperation(fields: Partial<Operation> = {}): Operation {
+  const startedAt = fields.startedAt ?? STARTED_AT;
+  const draft = { id: 'operation-1', createdAt: startedAt, address: DEMO_ADDRESSES.hauptstrasse12, templateId: null };
+  return { ...startOperation({ ...draft, status: 'draft' }, startedAt), ...fields };
+}
+
+/** Returns an operation that arrived after 5 minutes and ended after 45. */
+export function buildClosedOperation(fields: Partial<Operation> = {}): Operation {
+  const startedAtMs = Date.parse(fields.startedAt ?? STARTED_AT);
+  return buildOperation({
+    status: 'closed',
+    arrivedAt: new Date(startedAtMs + 5 * 60_000).toISOString(),
+    arrivalMode: 'manual',
+    endedAt: new Date(startedAtMs + 45 * 60_000).toISOString(),
+    ...fields,
+  });
+}
+
+/** Returns an accurate fix that stands still at the demo start position, `seconds` after the operation's start. */
+export function buildFix({ seconds = 0, ...fields }: Partial<LocationFix> & { seconds?: number } = {}): LocationFix {
+  return {
+    ...DEMO_START_POSITION,
+    timestampMs: Date.parse(STARTED_AT) + seconds * 1000,
+    accuracyMeters: 5,
+    speedKmh: 0,
+    headingDegrees: null,
+    ...fields,
+  };
+}

@@ -1,0 +1,46 @@
+import type { Page } from '@playwright/test';
+
+import { DEMO_ADDRESSES } from '../../dev/demo-region/locations';
+import type { AddressRef } from '../../src/models/addresses/address-ref';
+import type { Coordinates } from '../../src/models/maps/coordinates';
+import { expect, fillField, openRoute, openTab, pressButton } from './app';
+
+/** Starts an operation without the search, opens its screen and returns its id. */
+export async function startOperation(page: Page, address: AddressRef = DEMO_ADDRESSES.hauptstrasse12) {
+  const { id } = await page.evaluate(
+    (scene) => window.preview.services.operations.startOperation({ address: scene }),
+    address,
+  );
+  await openRoute(page, '/operations/active');
+  await expect(page.getByRole('tab', { name: 'Kräfte' })).toBeVisible();
+  return id;
+}
+
+/** Ends the operation on its screen, which leads to its log. */
+export async function endOperation(page: Page) {
+  await pressButton(page, 'Einsatz beenden');
+  await page.getByRole('dialog').getByRole('button', { name: 'Einsatz beenden' }).click();
+  await page.waitForURL(/\/log$/);
+}
+
+/** Drives along `path` at once. Each fix advances the clock by a second. */
+export async function driveAlong(page: Page, path: Coordinates[], speedKmh = 50) {
+  await page.evaluate(([points, speed]) => window.preview.fakes.locationProvider.drive(points, speed), [
+    path,
+    speedKmh,
+  ] as const);
+}
+
+export async function addVehicle(page: Page, callSign: string) {
+  await pressButton(page, 'Fahrzeug hinzufügen');
+  await fillField(page, 'Funkrufname', callSign);
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('button', { name: new RegExp(`${callSign} Noch kein Auftrag`) })).toBeVisible();
+}
+
+export async function saveDescription(page: Page, text: string) {
+  await openTab(page, 'Täter');
+  await fillField(page, 'Beschreibung', text);
+  await pressButton(page, 'Beschreibung speichern');
+  await expect(page.getByRole('button', { name: 'Beschreibung speichern' })).toBeDisabled();
+}

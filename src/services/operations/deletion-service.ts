@@ -1,0 +1,60 @@
+import { deleteAddenda } from '@/repositories/operations/addenda';
+import { deleteVersions } from '@/repositories/operations/descriptions';
+import { deleteDrafts } from '@/repositories/operations/drafts';
+import { deleteOperation, findOperationState } from '@/repositories/operations/operations';
+import type { AddressServices } from '@/services/addresses';
+import type { ServiceContext } from '@/services/service-context';
+
+import { getAudioDirectory, getOperationDirectory } from './operation-files';
+import { type OperationParts, releaseActiveOperation } from './operation-parts';
+
+export interface DeletionService {
+  /** Deletes an active or closed operation with all its rows and files. */
+  deleteOperation(operationId: string): Promise<void>;
+  /** Deletes the descriptions, audio, notes, addenda and drafts of an operation, and keeps its times. */
+  deletePersonalData(operationId: string): Promise<void>;
+}
+
+export function createDeletionService(
+  { database, fileStore }: ServiceContext & { addresses: AddressServices },
+  parts: OperationParts,
+): DeletionService {
+  const { writer, recorder, drafts } = parts;
+  const isActive = (operationId: string) => writer.activeStore.getState().operation?.id === operationId;
+
+  // Deleted content stays in the write-ahead log until it is truncated.
+  async function truncateWriteAheadLog(): Promise<void> {
+    await database.runQuery('PRAGMA wal_checkpoint(TRUNCATE)');
+  }
+
+  return {
+    async deleteOperation(operationId) {
+      const state = await findOperationState(database, operationId);
+      if (state === null) {
+        return;
+      }
+      await deleteOperation(database, operationId);
+      if (isActive(operationId)) {
+        await releaseActiveOperation(parts);
+        await recorder.discardRecording();
+      }
+      await fileStore.deletePath(getOperationDirectory(operationId));
+      await truncateWriteAheadLog();
+    },
+
+    async deletePersonalData(operationId) {
+      await writer.runNoteWrite(operationId, async ({ transaction, operation, saveOperation }) => {
+        await deleteVersions(transaction, operationId);
+        await deleteAddenda(transaction, operationId);
+        await deleteDrafts(transaction, operationId);
+        await saveOperation({ ...operation, notes: '' });
+      });
+      if (isActive(operationId)) {
+        drafts.resetDrafts(operationId);
+        await recorder.discardRecording();
+      }
+      await fileStore.deletePath(getAudioDirectory(operationId));
+      await truncateWriteAheadLog();
+    },
+  };
+}
