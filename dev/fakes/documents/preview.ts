@@ -65,6 +65,7 @@ export function createPreviewDocumentFakes(context: FakeContext): DocumentFakes 
     imageConverter,
     photoPicker: {
       pickPhotos: async () => Promise.all((await chooseImageFiles()).map(toPickedPhoto)),
+      getCameraPermission: async () => context.conditions.getState().cameraPermission,
       requestCameraPermission: () => requestFakeCameraPermission(context),
       async capturePhoto() {
         return [

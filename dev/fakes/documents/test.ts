@@ -15,6 +15,7 @@ export function createTestDocumentFakes(context: FakeContext): DocumentFakes {
     },
     photoPicker: {
       pickPhotos: async () => [],
+      getCameraPermission: async () => context.conditions.getState().cameraPermission,
       requestCameraPermission: () => requestFakeCameraPermission(context),
       capturePhoto: async () => [{ uri: 'cache:///camera.jpg', exif: {} }],
       getPendingPhotos: async () => [],

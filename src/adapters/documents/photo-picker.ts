@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import {
+  getCameraPermissionsAsync,
   getPendingResultAsync,
   type ImagePickerOptions,
   type ImagePickerResult,
@@ -29,6 +30,7 @@ export const photoPicker: PhotoPicker = {
     });
     return toPickedPhotos(result);
   },
+  getCameraPermission: async () => (await getCameraPermissionsAsync()).status,
   requestCameraPermission: async () => (await requestCameraPermissionsAsync()).granted,
   capturePhoto: async () => toPickedPhotos(await launchCameraAsync(PICKER_OPTIONS)),
   async getPendingPhotos() {

@@ -1,3 +1,4 @@
+import type { PermissionStatus } from '@/api/device';
 import type { FontWeight } from '@/models/documents/pdf/page';
 import type { ImageSize, JpegOptions } from '@/models/documents/photo-folder';
 
@@ -23,6 +24,8 @@ export interface PickedPhoto {
 export interface PhotoPicker {
   /** Resolves with the photos in the order of selection. */
   pickPhotos(maxCount: number): Promise<PickedPhoto[]>;
+  /** Shows no dialog. */
+  getCameraPermission(): Promise<PermissionStatus>;
   /** Asks for the camera permission if needed, and resolves with whether it is granted. */
   requestCameraPermission(): Promise<boolean>;
   /** Saves nothing to the gallery. */
