@@ -2,7 +2,8 @@ import { createHash } from 'node:crypto';
 
 import Sqlite, { type Database } from 'better-sqlite3-multiple-ciphers';
 
-import { type Bounds, getBoundsAround, isInsideBounds } from '@/models/maps/coordinates';
+import { isInsideBounds } from '@/models/maps/coordinates';
+import { addMargin, PACK_MARGIN_METERS } from '@/models/regions/pack-bounds';
 import { getChecksumChunks } from '@/models/regions/pack-file';
 import { PACK_APPLICATION_ID, PACK_FORMAT_VERSION, type PackInfo, packInfoSchema } from '@/models/regions/pack-info';
 import { PACK_SCHEMA } from '@/repositories/regions/pack-schema';
@@ -28,19 +29,10 @@ export interface BuildOptions {
   reportProgress?: (message: string) => void;
 }
 
-/** Stops and kilometre points this far outside the region still serve locations at its edge. */
-const MARGIN_METERS = 1200;
-
-function addMargin({ south, west, north, east }: Bounds): Bounds {
-  const southWest = getBoundsAround({ lat: south, lng: west }, MARGIN_METERS);
-  const northEast = getBoundsAround({ lat: north, lng: east }, MARGIN_METERS);
-  return { south: southWest.south, west: southWest.west, north: northEast.north, east: northEast.east };
-}
-
 function writeTables(database: Database, info: PackInfo, options: BuildOptions): void {
   const { sources, realtimeUrl = null, reportProgress = () => {} } = options;
   const { osm, officialAddresses = [], precincts = [], kilometrePoints = [], timetable } = sources;
-  const bounds = addMargin(info.bounds);
+  const bounds = addMargin(info.bounds, PACK_MARGIN_METERS);
   database.exec(PACK_SCHEMA);
   database.prepare('INSERT INTO pack_info VALUES (?)').run(JSON.stringify(info));
 

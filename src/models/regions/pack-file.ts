@@ -11,20 +11,11 @@ export const CHECKSUM_CHUNK_BYTES = 4 * 1024 * 1024;
 
 export type HeaderProblem = 'notAPack' | 'formatTooOld' | 'formatTooNew' | 'truncated' | 'corrupt' | 'tooLarge';
 
-export interface ByteRange {
-  offset: number;
-  length: number;
-}
-
 // Offsets in the database header: https://sqlite.org/fileformat.html#the_database_header
 const PAGE_SIZE_OFFSET = 16;
 const PAGE_COUNT_OFFSET = 28;
 const USER_VERSION_OFFSET = 60;
 const APPLICATION_ID_OFFSET = 68;
-
-export function getFormatVersion(header: Uint8Array): number {
-  return new DataView(header.buffer, header.byteOffset).getInt32(USER_VERSION_OFFSET);
-}
 
 /** Checks what the first `HEADER_BYTES` of a file and its size reveal. */
 export function findHeaderProblem(header: Uint8Array, fileSizeBytes: number): HeaderProblem | null {
@@ -32,7 +23,7 @@ export function findHeaderProblem(header: Uint8Array, fileSizeBytes: number): He
   if (header.length < HEADER_BYTES || view.getInt32(APPLICATION_ID_OFFSET) !== PACK_APPLICATION_ID) {
     return 'notAPack';
   }
-  const formatVersion = getFormatVersion(header);
+  const formatVersion = view.getInt32(USER_VERSION_OFFSET);
   if (formatVersion !== PACK_FORMAT_VERSION) {
     return formatVersion < PACK_FORMAT_VERSION ? 'formatTooOld' : 'formatTooNew';
   }
@@ -43,7 +34,7 @@ export function findHeaderProblem(header: Uint8Array, fileSizeBytes: number): He
   return fileSizeBytes > MAX_PACK_BYTES ? 'tooLarge' : null;
 }
 
-export function getChecksumChunks(databaseSizeBytes: number): ByteRange[] {
+export function getChecksumChunks(databaseSizeBytes: number): { offset: number; length: number }[] {
   return Array.from({ length: Math.ceil(databaseSizeBytes / CHECKSUM_CHUNK_BYTES) }, (_, index) => {
     const offset = index * CHECKSUM_CHUNK_BYTES;
     return { offset, length: Math.min(CHECKSUM_CHUNK_BYTES, databaseSizeBytes - offset) };

@@ -1,0 +1,21 @@
+import type { Page } from '@playwright/test';
+
+/** Installs a pack file, such as "dev/public/packs/demo-munich.sqlite", beside the installed ones. */
+export async function installPackFile(page: Page, filePath: string) {
+  await page.route('**/pack-under-test', (route) => route.fulfill({ path: filePath }), { times: 1 });
+  await page.evaluate(async () => {
+    const { fakes, services } = window.preview;
+    const response = await fetch('/pack-under-test');
+    await fakes.fileStore.writeBytes('temporary/pack-under-test', new Uint8Array(await response.arrayBuffer()));
+    await services.regions.installPackFile('temporary/pack-under-test');
+  });
+}
+
+export async function removeAllPacks(page: Page) {
+  await page.evaluate(async () => {
+    const { regions } = window.preview.services;
+    for (const { id } of await regions.listInstalledPacks()) {
+      await regions.deletePack(id);
+    }
+  });
+}
