@@ -12,7 +12,9 @@ export async function installDemoPack(app: FakeApp): Promise<void> {
 
 function waitForStartup({ services }: FakeApp): Promise<void> {
   const { store } = services.startup;
-  return new Promise((resolve) => (store.getState().status === 'opening' ? store.subscribe(() => resolve()) : resolve()));
+  return new Promise((resolve) =>
+    store.getState().status === 'opening' ? store.subscribe(() => resolve()) : resolve(),
+  );
 }
 
 /** Installs the demo pack on the first visit, and again when the builder has changed it. A removed pack stays removed. */

@@ -21,7 +21,11 @@ export function RegionSection({ app }: SectionProps) {
 
   return (
     <PanelSection title="Region packs">
-      <PanelButton app={app} label="Remove the demo pack" action={() => app.services.regions.deletePack(DEMO_PACK_ID)} />
+      <PanelButton
+        app={app}
+        label="Remove the demo pack"
+        action={() => app.services.regions.deletePack(DEMO_PACK_ID)}
+      />
       <PanelButton app={app} label="Install the demo pack" action={() => installDemoPack(app)} />
       <label>
         Load a pack file

@@ -14,7 +14,11 @@ export function getEscapeWindowEndMs(offenceMs: number, nowMs: number): number {
 }
 
 /** Keeps each trip once, at the nearest stop that a runner reaches in time. `stops` start with the nearest. */
-export function selectReachableDepartures(stops: NearbyStop[], departures: Departure[], offenceMs: number): Departure[] {
+export function selectReachableDepartures(
+  stops: NearbyStop[],
+  departures: Departure[],
+  offenceMs: number,
+): Departure[] {
   const departuresByTrip = new Map<string, Departure>();
   for (const stop of stops) {
     const earliestMs = offenceMs + (stop.distanceMeters / RUNNING_METERS_PER_SECOND) * 1000;

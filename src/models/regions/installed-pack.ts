@@ -4,7 +4,7 @@ import { PACK_FORMAT_VERSION, type PackInfo } from '@/models/regions/pack-info';
 import type { TimetableInfo } from '@/models/regions/timetable';
 
 /** Holds only packs, which can be downloaded again and contain no personal data. */
-export const PACK_DIRECTORY = 'packs';
+export const PACK_DIRECTORY = 'regions';
 
 export interface InstalledPack {
   id: string;

@@ -2,7 +2,12 @@ import { type DestinationName, DESTINATIONS, MOTORWAY_DESTINATIONS } from '@/dat
 import { t } from '@/lib/i18n';
 import { getEditDistance } from '@/lib/text/edit-distance';
 import { splitNormalizedWords } from '@/lib/text/normalize-text';
-import { type Coordinates, getBearingDegrees, getBearingDifference, getDistanceMeters } from '@/models/maps/coordinates';
+import {
+  type Coordinates,
+  getBearingDegrees,
+  getBearingDifference,
+  getDistanceMeters,
+} from '@/models/maps/coordinates';
 import type { MotorwaySection } from '@/models/regions/motorway';
 
 /** A bearing nearer to a right angle than this says nothing about the carriageway. */
@@ -28,7 +33,8 @@ function getDestinationsAhead(section: MotorwaySection): DestinationName[] {
   const [point] = section.path;
   const legs = names.slice(1).map((name, index) => {
     const [start, end] = [getCentre(names[index]), getCentre(name)];
-    const detourMeters = getDistanceMeters(start, point) + getDistanceMeters(point, end) - getDistanceMeters(start, end);
+    const detourMeters =
+      getDistanceMeters(start, point) + getDistanceMeters(point, end) - getDistanceMeters(start, end);
     return { index, detourMeters, bearingDegrees: getBearingDegrees(start, end) };
   });
   const [leg] = legs.sort((first, second) => first.detourMeters - second.detourMeters);

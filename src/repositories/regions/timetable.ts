@@ -22,7 +22,11 @@ export async function readTimetableInfo(pack: SqlReader): Promise<TimetableInfo 
 }
 
 /** Returns the stops where passengers can board, the nearest first. */
-export async function findNearbyStops(pack: SqlReader, point: Coordinates, radiusMeters: number): Promise<NearbyStop[]> {
+export async function findNearbyStops(
+  pack: SqlReader,
+  point: Coordinates,
+  radiusMeters: number,
+): Promise<NearbyStop[]> {
   const { south, west, north, east } = getBoundsAround(point, radiusMeters);
   const stops = await pack.runQuery<Omit<NearbyStop, 'distanceMeters'>>(
     `SELECT id, name, lat, lng FROM transit_stops WHERE lat BETWEEN ? AND ? AND lng BETWEEN ? AND ?

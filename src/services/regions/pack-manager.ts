@@ -14,8 +14,7 @@ import { verifyPackFile } from './pack-files';
 import type { PackRegistry } from './pack-registry';
 
 export type PackTask =
-  | { phase: 'downloading' | 'verifying'; percent: number; cancel?(): void }
-  | { phase: 'failed'; message: string };
+  { phase: 'downloading' | 'verifying'; percent: number; cancel?(): void } | { phase: 'failed'; message: string };
 
 /** The key of the task that imports a file; no pack id contains a colon. */
 export const IMPORT_TASK_KEY = ':import';
@@ -126,7 +125,12 @@ export function createPackManager(context: ServiceContext, registry: PackRegistr
           return null;
         }
       }),
-    installPackFile: (path) => installFile(path, async () => undefined, () => undefined),
+    installPackFile: (path) =>
+      installFile(
+        path,
+        async () => undefined,
+        () => undefined,
+      ),
     async deletePack(id) {
       await registry.deletePack(id);
       taskStore.setState({ [id]: undefined });

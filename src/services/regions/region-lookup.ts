@@ -1,6 +1,12 @@
 import type { OpenPack } from '@/api/regions/open-pack';
 import type { AddressRef } from '@/models/addresses/address-ref';
-import { type Bounds, type Coordinates, doBoundsOverlap, getBoundsAround, getDistanceMeters } from '@/models/maps/coordinates';
+import {
+  type Bounds,
+  type Coordinates,
+  doBoundsOverlap,
+  getBoundsAround,
+  getDistanceMeters,
+} from '@/models/maps/coordinates';
 import { type KilometreMarker, parseMotorwayName } from '@/models/regions/motorway';
 import {
   describeMarker,
