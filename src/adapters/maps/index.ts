@@ -1,6 +1,6 @@
-import type { SharedDependencies } from '@/api/dependencies';
 import type { MapDependencies } from '@/api/maps/dependencies';
 
-export function createMapAdapters(shared: SharedDependencies): MapDependencies {
-  return {};
+/** The app names no POI provider, so a release finds POIs in packs only. */
+export function createMapAdapters(): MapDependencies {
+  return { onlinePoiSource: null };
 }

@@ -20,7 +20,8 @@ export interface MapViewProps {
   layers: MapLayer[];
   /** A source is sent to the renderer again only when its object changes. */
   sources: Record<MapSourceId, FeatureCollection>;
-  /** The view moves whenever the values change. Null leaves the camera to the user. */
+  initialCamera: CameraPosition;
+  /** The view moves whenever this object or `insets` changes. Null leaves the camera to the user. */
   camera: CameraPosition | null;
   insets: MapInsets;
   isInteractive: boolean;

@@ -1,4 +1,4 @@
-import { BOLD_FONT, interpolateByZoom, type MapLayer, MEDIUM_FONT } from '@/lib/map-style/layer';
+import { BOLD_FONT, interpolateByZoom, type MapLayer, matchClasses, MEDIUM_FONT } from '@/lib/map-style/layer';
 import { type MapPalette, OVERLAY_COLORS } from '@/lib/theme/map-palette';
 
 export const HOUSE_NUMBER_MIN_ZOOM = 16;
@@ -44,20 +44,18 @@ export function createReferenceLabelLayers(palette: MapPalette): MapLayer[] {
   } as const;
   const precinctText = { 'text-field': ['get', 'name'], 'text-font': BOLD_FONT };
   return [
-    { ...precinctLabel, id: 'precinct-labels', minzoom: 9, maxzoom: 13, layout: { ...precinctText, 'text-size': 13 } },
+    { ...precinctLabel, id: 'precinct-labels', filter: matchClasses('name'), minzoom: 9, maxzoom: 15, layout: { ...precinctText, 'text-size': 13 } },
     {
-      // Outer rings run clockwise, so the offset puts each name on its own side of the boundary.
       ...precinctLabel,
       id: 'precinct-boundary-labels',
-      minzoom: 13,
+      filter: matchClasses('boundary'), minzoom: 14,
       layout: {
         ...precinctText,
         'text-size': 11,
         'symbol-placement': 'line',
-        'symbol-spacing': 320,
+        'symbol-spacing': 420,
         'text-offset': [0, 1.1],
-        'text-padding': 0,
-        'text-keep-upright': false,
+        'text-padding': 24,
       },
     },
     {

@@ -1,6 +1,7 @@
 import type { Feature, Geometry } from 'geojson';
 import { PbfReader, PbfWriter } from 'pbf';
 
+import type { Bounds } from '@/models/maps/coordinates';
 import { type LngLat, readPath, writePath } from '@/models/maps/geometry-encoding';
 
 export const AREA_CLASSES = ['site', 'grass', 'forest', 'water', 'building'] as const;
@@ -46,6 +47,12 @@ export interface TileFeature {
 export type BaseFeature = Feature<Geometry, { class: FeatureClass; name?: string; isOneWay?: boolean }> & {
   id: number;
 };
+
+export interface BaseMap {
+  /** The extent of each pack in view. */
+  packBounds: Bounds[];
+  features: BaseFeature[];
+}
 
 export interface DetailLevel {
   name: 'street' | 'district' | 'city' | 'region';

@@ -8,9 +8,8 @@ export interface CameraPosition {
 /** Either a fixed position, or bounds to fit without zooming in beyond `maxZoom`. */
 export type CameraTarget = CameraPosition | { bounds: Bounds; maxZoom?: number };
 
-export interface Viewport {
+export interface Viewport extends CameraPosition {
   bounds: Bounds;
-  zoom: number;
 }
 
 export interface Size {
@@ -21,6 +20,9 @@ export interface Size {
 export const GERMANY_CAMERA: CameraPosition = { center: { lat: 51.2, lng: 10.4 }, zoom: 4.6 };
 /** Shows house numbers. */
 export const STREET_ZOOM = 16.6;
+export const MIN_ZOOM = 4;
+export const MAX_ZOOM = 19.5;
+export const CAMERA_ANIMATION_MS = 500;
 
 /** The width of the world in points at zoom 0, in Mapbox and MapLibre. */
 const WORLD_SIZE = 512;
@@ -52,6 +54,7 @@ export function getViewport({ center, zoom }: CameraPosition, size: Size): Viewp
   const halfHeight = (size.height / 2) * degreesPerPoint;
   const y = toMercator(center.lat);
   return {
+    center,
     zoom,
     bounds: {
       south: fromMercator(y - halfHeight),

@@ -1,16 +1,10 @@
 import type { OpenPack } from '@/api/regions/open-pack';
-import { type BaseFeature, decodeTile, DETAIL_LEVELS } from '@/models/maps/base-tile';
+import { type BaseFeature, type BaseMap, decodeTile, DETAIL_LEVELS } from '@/models/maps/base-tile';
 import { type Bounds, type Coordinates, doBoundsOverlap } from '@/models/maps/coordinates';
 import { fromLngLat } from '@/models/maps/geometry-encoding';
 import { getGridCells } from '@/models/maps/grid';
 import { intersectBounds, type TileWindow } from '@/models/maps/tile-window';
 import { findTiles } from '@/repositories/maps/pack-map';
-
-export interface BaseMap {
-  /** The extent of each pack in view. */
-  packBounds: Bounds[];
-  features: BaseFeature[];
-}
 
 export interface WaterFeatures {
   /** Each an outer ring followed by its holes. Parts of a large area overlap slightly. */

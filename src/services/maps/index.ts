@@ -1,12 +1,55 @@
-import type { ServiceContext } from '@/services/service-context';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { BaseMap } from '@/models/maps/base-tile';
+import type { Coordinates } from '@/models/maps/coordinates';
+import { createMapShape, type MapShape } from '@/models/maps/map-shape';
+import type { Poi, PoiKind } from '@/models/maps/poi';
+import type { TileWindow } from '@/models/maps/tile-window';
+import { deleteShape, findPermanentMarkers, saveShape } from '@/repositories/maps/shapes';
+import { createBaseMapLoader } from '@/services/maps/base-map';
+import { findPackPois, type PackPois } from '@/services/maps/nearby-pois';
+import { type OnlineResult, runOnlineLookup } from '@/services/online-lookup';
 import type { RegionServices } from '@/services/regions';
-import type { AddressServices } from '@/services/addresses';
-import type { TemplateServices } from '@/services/templates';
+import type { ServiceContext } from '@/services/service-context';
+import { createPersistedStore } from '@/stores/create-persisted-store';
 
-export type MapServices = object;
+export interface LayerSettings {
+  isSatellite: boolean;
+  showsHouseNumbers: boolean;
+  showsKilometreMarkers: boolean;
+  showsPrecincts: boolean;
+}
 
-export function createMapServices(
-  context: ServiceContext & { regions: RegionServices; addresses: AddressServices; templates: TemplateServices },
-): MapServices {
-  return {};
+/** A marker without an id is new. */
+export type MarkerInput = Pick<MapShape, 'label' | 'color' | 'points'> & Partial<Pick<MapShape, 'id'>>;
+
+export interface MapServices {
+  layerStore: StoreApi<LayerSettings>;
+  loadBaseMap(window: TileWindow): Promise<BaseMap>;
+  findPackPois(center: Coordinates, kind: PoiKind): Promise<PackPois>;
+  findOnlinePois(center: Coordinates, kind: PoiKind): Promise<OnlineResult<Poi[]>>;
+  getMarkers(): Promise<MapShape[]>;
+  saveMarker(input: MarkerInput): Promise<void>;
+  deleteMarker(id: string): Promise<void>;
+}
+
+export function createMapServices(context: ServiceContext & { regions: RegionServices }): MapServices {
+  const { database, regions, onlinePoiSource, random, clock } = context;
+  return {
+    layerStore: createPersistedStore<LayerSettings>(context.settingsStorage, 'map-layers', {
+      isSatellite: false,
+      showsHouseNumbers: true,
+      showsKilometreMarkers: true,
+      showsPrecincts: true,
+    }),
+    loadBaseMap: createBaseMapLoader(regions.getOpenPacks),
+    findPackPois: async (center, kind) => findPackPois(await regions.getOpenPacks(), center, kind),
+    findOnlinePois: ({ lat, lng }, kind) => runOnlineLookup(async () => onlinePoiSource?.findNearbyPois(lat, lng, kind) ?? []),
+    getMarkers: () => findPermanentMarkers(database),
+    async saveMarker({ id = random.createId(), label, color, points }) {
+      const createdAt = clock.getNow().toISOString();
+      await saveShape(database, createMapShape({ id, kind: 'marker', label, color, points, createdAt }));
+    },
+    deleteMarker: (id) => deleteShape(database, id),
+  };
 }
