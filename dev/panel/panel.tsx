@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 
 import type { FakeApp } from '../fake-app';
 import { DeviceSection } from './sections/device';
+import { MapSection } from './sections/maps';
 import { NavigationSection } from './sections/navigation';
 import { OperationSection } from './sections/operations';
 import { RegionSection } from './sections/regions';
@@ -20,6 +21,7 @@ export function mountPanel(app: FakeApp): void {
       <DeviceSection app={app} />
       <RegionSection app={app} />
       <NavigationSection app={app} />
+      <MapSection app={app} />
     </>,
   );
 }

@@ -39,7 +39,7 @@ export function createDeviceDependencies(): Dependencies {
     ...shared,
     ...createAddressAdapters(),
     ...createDocumentAdapters(),
-    ...createMapAdapters(shared),
+    ...createMapAdapters(),
     ...createNavigationAdapters(shared),
     ...createOperationAdapters(shared),
     ...createRegionAdapters(shared),

@@ -3,9 +3,10 @@ import { type MapPalette, OVERLAY_COLORS } from '@/lib/theme/map-palette';
 
 export const HOUSE_NUMBER_MIN_ZOOM = 16;
 export const KILOMETRE_MARKER_MIN_ZOOM = 10.5;
+export const PRECINCT_MIN_ZOOM = 9;
 
 export function createPrecinctLineLayers(palette: MapPalette): MapLayer[] {
-  const line = { type: 'line', source: 'precincts', minzoom: 8, layout: { 'line-join': 'round' } } as const;
+  const line = { type: 'line', source: 'precincts', minzoom: PRECINCT_MIN_ZOOM, layout: { 'line-join': 'round' } } as const;
   return [
     {
       ...line,
@@ -44,7 +45,7 @@ export function createReferenceLabelLayers(palette: MapPalette): MapLayer[] {
   } as const;
   const precinctText = { 'text-field': ['get', 'name'], 'text-font': BOLD_FONT };
   return [
-    { ...precinctLabel, id: 'precinct-labels', filter: matchClasses('name'), minzoom: 9, maxzoom: 15, layout: { ...precinctText, 'text-size': 13 } },
+    { ...precinctLabel, id: 'precinct-labels', filter: matchClasses('name'), minzoom: PRECINCT_MIN_ZOOM, maxzoom: 15, layout: { ...precinctText, 'text-size': 13 } },
     {
       ...precinctLabel,
       id: 'precinct-boundary-labels',

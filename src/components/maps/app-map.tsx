@@ -1,0 +1,133 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import type { MapInsets } from '@/api/maps/map-view';
+import { LayerButton } from '@/components/maps/layer-button';
+import { MapNoticeBar } from '@/components/maps/map-notice-bar';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { useLayerSettings, useMarkers, useStreetPacks } from '@/hooks/maps/use-map-data';
+import { useMapViewport } from '@/hooks/maps/use-map-viewport';
+import { type MapOverlays, useOverlaySources } from '@/hooks/maps/use-overlay-sources';
+import { usePackSources } from '@/hooks/maps/use-pack-sources';
+import { useTileStatus } from '@/hooks/maps/use-tile-status';
+import { useDependencies } from '@/hooks/use-app';
+import { useIsDarkTheme } from '@/hooks/use-theme-colors';
+import { createMapLayers } from '@/lib/map-style';
+import { MAP_PALETTES } from '@/lib/theme/map-palette';
+import { type CameraTarget, findTouchedItem, GERMANY_CAMERA, getViewport, resolveCamera, type Size, type Viewport } from '@/models/maps/camera';
+import { type Coordinates, doBoundsOverlap } from '@/models/maps/coordinates';
+import { type MapShape, SHAPE_GEOMETRIES } from '@/models/maps/map-shape';
+import { chooseMapNotice } from '@/models/maps/tile-status';
+
+const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' }, inert: { pointerEvents: 'none' } });
+
+export interface AppMapProps extends MapOverlays {
+  /** Followed until the user moves the map. Defaults to the first installed region. */
+  camera?: CameraTarget | null;
+  /** A new value makes the map follow `camera` again. */
+  cameraKey?: string | number;
+  insets?: Partial<MapInsets>;
+  shapes?: readonly MapShape[];
+  /** False gives a picture without gestures, controls, permanent markers and switchable layers. */
+  isInteractive?: boolean;
+  /** Further round buttons, above the map's own. */
+  controls?: ReactNode;
+  onPress?(point: Coordinates): void;
+  onLongPress?(point: Coordinates): void;
+  /** Replaces `onPress` for a touch on a marker or staging position. */
+  onShapePress?(shape: MapShape): void;
+}
+
+/** The app's map: base style or pack, the switchable layers, permanent markers and the given overlays. Fills its parent. */
+export function AppMap(props: AppMapProps) {
+  const { cameraKey = '', isInteractive = true } = props;
+  const { top = 0, bottom = 0 } = props.insets ?? {};
+  const { t } = useTranslation();
+  const { MapView } = useDependencies();
+  const packs = useStreetPacks();
+  const tiles = useTileStatus();
+  const hasTiles = tiles.status === 'available';
+
+  const theme = useIsDarkTheme() ? 'dark' : 'light';
+  const isSatellite = useLayerSettings()[0].isSatellite && isInteractive;
+  const palette = MAP_PALETTES[isSatellite && hasTiles ? 'dark' : theme];
+  const layers = useMemo(() => createMapLayers(palette), [palette]);
+
+  const [size, setSize] = useState<Size>(useSafeAreaFrame());
+  const target = props.camera ?? (packs?.[0] ? { bounds: packs[0].bounds } : GERMANY_CAMERA);
+  const { center, zoom } = resolveCamera(target, { width: size.width, height: size.height - top - bottom });
+  const camera = useMemo(() => ({ center: { lat: center.lat, lng: center.lng }, zoom }), [center.lat, center.lng, zoom]);
+  const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
+  const [viewport, reportViewport] = useMapViewport(getViewport(camera, size));
+  const [pannedKey, setPannedKey] = useState<AppMapProps['cameraKey'] | null>(null);
+  const isPanned = pannedKey === cameraKey;
+
+  const markers = useMarkers().data;
+  const shapes = useMemo(() => [...(isInteractive ? (markers ?? []) : []), ...(props.shapes ?? [])], [isInteractive, markers, props.shapes]);
+  const overlaySources = useOverlaySources({ ...props, shapes });
+  const canDraw = tiles.status !== 'tokenMissing';
+  const { sources, hasPrecinctsInView } = usePackSources(viewport, { showsBaseMap: canDraw && !hasTiles, showsReferenceLayers: canDraw && isInteractive });
+  const hasPackInView = packs?.some(({ bounds }) => doBoundsOverlap(bounds, viewport.bounds));
+  const notice = hasPackInView === undefined ? null : chooseMapNotice({ status: tiles.status, isSatellite, hasPackInView });
+
+  function handleViewportChange(nextViewport: Viewport, isGesture: boolean): void {
+    reportViewport(nextViewport);
+    if (isGesture) {
+      setPannedKey(cameraKey);
+    }
+  }
+
+  function handlePress(point: Coordinates): void {
+    const pointShapes = shapes.filter(({ kind }) => SHAPE_GEOMETRIES[kind] === 'point');
+    const shape = findTouchedItem(pointShapes, ({ points }) => points[0], point, viewport.zoom);
+    if (shape && props.onShapePress) {
+      props.onShapePress(shape);
+    } else {
+      props.onPress?.(point);
+    }
+  }
+
+  return (
+    <View
+      className="flex-1 overflow-hidden"
+      style={[{ backgroundColor: palette.land }, isInteractive ? null : styles.inert]}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}
+    >
+      <MapView
+        key={tiles.viewKey}
+        baseStyle={isSatellite ? 'satellite' : theme}
+        layers={layers}
+        sources={{ ...sources, ...overlaySources }}
+        initialCamera={isPanned ? { center: viewport.center, zoom: viewport.zoom } : camera}
+        camera={isPanned ? null : camera}
+        insets={insets}
+        isInteractive={isInteractive}
+        onPress={handlePress}
+        onLongPress={(point) => props.onLongPress?.(point)}
+        onViewportChange={handleViewportChange}
+        onTileStatusChange={tiles.setStatus}
+      />
+      <View className="absolute right-0 left-0 items-center px-4 pt-2" style={[styles.passThrough, { top }]}>
+        {notice ? <MapNoticeBar notice={notice} onReload={canDraw && isInteractive ? tiles.reloadView : undefined} /> : null}
+      </View>
+      {canDraw && isInteractive ? (
+        <View className="absolute right-4 gap-3" style={[styles.passThrough, { bottom: bottom + 24 }]}>
+          {isPanned ? <IconButton variant="floating" color="accent" icon={LocateFixed} label={t('maps.recenter')} onPress={() => setPannedKey(null)} /> : null}
+          {props.controls}
+          <LayerButton hasPrecincts={hasPrecinctsInView} />
+        </View>
+      ) : null}
+      {canDraw && hasPackInView ? (
+        <View className="absolute right-4" style={[styles.inert, { bottom: bottom + 4 }]}>
+          <Text maxFontSizeMultiplier={1} className="text-[10px]" style={{ color: palette.secondaryLabel }}>
+            {t('maps.attribution')}
+          </Text>
+        </View>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import { useMemo } from 'react';
+
+import type { MapViewProps } from '@/api/maps/map-view';
+import { createCollection, createPoint } from '@/lib/map-style/features';
+import { createPositionSource, createRouteSource, createShapeLabelSource, createShapeSource, type ShapeOverlays } from '@/lib/map-style/overlay-sources';
+import type { Coordinates } from '@/models/maps/coordinates';
+import type { MapPosition } from '@/models/maps/overlays';
+
+export interface MapOverlays extends ShapeOverlays {
+  position?: MapPosition | null;
+  route?: readonly Coordinates[] | null;
+  /** The recorded stretches of a track. The gaps between them are dashed. */
+  trackSegments?: readonly (readonly Coordinates[])[];
+  heatmapPoints?: readonly Coordinates[];
+}
+
+type OverlaySources = Pick<MapViewProps['sources'], 'shapes' | 'shape-labels' | 'route' | 'position' | 'heatmap'>;
+
+/** Each source keeps its identity until its own overlays change, so a new position does not resend a long track. */
+export function useOverlaySources(overlays: MapOverlays): OverlaySources {
+  const { incident, pins, shapes, draft, areas, position, route, trackSegments, heatmapPoints } = overlays;
+  return {
+    shapes: useMemo(() => createShapeSource({ incident, pins, shapes, draft, areas }), [incident, pins, shapes, draft, areas]),
+    'shape-labels': useMemo(() => createShapeLabelSource({ pins, shapes, areas }), [pins, shapes, areas]),
+    route: useMemo(() => createRouteSource(route ?? [], trackSegments ?? []), [route, trackSegments]),
+    position: useMemo(() => createPositionSource(position), [position]),
+    heatmap: useMemo(() => createCollection((heatmapPoints ?? []).map((point) => createPoint(point, {}))), [heatmapPoints]),
+  };
+}
