@@ -33,6 +33,7 @@ const ONLINE_POI_NAMES: Record<PoiKind, string> = {
 export function createMapFakes({ conditions, deviceStorage }: FakeContext): MapFakes {
   return {
     mapConditions: createPersistedStore<{ token: MapToken }>(deviceStorage, 'map-conditions', { token: 'valid' }),
+    mapCache: { clear: async () => undefined },
     onlinePoiSource: {
       async findNearbyPois(lat, lng, kind) {
         await simulateRequest(conditions);

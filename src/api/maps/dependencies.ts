@@ -5,7 +5,13 @@ export interface PoiSource {
   findNearbyPois(lat: number, lng: number, kind: PoiKind): Promise<Poi[]>;
 }
 
+/** The tiles that the map SDK keeps, which reveal the areas that the user has viewed. */
+export interface MapCache {
+  clear(): Promise<void>;
+}
+
 export interface MapDependencies {
+  mapCache: MapCache;
   /** Adds to the POIs of the packs. Null where no provider is configured. */
   onlinePoiSource: PoiSource | null;
 }
