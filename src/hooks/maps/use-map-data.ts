@@ -16,23 +16,22 @@ export function useMarkers(): UseQueryResult<MapShape[]> {
   return useQuery({ queryKey: ['markers'], queryFn: () => maps.getMarkers() });
 }
 
-/** Returns the installed packs that hold streets; undefined until they are open. */
-export function useStreetPacks(): PackInfo[] | undefined {
-  const { regions } = useServices();
-  const queryFn = async () => (await regions.getOpenPacks()).map(({ info }) => info);
-  return useQuery({ queryKey: ['street-packs'], queryFn }).data;
-}
-
 /** Reads from the packs, again only when `key` or the packs change. The previous result stays while the next loads. */
-export function usePackLayer<Data>(key: unknown[], load: () => Promise<Data>, isEnabled: boolean): Data | undefined {
-  const packs = useStreetPacks();
+export function usePackQuery<Data>(key: unknown[], load: () => Promise<Data>, isEnabled = true): Data | undefined {
+  const revision = useStore(useServices().regions.packStore, (state) => state.revision);
   const { data } = useQuery({
-    queryKey: ['pack-layer', packs?.map(({ id, version }) => [id, version]), ...key],
+    queryKey: ['maps', revision, ...key],
     queryFn: load,
-    enabled: isEnabled && packs !== undefined,
+    enabled: isEnabled,
     placeholderData: keepPreviousData,
     staleTime: 'static',
     gcTime: 0,
   });
   return isEnabled ? data : undefined;
+}
+
+/** Returns the installed packs that hold streets; undefined until they are open. */
+export function useStreetPacks(): PackInfo[] | undefined {
+  const { regions } = useServices();
+  return usePackQuery(['street-packs'], async () => (await regions.getOpenPacks()).map(({ info }) => info));
 }

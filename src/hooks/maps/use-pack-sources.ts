@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import type { MapViewProps } from '@/api/maps/map-view';
-import { useLayerSettings, usePackLayer } from '@/hooks/maps/use-map-data';
+import { useLayerSettings, usePackQuery } from '@/hooks/maps/use-map-data';
 import { useServices } from '@/hooks/use-app';
 import { createHouseNumberSource, createKilometreSource, createPackSources, createPrecinctSources } from '@/lib/map-style/base-sources';
 import { HOUSE_NUMBER_MIN_ZOOM, KILOMETRE_MARKER_MIN_ZOOM, PRECINCT_MIN_ZOOM } from '@/lib/map-style/reference-layers';
@@ -30,10 +30,10 @@ export function usePackSources(viewport: Viewport, { showsBaseMap, showsReferenc
   const coarseBounds = getTileWindow({ ...viewport, zoom: Math.min(viewport.zoom, KILOMETRE_MARKER_MIN_ZOOM) }).bounds;
   const isVisibleFrom = (minZoom: number) => showsReferenceLayers && viewport.zoom >= minZoom;
 
-  const baseMap = usePackLayer(['base', tileWindow], () => maps.loadBaseMap(tileWindow), showsBaseMap);
-  const houseNumbers = usePackLayer(['house-numbers', tileWindow.bounds], () => addresses.findHouseNumbers(tileWindow.bounds), showsHouseNumbers && isVisibleFrom(HOUSE_NUMBER_MIN_ZOOM));
-  const kilometres = usePackLayer(['kilometres', coarseBounds], () => regions.findKilometreMarkers(coarseBounds), showsKilometreMarkers && isVisibleFrom(KILOMETRE_MARKER_MIN_ZOOM));
-  const precincts = usePackLayer(['precincts', coarseBounds], () => regions.findPrecinctAreas(coarseBounds), isVisibleFrom(PRECINCT_MIN_ZOOM));
+  const baseMap = usePackQuery(['base', tileWindow], () => maps.loadBaseMap(tileWindow), showsBaseMap);
+  const houseNumbers = usePackQuery(['house-numbers', tileWindow.bounds], () => addresses.findHouseNumbers(tileWindow.bounds), showsHouseNumbers && isVisibleFrom(HOUSE_NUMBER_MIN_ZOOM));
+  const kilometres = usePackQuery(['kilometres', coarseBounds], () => regions.findKilometreMarkers(coarseBounds), showsKilometreMarkers && isVisibleFrom(KILOMETRE_MARKER_MIN_ZOOM));
+  const precincts = usePackQuery(['precincts', coarseBounds], () => regions.findPrecinctAreas(coarseBounds), isVisibleFrom(PRECINCT_MIN_ZOOM));
 
   const baseSources = useMemo(() => createPackSources(baseMap ?? { packBounds: [], features: [] }), [baseMap]);
   const houseNumberSource = useMemo(() => createHouseNumberSource(houseNumbers ?? []), [houseNumbers]);
