@@ -4,7 +4,7 @@ import { t } from '@/lib/i18n';
 import { normalizeText, splitNormalizedWords } from '@/lib/text/normalize-text';
 import { type AddressRef, addressRefSchema } from '@/models/addresses/address-ref';
 import { getBearingDifference, getDistanceMeters } from '@/models/maps/coordinates';
-import { MAX_SHAPE_LABEL_LENGTH } from '@/models/maps/map-shape';
+import { createMapShape, type MapShape, MAX_SHAPE_LABEL_LENGTH } from '@/models/maps/map-shape';
 
 export const MAX_TEMPLATE_NAME_LENGTH = 100;
 export const MAX_TEMPLATE_NOTES_LENGTH = 10_000;
@@ -71,4 +71,9 @@ export function filterTemplates(templates: readonly LocationTemplate[], query: s
     const text = normalizeText(`${name} ${address.label} ${address.district} ${address.city}`);
     return words.every((word) => text.includes(word));
   });
+}
+
+/** Returns unsaved shapes for drawing `positions` on a map. The id of each is its index. */
+export function toStagingShapes(positions: readonly StagingPosition[]): MapShape[] {
+  return positions.map(({ label, ...point }, index) => createMapShape({ id: String(index), kind: 'staging', label, points: [point], createdAt: '' }));
 }
