@@ -43,7 +43,7 @@ export interface LocationTemplate extends TemplateFields {
 const SAME_ADDRESS_RADIUS_METERS = 300;
 const SAME_PLACE_RADIUS_METERS = 50;
 
-function isSameLocation(first: AddressRef, second: AddressRef): boolean {
+export function isSameLocation(first: AddressRef, second: AddressRef): boolean {
   const distanceMeters = getDistanceMeters(first, second);
   if (first.kind === 'address' && second.kind === 'address') {
     const getKey = ({ street, houseNumber }: AddressRef) => splitNormalizedWords(`${street} ${houseNumber}`).join('');
