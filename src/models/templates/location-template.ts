@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { t } from '@/lib/i18n';
 import { normalizeText, splitNormalizedWords } from '@/lib/text/normalize-text';
 import { type AddressRef, addressRefSchema } from '@/models/addresses/address-ref';
-import { getBearingDifference, getDistanceMeters } from '@/models/maps/coordinates';
+import { type Coordinates, getBearingDifference, getDistanceMeters } from '@/models/maps/coordinates';
 import { createMapShape, type MapShape, MAX_SHAPE_LABEL_LENGTH } from '@/models/maps/map-shape';
 
 export const MAX_TEMPLATE_NAME_LENGTH = 100;
@@ -76,4 +76,14 @@ export function filterTemplates(templates: readonly LocationTemplate[], query: s
 /** Returns unsaved shapes for drawing `positions` on a map. The id of each is its index. */
 export function toStagingShapes(positions: readonly StagingPosition[]): MapShape[] {
   return positions.map(({ label, ...point }, index) => createMapShape({ id: String(index), kind: 'staging', label, points: [point], createdAt: '' }));
+}
+
+/** Appends a position with the lowest default label that is not in use. */
+export function addStagingPosition(positions: readonly StagingPosition[], { lat, lng }: Coordinates): StagingPosition[] {
+  const getLabel = (number: number) => t('templates.staging.defaultLabel', { number });
+  let number = 1;
+  while (positions.some(({ label }) => label === getLabel(number))) {
+    number += 1;
+  }
+  return [...positions, { label: getLabel(number), lat, lng }];
 }
