@@ -1,6 +1,7 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
+import { usePackRevision } from '@/hooks/regions/use-pack-revision';
 import { useServices } from '@/hooks/use-app';
 import type { MapShape } from '@/models/maps/map-shape';
 import type { PackInfo } from '@/models/regions/pack-info';
@@ -18,7 +19,7 @@ export function useMarkers(): UseQueryResult<MapShape[]> {
 
 /** Reads from the packs, again only when `key` or the packs change. The previous result stays while the next loads. */
 export function usePackQuery<Data>(key: unknown[], load: () => Promise<Data>, isEnabled = true): Data | undefined {
-  const revision = useStore(useServices().regions.packStore, (state) => state.revision);
+  const revision = usePackRevision();
   const { data } = useQuery({
     queryKey: ['maps', revision, ...key],
     queryFn: load,
