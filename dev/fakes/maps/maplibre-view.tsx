@@ -50,7 +50,10 @@ function listenToMap(map: MapLibreMap, events: MapEvents): void {
     const [[west, south], [east, north]] = map.getBounds().toArray();
     const { lat, lng } = map.getCenter();
     const isGesture = event.originalEvent instanceof UIEvent;
-    events.onViewportChange({ bounds: { south, west, north, east }, center: { lat, lng }, zoom: map.getZoom() }, isGesture);
+    events.onViewportChange(
+      { bounds: { south, west, north, east }, center: { lat, lng }, zoom: map.getZoom() },
+      isGesture,
+    );
   }
   map.on('move', reportViewport);
   map.on('style.load', reportViewport);
@@ -94,13 +97,15 @@ export function MapLibreView(props: MapViewProps) {
     });
 
     let isRemoved = false;
-    void Promise.all([Promise.all(Object.entries(MAP_ICONS).map(loadIcon)), createdMap.once('style.load')]).then(([icons]) => {
-      if (!isRemoved) {
-        icons.forEach(({ name, image }) => createdMap.addImage(name, image, { pixelRatio: MAP_ICON_SCALE }));
-        sentSources.current = {};
-        setMap(createdMap);
-      }
-    });
+    void Promise.all([Promise.all(Object.entries(MAP_ICONS).map(loadIcon)), createdMap.once('style.load')]).then(
+      ([icons]) => {
+        if (!isRemoved) {
+          icons.forEach(({ name, image }) => createdMap.addImage(name, image, { pixelRatio: MAP_ICON_SCALE }));
+          sentSources.current = {};
+          setMap(createdMap);
+        }
+      },
+    );
     return () => {
       isRemoved = true;
       createdMap.remove();

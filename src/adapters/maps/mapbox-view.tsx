@@ -1,4 +1,12 @@
-import { Camera, Images, MapView as NativeMapView, type MapState, setAccessToken, setTelemetryEnabled, Style } from '@rnmapbox/maps';
+import {
+  Camera,
+  Images,
+  type MapState,
+  MapView as NativeMapView,
+  setAccessToken,
+  setTelemetryEnabled,
+  Style,
+} from '@rnmapbox/maps';
 import { type ComponentProps, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -14,7 +22,9 @@ const STYLE_URLS: Record<BaseStyle, string> = {
   satellite: 'mapbox://styles/mapbox/satellite-streets-v12',
 };
 
-const IMAGES = Object.fromEntries(Object.entries(MAP_ICONS).map(([name, image]) => [name, { image, scale: MAP_ICON_SCALE }]));
+const IMAGES = Object.fromEntries(
+  Object.entries(MAP_ICONS).map(([name, image]) => [name, { image, scale: MAP_ICON_SCALE }]),
+);
 const ORNAMENT_MARGIN = 8;
 const LOGO_WIDTH = 88;
 
@@ -60,7 +70,10 @@ function MapboxMap(props: MapViewProps) {
 
   function handleCameraChange({ properties: { bounds, center, zoom }, gestures }: MapState): void {
     const [[west, south], [east, north]] = [bounds.sw, bounds.ne];
-    props.onViewportChange({ bounds: { south, west, north, east }, center: fromLngLat(center), zoom }, gestures.isGestureActive);
+    props.onViewportChange(
+      { bounds: { south, west, north, east }, center: fromLngLat(center), zoom },
+      gestures.isGestureActive,
+    );
   }
 
   return (
@@ -94,7 +107,15 @@ function MapboxMap(props: MapViewProps) {
 function MapboxCamera({ camera, initialCamera, insets }: Pick<MapViewProps, 'camera' | 'initialCamera' | 'insets'>) {
   const [initialStop] = useState(() => toCameraStop(initialCamera, insets));
   const stop = useMemo(() => camera && toCameraStop(camera, insets), [camera, insets]);
-  return <Camera defaultSettings={initialStop} minZoomLevel={MIN_ZOOM} maxZoomLevel={MAX_ZOOM} animationDuration={CAMERA_ANIMATION_MS} {...stop} />;
+  return (
+    <Camera
+      defaultSettings={initialStop}
+      minZoomLevel={MIN_ZOOM}
+      maxZoomLevel={MAX_ZOOM}
+      animationDuration={CAMERA_ANIMATION_MS}
+      {...stop}
+    />
+  );
 }
 
 function MapWithoutToken({ onTileStatusChange }: MapViewProps) {

@@ -18,7 +18,15 @@ import { useDependencies } from '@/hooks/use-app';
 import { useIsDarkTheme } from '@/hooks/use-theme-colors';
 import { createMapLayers } from '@/lib/map-style';
 import { MAP_PALETTES } from '@/lib/theme/map-palette';
-import { type CameraTarget, findTouchedItem, GERMANY_CAMERA, getViewport, resolveCamera, type Size, type Viewport } from '@/models/maps/camera';
+import {
+  type CameraTarget,
+  findTouchedItem,
+  GERMANY_CAMERA,
+  getViewport,
+  resolveCamera,
+  type Size,
+  type Viewport,
+} from '@/models/maps/camera';
 import { type Coordinates, doBoundsOverlap } from '@/models/maps/coordinates';
 import { type MapShape, SHAPE_GEOMETRIES } from '@/models/maps/map-shape';
 import { chooseMapNotice } from '@/models/maps/tile-status';
@@ -60,19 +68,29 @@ export function AppMap(props: AppMapProps) {
   const [size, setSize] = useState<Size>(useSafeAreaFrame());
   const target = props.camera ?? (packs?.[0] ? { bounds: packs[0].bounds } : GERMANY_CAMERA);
   const { center, zoom } = resolveCamera(target, { width: size.width, height: size.height - top - bottom });
-  const camera = useMemo(() => ({ center: { lat: center.lat, lng: center.lng }, zoom }), [center.lat, center.lng, zoom]);
+  const camera = useMemo(
+    () => ({ center: { lat: center.lat, lng: center.lng }, zoom }),
+    [center.lat, center.lng, zoom],
+  );
   const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
   const [viewport, reportViewport] = useMapViewport(getViewport(camera, size));
   const [pannedKey, setPannedKey] = useState<AppMapProps['cameraKey'] | null>(null);
   const isPanned = pannedKey === cameraKey;
 
   const markers = useMarkers().data;
-  const shapes = useMemo(() => [...(isInteractive ? (markers ?? []) : []), ...(props.shapes ?? [])], [isInteractive, markers, props.shapes]);
+  const shapes = useMemo(
+    () => [...(isInteractive ? (markers ?? []) : []), ...(props.shapes ?? [])],
+    [isInteractive, markers, props.shapes],
+  );
   const overlaySources = useOverlaySources({ ...props, shapes });
   const canDraw = tiles.status !== 'tokenMissing';
-  const { sources, hasPrecinctsInView } = usePackSources(viewport, { showsBaseMap: canDraw && !hasTiles, showsReferenceLayers: canDraw && isInteractive });
+  const { sources, hasPrecinctsInView } = usePackSources(viewport, {
+    showsBaseMap: canDraw && !hasTiles,
+    showsReferenceLayers: canDraw && isInteractive,
+  });
   const hasPackInView = packs?.some(({ bounds }) => doBoundsOverlap(bounds, viewport.bounds));
-  const notice = hasPackInView === undefined ? null : chooseMapNotice({ status: tiles.status, isSatellite, hasPackInView });
+  const notice =
+    hasPackInView === undefined ? null : chooseMapNotice({ status: tiles.status, isSatellite, hasPackInView });
 
   function handleViewportChange(nextViewport: Viewport, isGesture: boolean): void {
     reportViewport(nextViewport);
@@ -112,11 +130,21 @@ export function AppMap(props: AppMapProps) {
         onTileStatusChange={tiles.setStatus}
       />
       <View className="absolute right-0 left-0 items-center px-4 pt-2" style={[styles.passThrough, { top }]}>
-        {notice ? <MapNoticeBar notice={notice} onReload={canDraw && isInteractive ? tiles.reloadView : undefined} /> : null}
+        {notice ? (
+          <MapNoticeBar notice={notice} onReload={canDraw && isInteractive ? tiles.reloadView : undefined} />
+        ) : null}
       </View>
       {canDraw && isInteractive ? (
         <View className="absolute right-4 gap-3" style={[styles.passThrough, { bottom: bottom + 24 }]}>
-          {isPanned ? <IconButton variant="floating" color="accent" icon={LocateFixed} label={t('maps.recenter')} onPress={() => setPannedKey(null)} /> : null}
+          {isPanned ? (
+            <IconButton
+              variant="floating"
+              color="accent"
+              icon={LocateFixed}
+              label={t('maps.recenter')}
+              onPress={() => setPannedKey(null)}
+            />
+          ) : null}
           {props.controls}
           <LayerButton hasPrecincts={hasPrecinctsInView} />
         </View>

@@ -33,10 +33,23 @@ export function LayerButton({ hasPrecincts }: LayerButtonProps) {
           onChange={(value) => updateSettings({ isSatellite: value === 'satellite' })}
         />
         <View>
-          <SwitchRow title={t('maps.layers.houseNumbers')} subtitle={t('maps.layers.houseNumbersHint')} value={settings.showsHouseNumbers} onChange={(showsHouseNumbers) => updateSettings({ showsHouseNumbers })} />
-          <SwitchRow title={t('maps.layers.kilometreMarkers')} value={settings.showsKilometreMarkers} onChange={(showsKilometreMarkers) => updateSettings({ showsKilometreMarkers })} />
+          <SwitchRow
+            title={t('maps.layers.houseNumbers')}
+            subtitle={t('maps.layers.houseNumbersHint')}
+            value={settings.showsHouseNumbers}
+            onChange={(showsHouseNumbers) => updateSettings({ showsHouseNumbers })}
+          />
+          <SwitchRow
+            title={t('maps.layers.kilometreMarkers')}
+            value={settings.showsKilometreMarkers}
+            onChange={(showsKilometreMarkers) => updateSettings({ showsKilometreMarkers })}
+          />
           {hasPrecincts ? (
-            <SwitchRow title={t('maps.layers.precincts')} value={settings.showsPrecincts} onChange={(showsPrecincts) => updateSettings({ showsPrecincts })} />
+            <SwitchRow
+              title={t('maps.layers.precincts')}
+              value={settings.showsPrecincts}
+              onChange={(showsPrecincts) => updateSettings({ showsPrecincts })}
+            />
           ) : null}
         </View>
       </Sheet>

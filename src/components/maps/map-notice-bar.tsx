@@ -16,7 +16,10 @@ interface MapNoticeBarProps {
 export function MapNoticeBar({ notice, onReload }: MapNoticeBarProps) {
   const { t } = useTranslation();
   return (
-    <View role="alert" className="max-w-full flex-row items-center gap-3 rounded-xl border border-warning-line bg-warning-soft px-3 py-2">
+    <View
+      role="alert"
+      className="max-w-full flex-row items-center gap-3 rounded-xl border border-warning-line bg-warning-soft px-3 py-2"
+    >
       <Text variant="caption" className="shrink font-medium text-warning">
         {t(`maps.notices.${notice}`)}
       </Text>

@@ -2,7 +2,13 @@ import { useMemo } from 'react';
 
 import type { MapViewProps } from '@/api/maps/map-view';
 import { createCollection, createPoint } from '@/lib/map-style/features';
-import { createPositionSource, createRouteSource, createShapeLabelSource, createShapeSource, type ShapeOverlays } from '@/lib/map-style/overlay-sources';
+import {
+  createPositionSource,
+  createRouteSource,
+  createShapeLabelSource,
+  createShapeSource,
+  type ShapeOverlays,
+} from '@/lib/map-style/overlay-sources';
 import type { Coordinates } from '@/models/maps/coordinates';
 import type { MapPosition } from '@/models/maps/overlays';
 
@@ -20,10 +26,16 @@ type OverlaySources = Pick<MapViewProps['sources'], 'shapes' | 'shape-labels' | 
 export function useOverlaySources(overlays: MapOverlays): OverlaySources {
   const { incident, pins, shapes, draft, areas, position, route, trackSegments, heatmapPoints } = overlays;
   return {
-    shapes: useMemo(() => createShapeSource({ incident, pins, shapes, draft, areas }), [incident, pins, shapes, draft, areas]),
+    shapes: useMemo(
+      () => createShapeSource({ incident, pins, shapes, draft, areas }),
+      [incident, pins, shapes, draft, areas],
+    ),
     'shape-labels': useMemo(() => createShapeLabelSource({ pins, shapes, areas }), [pins, shapes, areas]),
     route: useMemo(() => createRouteSource(route ?? [], trackSegments ?? []), [route, trackSegments]),
     position: useMemo(() => createPositionSource(position), [position]),
-    heatmap: useMemo(() => createCollection((heatmapPoints ?? []).map((point) => createPoint(point, {}))), [heatmapPoints]),
+    heatmap: useMemo(
+      () => createCollection((heatmapPoints ?? []).map((point) => createPoint(point, {}))),
+      [heatmapPoints],
+    ),
   };
 }

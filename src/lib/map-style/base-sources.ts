@@ -20,9 +20,14 @@ function getCorners({ south, west, north, east }: Bounds): Coordinates[] {
 }
 
 /** The land polygon of a pack hides whatever tiles of the base style did load, so that nothing is drawn twice. */
-export function createPackSources({ packBounds, features }: BaseMap): Record<'pack-geometry' | 'pack-labels', FeatureCollection> {
+export function createPackSources({
+  packBounds,
+  features,
+}: BaseMap): Record<'pack-geometry' | 'pack-labels', FeatureCollection> {
   const land = packBounds.map((bounds) => createPolygon([getCorners(bounds)], { class: 'land' }));
-  const labelled = features.filter(({ geometry, properties }) => geometry.type === 'Point' || properties.name || properties.isOneWay);
+  const labelled = features.filter(
+    ({ geometry, properties }) => geometry.type === 'Point' || properties.name || properties.isOneWay,
+  );
   return {
     'pack-geometry': createCollection([...land, ...features.filter(({ geometry }) => geometry.type !== 'Point')]),
     'pack-labels': createCollection(labelled),
@@ -38,8 +43,15 @@ export function createKilometreSource(markers: KilometreMarker[]): FeatureCollec
   return createCollection(markers.map((marker) => createPoint(marker, { name: getName(marker) })));
 }
 
-export function createPrecinctSources(areas: PrecinctArea[]): Record<'precincts' | 'precinct-labels', FeatureCollection> {
-  const boundaries = createLines(areas.flatMap(({ rings }) => rings), { class: 'boundary', name: t('maps.precinctBoundary') });
-  const names = areas.map(({ id, rings }) => createPoint(getInteriorPoint(rings), { class: 'name', name: formatPrecinct(id) }));
+export function createPrecinctSources(
+  areas: PrecinctArea[],
+): Record<'precincts' | 'precinct-labels', FeatureCollection> {
+  const boundaries = createLines(
+    areas.flatMap(({ rings }) => rings),
+    { class: 'boundary', name: t('maps.precinctBoundary') },
+  );
+  const names = areas.map(({ id, rings }) =>
+    createPoint(getInteriorPoint(rings), { class: 'name', name: formatPrecinct(id) }),
+  );
   return { precincts: createCollection(boundaries), 'precinct-labels': createCollection([...names, ...boundaries]) };
 }

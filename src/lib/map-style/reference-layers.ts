@@ -6,7 +6,12 @@ export const KILOMETRE_MARKER_MIN_ZOOM = 10.5;
 export const PRECINCT_MIN_ZOOM = 9;
 
 export function createPrecinctLineLayers(palette: MapPalette): MapLayer[] {
-  const line = { type: 'line', source: 'precincts', minzoom: PRECINCT_MIN_ZOOM, layout: { 'line-join': 'round' } } as const;
+  const line = {
+    type: 'line',
+    source: 'precincts',
+    minzoom: PRECINCT_MIN_ZOOM,
+    layout: { 'line-join': 'round' },
+  } as const;
   return [
     {
       ...line,
@@ -45,11 +50,19 @@ export function createReferenceLabelLayers(palette: MapPalette): MapLayer[] {
   } as const;
   const precinctText = { 'text-field': ['get', 'name'], 'text-font': BOLD_FONT };
   return [
-    { ...precinctLabel, id: 'precinct-labels', filter: matchClasses('name'), minzoom: PRECINCT_MIN_ZOOM, maxzoom: 15, layout: { ...precinctText, 'text-size': 13 } },
+    {
+      ...precinctLabel,
+      id: 'precinct-labels',
+      filter: matchClasses('name'),
+      minzoom: PRECINCT_MIN_ZOOM,
+      maxzoom: 15,
+      layout: { ...precinctText, 'text-size': 13 },
+    },
     {
       ...precinctLabel,
       id: 'precinct-boundary-labels',
-      filter: matchClasses('boundary'), minzoom: 14,
+      filter: matchClasses('boundary'),
+      minzoom: 14,
       layout: {
         ...precinctText,
         'text-size': 11,

@@ -75,11 +75,16 @@ export function filterTemplates(templates: readonly LocationTemplate[], query: s
 
 /** Returns unsaved shapes for drawing `positions` on a map. The id of each is its index. */
 export function toStagingShapes(positions: readonly StagingPosition[]): MapShape[] {
-  return positions.map(({ label, ...point }, index) => createMapShape({ id: String(index), kind: 'staging', label, points: [point], createdAt: '' }));
+  return positions.map(({ label, ...point }, index) =>
+    createMapShape({ id: String(index), kind: 'staging', label, points: [point], createdAt: '' }),
+  );
 }
 
 /** Appends a position with the lowest default label that is not in use. */
-export function addStagingPosition(positions: readonly StagingPosition[], { lat, lng }: Coordinates): StagingPosition[] {
+export function addStagingPosition(
+  positions: readonly StagingPosition[],
+  { lat, lng }: Coordinates,
+): StagingPosition[] {
   const getLabel = (number: number) => t('templates.staging.defaultLabel', { number });
   let number = 1;
   while (positions.some(({ label }) => label === getLabel(number))) {

@@ -44,7 +44,8 @@ export function createMapServices(context: ServiceContext & { regions: RegionSer
     }),
     loadBaseMap: createBaseMapLoader(regions.getOpenPacks),
     findPackPois: async (center, kind) => findPackPois(await regions.getOpenPacks(), center, kind),
-    findOnlinePois: ({ lat, lng }, kind) => runOnlineLookup(async () => onlinePoiSource?.findNearbyPois(lat, lng, kind) ?? []),
+    findOnlinePois: ({ lat, lng }, kind) =>
+      runOnlineLookup(async () => onlinePoiSource?.findNearbyPois(lat, lng, kind) ?? []),
     getMarkers: () => findPermanentMarkers(database),
     async saveMarker({ id = random.createId(), label, color, points }) {
       const createdAt = clock.getNow().toISOString();
