@@ -1,12 +1,15 @@
 export interface HouseNumber {
   number: number;
-  /** A lower-case letter, a sub-number such as "/1", or empty. */
+  /** Lower-case letters, a sub-number such as "/1", or empty. */
   suffix: string;
 }
 
 /** Wider ranges in the source data are mistakes or whole streets; only their ends are indexed. */
 const MAX_RANGE_WIDTH = 60;
-const PART_PATTERN = /^\D*(\d+)([a-z]?)(?:-(\d*)([a-z]?)|\/(\d+))?/;
+const MAX_USUAL_SUB_NUMBER = 4;
+const PART_PATTERN = /^\D*(\d+)([a-z]*)(?:-(\d*)([a-z]?)|\/(\d+))?/;
+/** A slash separates two numbers only next to a letter, as in "69a/69b". */
+const LIST_SEPARATOR = /[,;+&]|(?<=[a-z])\/|\/(?=\d+[a-z])/;
 
 function expandNumberRange(first: HouseNumber, last: HouseNumber): HouseNumber[] {
   const width = last.number - first.number;
@@ -32,7 +35,10 @@ function expandPart(part: string): HouseNumber[] {
   const first = { number: Number(digits), suffix };
   if (subNumber !== undefined) {
     // "12/1" is a sub-number in the south-west; "12/14" is also written for two buildings.
-    const listed = Number(subNumber) > first.number ? [first, { number: Number(subNumber), suffix: '' }] : [];
+    const listed =
+      Number(subNumber) === first.number + 2 && first.number > MAX_USUAL_SUB_NUMBER
+        ? [first, { number: Number(subNumber), suffix: '' }]
+        : [];
     return [{ number: first.number, suffix: `/${subNumber}` }, ...listed];
   }
   if (lastDigits && Number(lastDigits) !== first.number) {
@@ -48,7 +54,5 @@ export function normalizeHouseNumber(label: string): string {
 
 /** Lists the numbers that a label covers: "20-24" gives 20, 22 and 24; "7a-c" gives 7a, 7b and 7c. */
 export function expandHouseNumber(label: string): HouseNumber[] {
-  return normalizeHouseNumber(label)
-    .split(/[,;+&]/)
-    .flatMap(expandPart);
+  return normalizeHouseNumber(label).split(LIST_SEPARATOR).flatMap(expandPart);
 }

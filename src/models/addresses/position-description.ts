@@ -34,7 +34,8 @@ export interface Position extends Coordinates {
 export interface PositionDescription {
   /** Lies at the described position itself, not at the nearest building. */
   address: AddressRef;
-  crossStreet: string | null;
+  /** Such as "Ecke Heußweg" or "80 m von Ecke Heußweg"; null without a near intersection. */
+  crossStreetText: string | null;
   /** One line to read into the radio, such as "Osterstraße Höhe 112, Ecke Heußweg, PK 23". */
   radioLine: string;
 }
@@ -123,18 +124,18 @@ export function isOnMotorway(position: Position, motorway: AddressRef, streetDis
   return getDistanceMeters(position, motorway) + penalty - MOTORWAY_HALF_WIDTH_METERS < streetDistanceMeters;
 }
 
-function createDescription(
-  address: AddressRef,
-  crossStreet: string | null,
-  crossStreetText: string | null,
-): PositionDescription {
+function createDescription(address: AddressRef, crossStreetText: string | null): PositionDescription {
   const precinctText = address.precinctId === null ? null : formatPrecinct(address.precinctId);
-  return { address, crossStreet, radioLine: [address.label, crossStreetText, precinctText].filter(Boolean).join(', ') };
+  return {
+    address,
+    crossStreetText,
+    radioLine: [address.label, crossStreetText, precinctText].filter(Boolean).join(', '),
+  };
 }
 
 /** Describes a position that is a complete location already, such as a motorway kilometre. */
 export function describeAddress(address: AddressRef): PositionDescription {
-  return createDescription(address, null, null);
+  return createDescription(address, null);
 }
 
 export function describeCoordinates({ lat, lng }: Coordinates, precinctId: string | null): PositionDescription {
@@ -168,5 +169,5 @@ export function describeStreetPosition(
     crossing.cost <= CORNER_METERS
       ? t('addresses.position.atCorner', { crossStreet })
       : t('addresses.position.fromCorner', { crossStreet, distance: formatDistance(crossing.cost) });
-  return createDescription(address, crossStreet, crossStreetText);
+  return createDescription(address, crossStreetText);
 }

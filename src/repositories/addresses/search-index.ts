@@ -1,5 +1,5 @@
 import type { SqlReader } from '@/api/database';
-import type { TermPrefix } from '@/models/addresses/matching/index-terms';
+import type { TermLookup, TermPrefix } from '@/models/addresses/matching/index-terms';
 import type { TokenMask } from '@/models/addresses/query/token-mask';
 import type {
   AreaKind,
@@ -12,7 +12,8 @@ import type { Coordinates } from '@/models/maps/coordinates';
 import { LOCALITY_COLUMNS } from '@/repositories/addresses/pack-schema';
 
 // Every range scan has a limit, so the work per keystroke does not grow with the size of the pack.
-const TERMS_PER_VARIANT = 12;
+const TERMS_PER_VARIANT = 8;
+const CORRECTIONS_PER_PHRASE = 6;
 const AREAS_PER_PREFIX = 12;
 const STREETS_PER_RANGE = 32;
 const POIS_PER_RANGE = 6;
@@ -26,7 +27,7 @@ export interface SearchScope {
 
 export interface Vocabulary {
   /** Terms that may be what a misspelt phrase means. */
-  terms: string[];
+  corrections: TermPrefix[];
   areas: SearchArea[];
 }
 
@@ -54,34 +55,48 @@ export async function findNearAreaIds(database: SqlReader, { lat, lng }: Coordin
   return rows.map(({ id }) => id);
 }
 
+// A term that shares more variants with a phrase is closer to it, and a variant of equal length means a whole word.
 const VOCABULARY_SQL = `
-  ${WITH_ORIGIN}, similar AS MATERIALIZED (
-    SELECT DISTINCT found.value AS term FROM json_each(?) AS prefix, json_each((
-      SELECT json_group_array(term) FROM (
-        SELECT term FROM term_variants WHERE ${buildPrefixCondition('variant', 'prefix.value')} LIMIT ${TERMS_PER_VARIANT}
-      )
-    )) AS found
-  ), area_ids AS (
-    SELECT search_areas.id FROM json_each(?) AS prefix JOIN search_areas ON search_areas.id IN (
+  ${WITH_ORIGIN},
+  lookups AS MATERIALIZED (
+    SELECT value ->> 'prefix' AS prefix, value ->> 'mask' AS mask, value -> 'variants' AS variants FROM json_each(?)
+  ),
+  similar AS (
+    SELECT prefix, mask, term, row_number() OVER (
+      PARTITION BY prefix ORDER BY max(found.variant = query_variant.value) DESC, count(*) DESC
+    ) AS rank
+    FROM lookups CROSS JOIN json_each(variants) AS query_variant CROSS JOIN term_variants AS found
+    WHERE (found.variant, term) IN (
+      SELECT variant, term FROM term_variants
+      WHERE ${buildPrefixCondition('variant', 'query_variant.value')} LIMIT ${TERMS_PER_VARIANT}
+    ) AND NOT (${buildPrefixCondition('term', 'prefix')})
+    GROUP BY prefix, term
+  ),
+  corrections AS MATERIALIZED (SELECT term, mask FROM similar WHERE rank <= ${CORRECTIONS_PER_PHRASE}),
+  area_ids AS (
+    SELECT search_areas.id FROM lookups JOIN search_areas ON search_areas.id IN (
       SELECT area_id FROM origin, area_terms JOIN search_areas ON id = area_id
-      WHERE ${buildPrefixCondition('term', 'prefix.value')} ORDER BY ${DISTANCE_ORDER} LIMIT ${AREAS_PER_PREFIX}
+      WHERE ${buildPrefixCondition('term', 'prefix')} ORDER BY ${DISTANCE_ORDER} LIMIT ${AREAS_PER_PREFIX}
     )
-    UNION SELECT area_id FROM similar CROSS JOIN area_terms USING (term)
+    UNION SELECT area_id FROM corrections CROSS JOIN area_terms USING (term)
   )
   SELECT
-    (SELECT json_group_array(term) FROM similar) AS terms,
-    (SELECT json_group_array(json_object('id', id, 'kind', kind, 'words', words)) FROM area_ids CROSS JOIN search_areas USING (id)) AS areas`;
+    (SELECT json_group_array(json_object('prefix', term, 'mask', mask)) FROM corrections) AS corrections,
+    (SELECT json_group_array(json_object('id', id, 'kind', kind, 'words', words))
+     FROM area_ids CROSS JOIN search_areas USING (id)) AS areas`;
 
-/** Finds the terms with a variant that begins with one of `variantPrefixes`, and the areas that the query may name. */
+/** Finds the terms that the phrases of `lookups` may be misspellings of, and the areas that they may name. */
 export async function findVocabulary(
   database: SqlReader,
-  termPrefixes: string[],
-  variantPrefixes: string[],
-  origin: Coordinates,
+  lookups: TermLookup[],
+  { lat, lng }: Coordinates,
 ): Promise<Vocabulary> {
-  const parameters = [origin.lat, origin.lng, JSON.stringify(variantPrefixes), JSON.stringify(termPrefixes)];
-  const [row] = await database.runQuery<{ terms: string; areas: string }>(VOCABULARY_SQL, parameters);
-  return { terms: JSON.parse(row.terms), areas: JSON.parse(row.areas) };
+  const [row] = await database.runQuery<{ corrections: string; areas: string }>(VOCABULARY_SQL, [
+    lat,
+    lng,
+    JSON.stringify(lookups),
+  ]);
+  return { corrections: JSON.parse(row.corrections), areas: JSON.parse(row.areas) };
 }
 
 const buildFeatureIdQuery = (isStreet: 0 | 1, limit: number) => `

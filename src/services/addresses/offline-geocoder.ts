@@ -1,5 +1,4 @@
 import type { OpenPack } from '@/api/regions/open-pack';
-import type { AddressRef } from '@/models/addresses/address-ref';
 import { formatCoordinates } from '@/models/addresses/format-address';
 import { COSTS, getDistanceCost } from '@/models/addresses/matching/costs';
 import { selectBestResults } from '@/models/addresses/matching/rank-results';
@@ -25,18 +24,14 @@ import {
   findNearbyRoads,
   type HouseNumberPoint,
 } from '@/repositories/addresses/surroundings';
+import type { RegionLookup } from '@/services/regions/region-lookup';
 
 import { searchPack } from './search-pack';
 
 const MAX_RESULT_COUNT = 15;
 
 /** The part of the region services that the geocoder uses. */
-export interface RegionSource {
-  getOpenPacks(): Promise<OpenPack[]>;
-  findPrecinctId(point: Coordinates): Promise<string | null>;
-  findMotorwayPositions(query: { road: string; kilometre: number; direction: string }): Promise<AddressRef[]>;
-  findMotorwayPositionAt(point: Coordinates, headingDegrees: number | null): Promise<AddressRef | null>;
-}
+export type RegionSource = RegionLookup & { getOpenPacks(): Promise<OpenPack[]> };
 
 export interface OfflineGeocoder {
   /** Searches all installed packs. Results nearer to `origin` rank higher. */

@@ -1,12 +1,7 @@
 import type { OpenPack } from '@/api/regions/open-pack';
 import { MAX_COST_ABOVE_BEST } from '@/models/addresses/matching/costs';
 import { isPlausible } from '@/models/addresses/matching/describe-match';
-import {
-  getLookupPhrases,
-  getTermPrefix,
-  getVariantPrefixes,
-  selectCorrections,
-} from '@/models/addresses/matching/index-terms';
+import { getLookupPhrases, getTermLookup } from '@/models/addresses/matching/index-terms';
 import { type AreaMatches, type Interpretation, matchAreas } from '@/models/addresses/matching/interpret-query';
 import { createNameMatcher } from '@/models/addresses/matching/match-name';
 import {
@@ -118,10 +113,8 @@ export async function searchPack(
   }
   const { bounds } = pack.info;
   const center = origin ?? { lat: (bounds.south + bounds.north) / 2, lng: (bounds.west + bounds.east) / 2 };
-  const prefixes = phrases.map(getTermPrefix);
-  const postcodePrefixes = query.numbers.slice(1).map(({ label }) => label);
-  const areaPrefixes = [...prefixes.map(({ prefix }) => prefix), ...postcodePrefixes];
-  const { terms, areas } = await findVocabulary(pack.database, areaPrefixes, getVariantPrefixes(phrases), center);
+  const lookups = phrases.map(getTermLookup);
+  const { corrections, areas } = await findVocabulary(pack.database, lookups, center);
 
   const matchName = createNameMatcher(query);
   const context = { query, matchName, origin, areaMatches: matchAreas(query, matchName, areas) };
@@ -130,7 +123,7 @@ export async function searchPack(
     ...(await getNearScopes(pack, origin)),
     ...getNamedScopes(context.areaMatches),
   ];
-  const features = await findFeatures(pack.database, [...prefixes, ...selectCorrections(terms, phrases)], scopes);
+  const features = await findFeatures(pack.database, [...lookups, ...corrections], scopes);
 
   const ranked = rankFeatures(context, features);
   return [...(await searchAddresses(pack, context, ranked)), ...(await searchIntersections(pack, context, ranked))];

@@ -4,11 +4,14 @@ export const COSTS = {
   prefix: 0.4,
   streetTypePrefix: 0.05,
   soundAlike: 1.3,
+  /** Added for a name that sounds alike but differs in more than one letter. */
+  distantSpelling: 0.1,
   edit: 1.6,
   wordOrder: 0.4,
 
   // Words of a name that the query leaves out.
   omittedLeadingWord: 0.7,
+  omittedInnerWord: 0.8,
   omittedTrailingWord: 0.3,
   omittedGenericWord: 0.1,
 
@@ -22,6 +25,7 @@ export const COSTS = {
   // House numbers.
   numberApartFromName: 0.3,
   coveringRange: 0.05,
+  partOfRange: 0.5,
   otherSuffix: 0.9,
   missingNumber: 1.2,
 

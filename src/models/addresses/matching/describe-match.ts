@@ -59,16 +59,23 @@ export function describeMatch(query: SearchQuery, interpretation: Interpretation
   return { deviations, detail: getSourceText(query, detailMask) + remainder };
 }
 
-/** Returns false when the result ignores more of the query than its name explains. */
-export function isPlausible(
-  { tokens }: SearchQuery,
-  { name, crossName, number, unmatchedMask }: Interpretation,
-): boolean {
-  const unmatchedLetterCount = tokens.reduce(
-    (sum, { text }, index) => sum + (hasIndex(unmatchedMask, index) ? text.length : 0),
+function countDistinctiveLetters({ tokens }: SearchQuery, mask: TokenMask): number {
+  return tokens.reduce(
+    (sum, { text }, index) => (hasIndex(mask, index) && !isGenericWord(text) ? sum + text.length : sum),
     0,
   );
-  const isCompleteAddress = name.cost === 0 && number?.firstToken === name.lastToken + 1;
-  const weight = name.isCorrected ? 0.5 : 1;
-  return isCompleteAddress || unmatchedLetterCount < weight * (name.letterCount + (crossName?.letterCount ?? 0));
+}
+
+/** Returns false when the result ignores so much of the query that it would mislead. */
+export function isPlausible(query: SearchQuery, { name, crossName, number, unmatchedMask }: Interpretation): boolean {
+  if (unmatchedMask === 0 || (name.cost === 0 && number?.firstToken === name.lastToken + 1)) {
+    return true;
+  }
+  // In "Unbekanntweg 5 Darmstadt" the street is unknown; the city must not turn into "Darmstädter Straße".
+  const numberIndex = query.numbers.at(0)?.firstToken ?? 0;
+  if (numberIndex > 0 && numberIndex < name.firstToken && hasIndex(unmatchedMask, numberIndex - 1)) {
+    return false;
+  }
+  const matchedCount = countDistinctiveLetters(query, name.mask | (crossName?.mask ?? 0));
+  return countDistinctiveLetters(query, unmatchedMask) < (name.isCorrected ? matchedCount / 2 : 1.5 * matchedCount);
 }

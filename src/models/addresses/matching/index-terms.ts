@@ -1,6 +1,5 @@
-import { getDeletionVariants, getEditDistance } from '@/lib/text/edit-distance';
+import { getDeletionVariants } from '@/lib/text/edit-distance';
 import { createIndexedName } from '@/models/addresses/matching/indexed-name';
-import { MIN_CORRECTED_PREFIX_LENGTH } from '@/models/addresses/matching/match-phrase';
 import { getSoundKey } from '@/models/addresses/matching/sound-key';
 import type { Phrase, SearchQuery } from '@/models/addresses/query/parse-query';
 import type { TokenMask } from '@/models/addresses/query/token-mask';
@@ -8,10 +7,10 @@ import { FILLER_WORDS, isGenericWord } from '@/models/addresses/query/vocabulary
 
 /** Terms are cut to this length, which bounds the number of variants. Ranking compares the whole name. */
 const TERM_LENGTH = 12;
+const SOUND_KEY_LENGTH = 9;
 /** Sorts before all letters and digits, so the ranges of spelling variants never include sound variants. */
 const SOUND_VARIANT_MARKER = '#';
-const MIN_SOUND_KEY_LENGTH = 4;
-const MAX_CORRECTED_TERM_COUNT = 16;
+const MIN_VARIANT_LENGTH = 4;
 
 export interface IndexTerm {
   term: string;
@@ -25,14 +24,20 @@ export interface TermPrefix {
   mask: TokenMask;
 }
 
+export interface TermLookup extends TermPrefix {
+  variants: string[];
+}
+
 const cutTerm = (text: string) => text.slice(0, TERM_LENGTH);
 
+/** A key and its misspelling with one edit share a variant: the key itself, or the key without one letter. */
 function getVariants(text: string, soundKey: string): string[] {
-  const term = cutTerm(text);
-  const spellingVariants = term.length >= MIN_CORRECTED_PREFIX_LENGTH ? [term, ...getDeletionVariants(term)] : [term];
-  return soundKey.length >= MIN_SOUND_KEY_LENGTH
-    ? [...spellingVariants, cutTerm(SOUND_VARIANT_MARKER + soundKey)]
-    : spellingVariants;
+  const addDeletions = (key: string) =>
+    [key, ...getDeletionVariants(key)].filter(({ length }) => length >= MIN_VARIANT_LENGTH);
+  const soundVariants = addDeletions(soundKey.slice(0, SOUND_KEY_LENGTH)).map(
+    (variant) => SOUND_VARIANT_MARKER + variant,
+  );
+  return [...addDeletions(cutTerm(text)), ...soundVariants];
 }
 
 /** Returns the rest of the name from each word that a query can begin with: "maxbraurallee" and "braurallee". */
@@ -60,14 +65,15 @@ function canBeginName(phrase: Phrase, { tokens, numbers }: SearchQuery): boolean
     return true;
   }
   if (token.isNumber) {
-    return numbers.every(({ firstToken }) => firstToken !== phrase.firstToken);
+    // The first short number is the house number; others may begin a postcode.
+    return numbers[0]?.firstToken !== phrase.firstToken;
   }
   const next = tokens.at(phrase.firstToken + 1);
   const isShortOrGeneric = phrase.text.length <= 2 || FILLER_WORDS.has(phrase.text);
   return !isShortOrGeneric || next === undefined || next.isNumber;
 }
 
-/** Returns the phrases worth looking up, longest first, one for each distinct term prefix. */
+/** Returns the phrases worth looking up, one for each distinct term prefix. */
 export function getLookupPhrases(query: SearchQuery): Phrase[] {
   const phrasesByPrefix = new Map<string, Phrase>();
   for (const phrase of query.phrases) {
@@ -75,42 +81,10 @@ export function getLookupPhrases(query: SearchQuery): Phrase[] {
       phrasesByPrefix.set(cutTerm(phrase.text), phrase);
     }
   }
-  return [...phrasesByPrefix.values()].sort((first, second) => second.text.length - first.text.length);
+  return [...phrasesByPrefix.values()];
 }
 
-export function getTermPrefix({ text, mask }: Phrase): TermPrefix {
-  return { prefix: cutTerm(text), mask };
-}
-
-/** Returns the beginnings of the variants of all terms within one edit of a phrase, or of the same sound. */
-export function getVariantPrefixes(phrases: Phrase[]): string[] {
-  const correctablePhrases = phrases.filter(({ maxEditCount }) => maxEditCount > 0);
-  return [...new Set(correctablePhrases.flatMap(({ text, soundKey }) => getVariants(text, soundKey)))];
-}
-
-function isCorrectionOf(term: string, phrase: Phrase): boolean {
-  const prefix = cutTerm(phrase.text);
-  if (phrase.maxEditCount === 0 || term.length < prefix.length - 3 || term.startsWith(prefix)) {
-    return false;
-  }
-  // Cutting both strings to `TERM_LENGTH` can turn one insertion or deletion into two edits.
-  const maxEditCount = prefix.length === TERM_LENGTH ? 2 : 1;
-  const lengths = [prefix.length, prefix.length - 1, prefix.length + 1];
-  return (
-    lengths.some((length) => getEditDistance(prefix, term.slice(0, length), maxEditCount) <= maxEditCount) ||
-    getSoundKey(term).startsWith(phrase.soundKey.slice(0, TERM_LENGTH / 2))
-  );
-}
-
-/** Keeps those of `terms` that correct a phrase. Corrections of longer phrases are more telling and come first. */
-export function selectCorrections(terms: string[], phrases: Phrase[]): TermPrefix[] {
-  const corrections = new Map<string, TermPrefix>();
-  for (const phrase of phrases) {
-    for (const term of terms) {
-      if (corrections.size < MAX_CORRECTED_TERM_COUNT && !corrections.has(term) && isCorrectionOf(term, phrase)) {
-        corrections.set(term, { prefix: term, mask: phrase.mask });
-      }
-    }
-  }
-  return [...corrections.values()];
+/** Returns the prefix of `phrase`, with the beginnings of the variants of the terms that it may be a misspelling of. */
+export function getTermLookup({ text, soundKey, maxEditCount, mask }: Phrase): TermLookup {
+  return { prefix: cutTerm(text), mask, variants: maxEditCount > 0 ? getVariants(text, soundKey) : [] };
 }

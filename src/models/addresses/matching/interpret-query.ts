@@ -76,14 +76,11 @@ function getUnmatchedCost({ text }: Token, feature: SearchFeature): number {
   return STREET_TYPES.has(text) ? COSTS.unmatchedStreetType : COSTS.unmatchedWord + COSTS.unmatchedLetter * text.length;
 }
 
-/** Assigns the tokens that `name` and `crossName` leave over, and totals the cost. */
+/** Assigns the tokens that the names and the number leave over, and totals the cost. */
 export function interpretQuery(
   { query, areaMatches }: QueryContext,
-  feature: SearchFeature,
-  name: NameMatch,
-  crossName: NameMatch | null,
+  { feature, name, crossName, number }: Pick<Interpretation, 'feature' | 'name' | 'crossName' | 'number'>,
 ): Interpretation {
-  const number = feature.category === 'street' && crossName === null ? findHouseNumber(query, name) : null;
   let usedMask = name.mask | (crossName?.mask ?? 0) | (number?.mask ?? 0);
   let cost = name.cost + (crossName?.cost ?? 0);
   if (number !== null && number.firstToken !== name.lastToken + 1) {
@@ -122,7 +119,12 @@ export function findCheapest<Candidate extends { cost: number }>(candidates: Can
 /** Returns the cheapest reading of the query as `feature`, or null if its name does not occur in the query. */
 export function interpretAsFeature(context: QueryContext, feature: SearchFeature): Interpretation | null {
   const names = context.matchName(feature.words).filter(({ firstToken }) => firstToken < context.query.detailStart);
-  return findCheapest(names.map((name) => interpretQuery(context, feature, name, null)));
+  return findCheapest(
+    names.map((name) => {
+      const number = feature.category === 'street' ? findHouseNumber(context.query, name) : null;
+      return interpretQuery(context, { feature, name, crossName: null, number });
+    }),
+  );
 }
 
 /** Returns the cheapest reading of the query as `street` and a street that crosses it, or null. */
@@ -135,7 +137,7 @@ export function interpretAsIntersection(
     context
       .matchName(street.words)
       .filter(({ mask }) => !doMasksOverlap(mask, crossName.mask))
-      .map((name) => interpretQuery(context, street, name, crossName)),
+      .map((name) => interpretQuery(context, { feature: street, name, crossName, number: null })),
   );
   return findCheapest(readings);
 }

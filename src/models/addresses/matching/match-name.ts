@@ -50,6 +50,13 @@ function appendPhrase(previous: PartialMatch | null, match: PhraseMatch): Partia
   };
 }
 
+function getOmittedWordCost(wordMask: TokenMask, index: number): number {
+  if (wordMask >> index === 0) {
+    return COSTS.omittedTrailingWord;
+  }
+  return doMasksOverlap(wordMask, getRangeMask(0, index)) ? COSTS.omittedInnerWord : COSTS.omittedLeadingWord;
+}
+
 /** Returns Infinity when only generic words match, as "Straße" alone identifies no "Osterstraße". */
 function getOmissionCost(name: IndexedName, wordMask: TokenMask): number {
   let cost = 0;
@@ -63,7 +70,7 @@ function getOmissionCost(name: IndexedName, wordMask: TokenMask): number {
       cost += COSTS.omittedGenericWord;
     } else {
       hasDistinctiveOmission = true;
-      cost += wordMask >> index === 0 ? COSTS.omittedTrailingWord : COSTS.omittedLeadingWord;
+      cost += getOmittedWordCost(wordMask, index);
     }
   }
   return hasDistinctiveMatch || !hasDistinctiveOmission || hasIndex(wordMask, 0) ? cost : Infinity;

@@ -6,7 +6,8 @@ import type { Phrase } from '@/models/addresses/query/parse-query';
 import { STREET_TYPES } from '@/models/addresses/query/vocabulary';
 
 /** A shorter phrase with a typo resembles the beginning of too many names. */
-export const MIN_CORRECTED_PREFIX_LENGTH = 5;
+const MIN_CORRECTED_PREFIX_LENGTH = 5;
+const MIN_TWICE_CORRECTED_LENGTH = 6;
 /** "Meyer" and "Mair", or "Phillipp" and "Filip", differ by at most this many letters in length. */
 const MAX_SOUND_LENGTH_DIFFERENCE = 3;
 
@@ -29,67 +30,81 @@ function createMatch(phrase: Phrase, name: IndexedName, firstWord: number, { end
   while (name.offsets[lastWord + 1] < end) {
     lastWord += 1;
   }
-  const prefixCost =
-    lastWord > firstWord && STREET_TYPES.has(name.words[lastWord]) ? COSTS.streetTypePrefix : COSTS.prefix;
+  if (name.completeEnds.includes(end)) {
+    return { phrase, firstWord, lastWord, cost, isCorrected: cost > 0 };
+  }
+  if (phrase.isCompoundStem) {
+    // "Oststraße" is another name than "Osterstraße", not its beginning.
+    return { phrase, firstWord, lastWord, cost: cost + COSTS.edit + COSTS.prefix, isCorrected: true };
+  }
+  const endsInStreetType = lastWord > firstWord && STREET_TYPES.has(name.words[lastWord]);
   return {
     phrase,
     firstWord,
     lastWord,
-    cost: name.completeEnds.includes(end) ? cost : cost + prefixCost,
+    cost: cost + (endsInStreetType ? COSTS.streetTypePrefix : COSTS.prefix),
     isCorrected: cost > 0,
   };
 }
 
-/** One of the first two letters survives any single edit; "Philipp" and "Filip" share the first sound. */
+/** A cheap filter: two of the first four letters must occur in the same or a neighbouring position. */
 function hasSimilarStart({ text }: Phrase, nameText: string, start: number): boolean {
-  const first = nameText[start];
-  const second = nameText[start + 1];
-  return (
-    text[0] === first ||
-    text[1] === second ||
-    text[0] === second ||
-    text[1] === first ||
-    text[1] === 'h' ||
-    second === 'h'
-  );
-}
-
-function getCorrectionCost(phrase: Phrase, nameText: string, maxEditCount: number): number {
-  const editCount = getEditDistance(phrase.text, nameText, maxEditCount);
-  return editCount > maxEditCount ? Infinity : editCount * COSTS.edit;
-}
-
-function findCorrection(phrase: Phrase, name: IndexedName, start: number): Correction | null {
-  const phraseEnd = start + phrase.text.length;
-  const soundsAlike = getSoundKey(name.text.slice(start, phraseEnd + MAX_SOUND_LENGTH_DIFFERENCE)).startsWith(
-    phrase.soundKey,
-  );
-  const best = { end: 0, cost: Infinity };
-  for (const end of name.completeEnds) {
-    if (end > start && Math.abs(end - phraseEnd) <= MAX_SOUND_LENGTH_DIFFERENCE) {
-      const nameText = name.text.slice(start, end);
-      const isSameSound = soundsAlike && getSoundKey(nameText) === phrase.soundKey;
-      const editCost = getCorrectionCost(phrase, nameText, phrase.maxEditCount);
-      // Among names that sound alike, the closer spelling wins.
-      const cost = isSameSound ? COSTS.soundAlike + (editCost > COSTS.edit ? COSTS.streetTypePrefix : 0) : editCost;
-      if (cost < best.cost) {
-        best.end = end;
-        best.cost = cost;
-      }
+  let count = 0;
+  for (let index = 0; index < 4; index += 1) {
+    const letter = text[index];
+    const offset = start + index;
+    if (
+      letter === nameText[offset] ||
+      letter === nameText[offset + 1] ||
+      (index > 0 && letter === nameText[offset - 1])
+    ) {
+      count += 1;
     }
   }
-  if (best.cost <= COSTS.edit || phrase.text.length < MIN_CORRECTED_PREFIX_LENGTH) {
-    return best.cost < Infinity ? best : null;
+  return count >= 2;
+}
+
+/** Compares `phrase` with whole words by spelling, by sound, and by sound with one typo. */
+function getCorrectionCost({ text, soundKey, maxEditCount }: Phrase, words: string): number {
+  const editCount = getEditDistance(text, words, maxEditCount);
+  const soundEditCount = getEditDistance(soundKey, getSoundKey(words), 1);
+  if (soundEditCount === 0) {
+    return COSTS.soundAlike + (editCount > 1 ? COSTS.distantSpelling : 0);
   }
-  if (soundsAlike) {
-    return { end: Math.min(phraseEnd, name.text.length - 1), cost: COSTS.soundAlike };
-  }
-  for (const end of [phraseEnd, phraseEnd - 1, phraseEnd + 1]) {
-    if (end < name.text.length && getCorrectionCost(phrase, name.text.slice(start, end), 1) < Infinity) {
-      return { end, cost: COSTS.edit };
+  const editCost = editCount <= maxEditCount ? editCount * COSTS.edit : Infinity;
+  const isSoundWithTypo = soundEditCount === 1 && text.length >= MIN_TWICE_CORRECTED_LENGTH;
+  return isSoundWithTypo ? Math.min(editCost, COSTS.soundAlike + COSTS.edit) : editCost;
+}
+
+function findWordCorrection(phrase: Phrase, name: IndexedName, start: number): Correction | null {
+  let best = { end: start, cost: Infinity };
+  for (const end of name.completeEnds) {
+    if (end > start && Math.abs(end - start - phrase.text.length) <= MAX_SOUND_LENGTH_DIFFERENCE) {
+      const cost = getCorrectionCost(phrase, name.text.slice(start, end));
+      best = cost < best.cost ? { end, cost } : best;
     }
   }
   return best.cost < Infinity ? best : null;
+}
+
+function findPrefixCorrection(phrase: Phrase, name: IndexedName, start: number): Correction | null {
+  const phraseEnd = start + phrase.text.length;
+  if (phrase.text.length < MIN_CORRECTED_PREFIX_LENGTH || phrase.isCompoundStem || phraseEnd > name.text.length) {
+    return null;
+  }
+  if (getSoundKey(name.text.slice(start, phraseEnd + MAX_SOUND_LENGTH_DIFFERENCE)).startsWith(phrase.soundKey)) {
+    return { end: Math.min(phraseEnd, name.text.length - 1), cost: COSTS.soundAlike };
+  }
+  const end = [phraseEnd, phraseEnd - 1, phraseEnd + 1].find(
+    (offset) => getEditDistance(phrase.text, name.text.slice(start, offset), 1) <= 1,
+  );
+  return end === undefined ? null : { end, cost: COSTS.edit };
+}
+
+function findCorrection(phrase: Phrase, name: IndexedName, start: number): Correction | null {
+  const wordCorrection = findWordCorrection(phrase, name, start);
+  const isSingleCorrection = wordCorrection !== null && wordCorrection.cost <= COSTS.edit;
+  return isSingleCorrection ? wordCorrection : (findPrefixCorrection(phrase, name, start) ?? wordCorrection);
 }
 
 /** Aligns `phrase` with `name` from the word `firstWord` on: exactly, as a prefix, by sound or with typos. */

@@ -7,9 +7,12 @@ import {
   interpretAsFeature,
   interpretAsIntersection,
   type Interpretation,
+  interpretQuery,
   type QueryContext,
 } from '@/models/addresses/matching/interpret-query';
 import type { QueryNumber, SearchQuery } from '@/models/addresses/query/parse-query';
+import { getRangeMask } from '@/models/addresses/query/token-mask';
+import { tokenizeText } from '@/models/addresses/query/tokenize';
 import type { FeatureAddress, FeatureLocation, Intersection, SearchFeature } from '@/models/addresses/search-feature';
 import type { RankedResult } from '@/models/addresses/search-result';
 import { type Coordinates, getDistanceMeters } from '@/models/maps/coordinates';
@@ -76,7 +79,8 @@ function getNumberCost(typed: QueryNumber, { number, suffix, houseNumber }: Feat
     return COSTS.missingNumber + difference / 1000;
   }
   if (suffix === typed.suffix) {
-    return normalizeHouseNumber(houseNumber) === typed.label ? 0 : COSTS.coveringRange;
+    const rangeCost = typed.lastNumber === typed.number ? COSTS.coveringRange : COSTS.partOfRange;
+    return normalizeHouseNumber(houseNumber) === typed.label ? 0 : rangeCost;
   }
   return COSTS.otherSuffix + (suffix === '' ? 0 : COSTS.coveringRange);
 }
@@ -92,6 +96,16 @@ function createAddressResult(
   const kind = number === null ? featureKind : 'address';
   const label = number === null ? name : `${name} ${houseNumber}`;
   return { ...createResult(context, interpretation, address, { kind, label, street, houseNumber }), lines };
+}
+
+/** Returns `typed` with the following tokens, if together they spell an unusual label such as "13 HH" or "43 Haus 2". */
+function extendNumber({ tokens }: SearchQuery, typed: QueryNumber, label: string): QueryNumber | null {
+  const labelTokens = /^\d+[a-z]?$/i.test(label) ? [] : tokenizeText(label);
+  const lastToken = typed.firstToken + labelTokens.length - 1;
+  const isSpelledOut =
+    lastToken > typed.lastToken &&
+    labelTokens.every(({ text }, index) => tokens.at(typed.firstToken + index)?.text === text);
+  return isSpelledOut ? { ...typed, lastToken, mask: getRangeMask(typed.firstToken, lastToken) } : null;
 }
 
 /** A neighbour further away than this says less about the position than the street does. */
@@ -114,6 +128,15 @@ export function getFeatureResults(
     return [create(featureItself, expectsIntersection ? COSTS.streetInsteadOfIntersection : 0)];
   }
 
+  const spelledOut = addresses.flatMap((address) => {
+    const number = extendNumber(context.query, typed, address.houseNumber);
+    return number
+      ? [createAddressResult(context, interpretQuery(context, { ...interpretation, number }), address)]
+      : [];
+  });
+  if (spelledOut.length > 0) {
+    return spelledOut;
+  }
   const candidates = addresses.map((address) => ({ address, cost: getNumberCost(typed, address) }));
   const matches = candidates.filter(({ cost }) => cost < COSTS.otherSuffix);
   if (matches.length > 0) {

@@ -1,7 +1,8 @@
 const SOUND_REPLACEMENTS: Record<string, string> = {
   sch: 'S',
   chs: 'ks',
-  ch: 'k',
+  chr: 'kr',
+  ch: 'X',
   ph: 'f',
   dt: 't',
   tz: 's',

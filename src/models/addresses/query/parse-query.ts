@@ -25,6 +25,8 @@ export interface Phrase extends TokenSpan {
   text: string;
   soundKey: string;
   maxEditCount: number;
+  /** True when a street type follows without a space, so that the phrase is a whole word and no prefix. */
+  isCompoundStem: boolean;
 }
 
 export interface QueryNumber extends TokenSpan, HouseNumber {
@@ -50,19 +52,21 @@ function createSpan(firstToken: number, lastToken: number): TokenSpan {
   return { firstToken, lastToken, mask: getRangeMask(firstToken, lastToken) };
 }
 
-function isFloorNumber(tokens: Token[], index: number): boolean {
-  return tokens[index].isNumber && FLOOR_WORDS.has(tokens[index + 1]?.text);
+function canBeHouseNumber({ isNumber, text }: Token): boolean {
+  return isNumber && text.length <= MAX_HOUSE_NUMBER_DIGITS;
 }
 
+/** Details follow a name and its house number. Only a floor, as in "Steindamm 3. OG", needs no house number before it. */
 function findDetailStart(tokens: Token[]): number {
-  const firstNumber = tokens.findIndex((token) => token.isNumber);
-  const followsNumber = (index: number) => firstNumber >= 0 && index > firstNumber;
+  const firstWord = tokens.findIndex(({ isNumber }) => !isNumber);
+  const houseNumber = tokens.findIndex((token, index) => index > firstWord && canBeHouseNumber(token));
   const start = tokens.findIndex((token, index) => {
-    // A first number without a full stop is the house number: "Steindamm 21 OG", "Hauptstr 5 Stock(stadt)".
-    const isOrdinal = followsNumber(index) || tokens[index + 1]?.separator.includes('.');
-    return (
-      (index > 0 && isOrdinal && isFloorNumber(tokens, index)) || (followsNumber(index) && DETAIL_WORDS.has(token.text))
-    );
+    const next = tokens.at(index + 1);
+    if (houseNumber < 0 || index < houseNumber || next?.isCompoundSuffix) {
+      return false;
+    }
+    const isFloor = token.isNumber && next !== undefined && FLOOR_WORDS.has(next.text);
+    return isFloor ? index > houseNumber || next.separator.includes('.') : DETAIL_WORDS.has(token.text);
   });
   return start < 0 ? tokens.length : start;
 }
@@ -84,7 +88,7 @@ function readNumber(tokens: Token[], index: number): QueryNumber {
       label: number + next.text,
     };
   }
-  if (next?.isNumber && next.text.length <= MAX_HOUSE_NUMBER_DIGITS) {
+  if (next !== undefined && canBeHouseNumber(next)) {
     const span = createSpan(index, index + 1);
     if (RANGE_SIGN.test(next.separator)) {
       return { ...plain, ...span, lastNumber: Number(next.text), label: `${number}-${next.text}` };
@@ -99,9 +103,7 @@ function readNumber(tokens: Token[], index: number): QueryNumber {
 function findNumbers(tokens: Token[], detailStart: number): QueryNumber[] {
   return tokens
     .slice(0, detailStart)
-    .flatMap((token, index) =>
-      token.isNumber && token.text.length <= MAX_HOUSE_NUMBER_DIGITS ? [readNumber(tokens, index)] : [],
-    );
+    .flatMap((token, index) => (canBeHouseNumber(token) ? [readNumber(tokens, index)] : []));
 }
 
 function getMaxEditCount(text: string): number {
@@ -111,9 +113,9 @@ function getMaxEditCount(text: string): number {
   return text.length < 9 ? 1 : 2;
 }
 
-function createPhrase(text: string, span: TokenSpan): Phrase {
+function createPhrase(text: string, span: TokenSpan, isCompoundStem: boolean): Phrase {
   const maxEditCount = getMaxEditCount(text);
-  return { ...span, text, maxEditCount, soundKey: maxEditCount > 0 ? getSoundKey(text) : '' };
+  return { ...span, text, isCompoundStem, maxEditCount, soundKey: maxEditCount > 0 ? getSoundKey(text) : '' };
 }
 
 function findPhrases(tokens: Token[]): Phrase[] {
@@ -127,11 +129,12 @@ function findPhrases(tokens: Token[]): Phrase[] {
         break;
       }
       text += token.text;
-      alternativeText += ALTERNATIVE_SPELLINGS.get(token.text) ?? token.text;
+      alternativeText += ALTERNATIVE_SPELLINGS.get(token.text) ?? token.literalText;
       const span = createSpan(first, last);
-      phrases.push(createPhrase(text, span));
+      const isCompoundStem = tokens.at(last + 1)?.isCompoundSuffix ?? false;
+      phrases.push(createPhrase(text, span, isCompoundStem));
       if (alternativeText !== text) {
-        phrases.push({ ...createPhrase(alternativeText, span), maxEditCount: 0 });
+        phrases.push(createPhrase(alternativeText, span, isCompoundStem));
       }
       // Numbers in names are matched on their own, so a phrase never has to continue past one that follows a word.
       if (token.isNumber && last > first) {

@@ -1,9 +1,11 @@
-import { normalizeText } from '@/lib/text/normalize-text';
+import { normalizeText, removeDiacritics } from '@/lib/text/normalize-text';
 import { STREET_TYPES } from '@/models/addresses/query/vocabulary';
 
 export interface Token {
   /** Normalised letters, or digits. */
   text: string;
+  /** Like `text`, but with the "e" of "ae", "oe" and "ue", which a typo or a joined word can produce too. */
+  literalText: string;
   isNumber: boolean;
   /** True for a street type that was split off a compound, such as "weg" in "Heußweg". */
   isCompoundSuffix: boolean;
@@ -16,7 +18,7 @@ export interface Token {
 
 const WORD_PATTERN = /[\p{L}\p{M}\u00ad]+|\d+/gu;
 const MIN_STEM_LENGTH = 3;
-const COMPOUND_SUFFIXES = [...STREET_TYPES];
+const COMPOUND_SUFFIXES = [...STREET_TYPES, 'bruecke'];
 
 function splitCompound(word: string): string[] {
   const suffix = COMPOUND_SUFFIXES.find((type) => word.length >= type.length + MIN_STEM_LENGTH && word.endsWith(type));
@@ -28,15 +30,23 @@ export function tokenizeText(source: string): Token[] {
   const tokens: Token[] = [];
   let previousEnd = 0;
   for (const { 0: word, index: start } of source.matchAll(WORD_PATTERN)) {
-    const text = normalizeText(word);
-    if (text === '') {
+    const literalWord = removeDiacritics(word);
+    if (literalWord === '') {
       continue;
     }
     const end = start + word.length;
     const isNumber = word[0] <= '9';
-    for (const [index, part] of splitCompound(text).entries()) {
+    for (const [index, literalText] of splitCompound(literalWord).entries()) {
       const separator = index === 0 ? source.slice(previousEnd, start) : '';
-      tokens.push({ text: part, isNumber, isCompoundSuffix: index > 0, separator, start, end });
+      tokens.push({
+        text: normalizeText(literalText),
+        literalText,
+        isNumber,
+        isCompoundSuffix: index > 0,
+        separator,
+        start,
+        end,
+      });
     }
     previousEnd = end;
   }
