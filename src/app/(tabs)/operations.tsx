@@ -1,12 +1,7 @@
-import { Screen } from '@/components/common/screen';
-import { t } from '@/lib/i18n';
+import { ArchiveScreen } from '@/components/archive/archive-screen';
 
 export { ErrorBoundary } from '@/components/common/route-error-boundary';
 
 export default function ArchiveRoute() {
-  return (
-    <Screen isTabRoot title={t('common.tabs.operations')}>
-      {null}
-    </Screen>
-  );
+  return <ArchiveScreen />;
 }

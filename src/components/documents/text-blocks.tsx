@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import type { PdfField, TextBlock } from '@/models/documents/pdf/blocks';
 
-function FieldList({ fields }: { fields: PdfField[] }) {
+export function FieldList({ fields }: { fields: PdfField[] }) {
   return fields
     .filter(({ value }) => value.trim() !== '')
     .map(({ label, value }, index) => (

@@ -1,10 +1,12 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useServices } from '@/hooks/use-app';
+import type { Report } from '@/models/archive/report';
 import type { PhotoFolder } from '@/models/documents/photo-folder';
 import type { Profile } from '@/models/documents/profile';
 import type { Statement } from '@/models/documents/statement';
 import type { DocumentRef } from '@/services/documents/document-ref';
+import type { ReportOptions } from '@/services/documents/report-service';
 
 export function useProfile(): UseQueryResult<Profile> {
   const { documents } = useServices();
@@ -41,5 +43,14 @@ export function useOperationDocuments(
       statements: await documents.listStatements(operationId),
       folders: await documents.listPhotoFolders(operationId),
     }),
+  });
+}
+
+export function useReport(operationId: string, options: ReportOptions): UseQueryResult<Report | null> {
+  const { documents } = useServices();
+  return useQuery({
+    queryKey: ['documents', 'report', operationId, options],
+    queryFn: () => documents.getReport(operationId, options),
+    placeholderData: keepPreviousData,
   });
 }

@@ -1,22 +1,66 @@
-import type { ServiceContext } from '@/services/service-context';
-import type { RegionServices } from '@/services/regions';
-import type { AddressServices } from '@/services/addresses';
-import type { TemplateServices } from '@/services/templates';
-import type { MapServices } from '@/services/maps';
+import type { ArchiveFilter } from '@/models/archive/archive-filter';
+import type { OperationLog } from '@/models/archive/operation-log';
+import { buildTimeline } from '@/models/archive/timeline';
+import type { Coordinates } from '@/models/maps/coordinates';
+import type { Operation } from '@/models/operations/operation';
+import {
+  type ArchiveCursor,
+  type Hotspot,
+  selectHotspots,
+  selectOperations,
+  selectScenes,
+} from '@/repositories/archive/archive-queries';
+import { updateSearchIndex } from '@/repositories/archive/search-index';
 import type { OperationServices } from '@/services/operations';
-import type { NavigationServices } from '@/services/navigation';
+import type { ServiceContext } from '@/services/service-context';
 
-export type ArchiveServices = object;
+export const ARCHIVE_PAGE_SIZE = 40;
+const HOTSPOT_COUNT = 5;
 
-export function createArchiveServices(
-  context: ServiceContext & {
-    regions: RegionServices;
-    addresses: AddressServices;
-    templates: TemplateServices;
-    maps: MapServices;
-    operations: OperationServices;
-    navigation: NavigationServices;
-  },
-): ArchiveServices {
-  return {};
+export interface ArchivePage {
+  operations: Operation[];
+  nextCursor: ArchiveCursor | null;
+}
+
+export interface Heatmap {
+  /** One point for each matching operation. */
+  scenes: Coordinates[];
+  hotspots: Hotspot[];
+}
+
+export interface ArchiveServices {
+  /** Returns one page of matches, newest first. */
+  findOperations(filter: ArchiveFilter, cursor?: ArchiveCursor | null): Promise<ArchivePage>;
+  getHeatmap(filter: ArchiveFilter): Promise<Heatmap>;
+  getOperationLog(operationId: string): Promise<OperationLog | null>;
+}
+
+export function createArchiveServices(context: ServiceContext & { operations: OperationServices }): ArchiveServices {
+  const { database } = context;
+
+  async function prepareSearch({ text }: ArchiveFilter): Promise<void> {
+    if (text !== '') await updateSearchIndex(database);
+  }
+
+  return {
+    async findOperations(filter, cursor = null) {
+      await prepareSearch(filter);
+      const operations = await selectOperations(database, filter, cursor, ARCHIVE_PAGE_SIZE);
+      const last = operations.at(ARCHIVE_PAGE_SIZE - 1);
+      return { operations, nextCursor: last ? { startedAt: last.startedAt, id: last.id } : null };
+    },
+
+    async getHeatmap(filter) {
+      await prepareSearch(filter);
+      return {
+        scenes: await selectScenes(database, filter),
+        hotspots: await selectHotspots(database, filter, HOTSPOT_COUNT),
+      };
+    },
+
+    async getOperationLog(operationId) {
+      const record = await context.operations.getOperationRecord(operationId);
+      return record && { ...record, timeline: buildTimeline(record, []) };
+    },
+  };
 }

@@ -1,22 +1,24 @@
 import { type Profile, profileSchema } from '@/models/documents/profile';
 import { selectProfile, upsertProfile } from '@/repositories/documents/profile-repository';
-import type { BackgroundService, ServiceContext } from '@/services/service-context';
+import type { BackgroundService } from '@/services/service-context';
 
 import { exportPdf, type PdfRequest } from './pdf-export';
 import { createPhotoFolderService, type PhotoFolderService } from './photo-folder-service';
+import { createReportService, type ReportContext, type ReportService } from './report-service';
 import { createStatementService, type StatementService } from './statement-service';
 
-export interface DocumentServices extends BackgroundService, StatementService, PhotoFolderService {
+export interface DocumentServices extends BackgroundService, StatementService, PhotoFolderService, ReportService {
   getProfile(): Promise<Profile>;
   saveProfile(profile: Profile): Promise<void>;
   exportPdf(request: PdfRequest): Promise<void>;
 }
 
-export function createDocumentServices(context: ServiceContext): DocumentServices {
+export function createDocumentServices(context: ReportContext): DocumentServices {
   const photoFolders = createPhotoFolderService(context);
   return {
     ...createStatementService(context),
     ...photoFolders,
+    ...createReportService(context),
     getProfile: () => selectProfile(context.database),
     saveProfile: async (profile) => upsertProfile(context.database, profileSchema.parse(profile)),
     exportPdf: (request) => exportPdf(context, request),

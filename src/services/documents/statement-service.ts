@@ -132,7 +132,7 @@ export function createStatementService(context: ServiceContext): StatementServic
       const trimmedText = text.trim();
       if (trimmedText === '' || trimmedText.length > MAX_STATEMENT_TEXT_LENGTH) {
         const message = `text.length must be from 1 to ${MAX_STATEMENT_TEXT_LENGTH}, received ${trimmedText.length}`;
-        throw new UserError(message, t('documents.statement.addendum.required'));
+        throw new UserError(message, t('documents.addendum.required'));
       }
       if (!(await requireStatement(ref)).signing) throw new Error(`The statement with id "${ref.id}" is a draft`);
       await insertAddendum(database, ref.id, {

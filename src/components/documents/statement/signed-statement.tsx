@@ -1,14 +1,12 @@
 import { Image } from 'expo-image';
 import FileText from 'lucide-react-native/icons/file-text';
 import Lock from 'lucide-react-native/icons/lock';
-import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/common/banner';
-import { PromptDialog } from '@/components/common/prompt-dialog';
 import { Screen } from '@/components/common/screen';
+import { AddendumButton } from '@/components/documents/addendum-button';
 import { TextBlocks } from '@/components/documents/text-blocks';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -57,11 +55,7 @@ interface SignedStatementProps {
 export function SignedStatement({ statement, signing }: SignedStatementProps) {
   const { t } = useTranslation();
   const { documents } = useServices();
-  const [isAddingAddendum, setIsAddingAddendum] = useState(false);
   const exportCommand = useCommand(() => documents.exportStatement(statement));
-  const addendumCommand = useCommand((text: string) => documents.addStatementAddendum(statement, text), {
-    onSuccess: () => setIsAddingAddendum(false),
-  });
 
   return (
     <Screen
@@ -99,24 +93,10 @@ export function SignedStatement({ statement, signing }: SignedStatementProps) {
           </Card>
         </Section>
       ))}
-      <Button
-        variant="secondary"
-        icon={Plus}
-        label={t('documents.statement.addendum.add')}
-        onPress={() => setIsAddingAddendum(true)}
-      />
-      <PromptDialog
-        isOpen={isAddingAddendum}
-        title={t('documents.statement.addendum.add')}
-        field={{
-          label: t('documents.statement.addendum.label'),
-          multiline: true,
-          maxLength: MAX_STATEMENT_TEXT_LENGTH,
-        }}
-        confirmLabel={t('common.actions.save')}
-        findError={(text) => (text === '' ? t('documents.statement.addendum.required') : null)}
-        onSubmit={addendumCommand.run}
-        onCancel={() => setIsAddingAddendum(false)}
+      <AddendumButton
+        hint={t('documents.statement.addendum.hint')}
+        maxLength={MAX_STATEMENT_TEXT_LENGTH}
+        addAddendum={(text) => documents.addStatementAddendum(statement, text)}
       />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import type { BaseFeature } from '@/models/maps/base-tile';
 import type { Coordinates } from '@/models/maps/coordinates';
 
 export interface PdfField {
@@ -53,17 +54,23 @@ export interface SketchFeature {
   label?: string;
 }
 
+export interface SketchBlock {
+  kind: 'sketch';
+  features: SketchFeature[];
+  /** Streets and buildings from a region pack, drawn behind `features`. */
+  baseMap?: BaseFeature[];
+}
+
 /** All text is plain text: it is wrapped and escaped, never interpreted. */
 export type PdfBlock =
   | { kind: 'heading'; text: string }
-  | { kind: 'paragraph'; text: string; keepWithNext?: boolean }
-  | { kind: 'note'; text: string }
+  | { kind: 'paragraph' | 'note'; text: string; keepWithNext?: boolean }
   /** Fields with an empty value are omitted. */
   | { kind: 'fields'; fields: PdfField[] }
   | TableBlock
   | FigureBlock
   | { kind: 'signatures'; signatures: PdfSignature[] }
-  | { kind: 'sketch'; features: SketchFeature[] }
+  | SketchBlock
   | { kind: 'pageBreak' };
 
 /** The kinds of block that the screen can show as well as the PDF. */

@@ -17,14 +17,13 @@ function layOutBlock(block: PdfBlock, bodyHeight: number, metrics: FontMetrics):
   switch (block.kind) {
     case 'heading':
       return [layOutHeading(block.text, metrics)];
-    case 'paragraph': {
-      const rows = layOutText(block.text, TEXT_STYLES.body, metrics);
+    case 'paragraph':
+    case 'note': {
+      const rows = layOutText(block.text, block.kind === 'note' ? TEXT_STYLES.small : TEXT_STYLES.body, metrics);
       return rows.map((row, index) =>
         block.keepWithNext && index === rows.length - 1 ? { ...row, keepWithNext: true } : row,
       );
     }
-    case 'note':
-      return layOutText(block.text, TEXT_STYLES.small, metrics);
     case 'fields':
       return layOutFields(block.fields, metrics);
     case 'table':
@@ -34,7 +33,7 @@ function layOutBlock(block: PdfBlock, bodyHeight: number, metrics: FontMetrics):
     case 'signatures':
       return [layOutSignatures(block.signatures, metrics)];
     case 'sketch':
-      return layOutSketch(block.features, metrics);
+      return layOutSketch(block, metrics);
     case 'pageBreak':
       return [];
   }

@@ -1,4 +1,6 @@
 import {
+  BODY_LEFT,
+  BODY_WIDTH,
   type FontWeight,
   type Page,
   PAGE_HEIGHT,
@@ -37,14 +39,16 @@ function renderPaint({ fill = 'none', fillOpacity, stroke, strokeWidth, isDashed
   });
 }
 
-function renderText({ text, style, x, y, anchor }: TextElement, top: number): string {
+function renderText({ text, style, x, y, anchor, rotationDegrees }: TextElement, top: number): string {
+  const middle = top + y + style.lineHeight / 2;
   const attributes = renderAttributes({
     x,
-    y: top + y + style.lineHeight / 2 + style.size * BASELINE_OFFSET,
+    y: middle + style.size * BASELINE_OFFSET,
     'font-size': style.size,
     'font-weight': CSS_FONT_WEIGHTS[style.weight],
     fill: style.color,
     'text-anchor': anchor,
+    transform: rotationDegrees ? `rotate(${rotationDegrees} ${x} ${middle})` : undefined,
   });
   return `<text ${attributes}>${escapeHtml(text)}</text>`;
 }
@@ -53,6 +57,12 @@ function renderElement(element: PageElement, top: number): string {
   switch (element.kind) {
     case 'text':
       return renderText(element, top);
+    case 'clippedGroup': {
+      const { height, elements } = element;
+      const viewBox = `${BODY_LEFT} 0 ${BODY_WIDTH} ${height}`;
+      const attributes = renderAttributes({ x: BODY_LEFT, y: top, width: BODY_WIDTH, height, viewBox });
+      return `<svg ${attributes}>${elements.map((child) => renderElement(child, 0)).join('')}</svg>`;
+    }
     case 'path': {
       const points = element.points.map(({ x, y }) => `${x.toFixed(2)},${(top + y).toFixed(2)}`).join(' ');
       return `<${element.isClosed ? 'polygon' : 'polyline'} points="${points}" ${renderPaint(element)}/>`;
@@ -92,7 +102,7 @@ ${renderFontFace('bold', fontsBase64.bold)}
 body { margin: 0; }
 .page { page-break-inside: avoid; }
 .page + .page { page-break-before: always; }
-svg { display: block; width: 100%; stroke-linejoin: round; }
+.page > svg { display: block; width: 100%; stroke-linejoin: round; }
 text { font-family: DocumentFont, sans-serif; font-feature-settings: "kern" 0, "liga" 0, "calt" 0; text-rendering: geometricPrecision; }
 </style>
 </head>

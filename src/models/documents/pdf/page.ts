@@ -48,6 +48,8 @@ export interface TextElement extends Point {
   style: TextStyle;
   /** The part of the text that lies at `x`. `y` is the top of the line. */
   anchor: 'start' | 'middle' | 'end';
+  /** Clockwise, around `x` and the middle of the line. */
+  rotationDegrees?: number;
 }
 
 export interface Paint {
@@ -60,6 +62,8 @@ export interface Paint {
 
 export type PageElement =
   | TextElement
+  /** Clipped to the body's width and to `height` from the top of the row. */
+  | { kind: 'clippedGroup'; height: number; elements: PageElement[] }
   | ({ kind: 'path'; points: Point[]; isClosed?: boolean } & Paint)
   | ({ kind: 'circle'; radius: number } & Point & Paint)
   | ({ kind: 'image'; dataUri: string; width: number; height: number } & Point);

@@ -1,6 +1,4 @@
-import { type Coordinates, getDistanceMeters, getEnclosingBounds } from '@/models/maps/coordinates';
-
-import type { SketchFeature } from './blocks';
+import type { SketchBlock, SketchFeature } from './blocks';
 import {
   BODY_LEFT,
   BODY_RIGHT,
@@ -14,38 +12,13 @@ import {
   stackLines,
   TEXT_STYLES,
 } from './page';
+import { drawBaseMap } from './sketch-base-map';
+import { createProjection, type Projection, SKETCH_HEIGHT } from './sketch-projection';
 import { type FontMetrics, wrapText } from './text-wrapping';
 
-const SKETCH_HEIGHT = 330;
-const SKETCH_PADDING = 38;
-const MIN_EXTENT_METERS = 60;
 const BADGE_RADIUS = 7.5;
 const MAX_SCALE_BAR_WIDTH = 110;
 const LEGEND_INDENT = 22;
-
-interface Projection {
-  pointsPerMeter: number;
-  project: (coordinates: Coordinates) => Point;
-}
-
-/** North is up, and both axes have the same scale. */
-function createProjection(features: SketchFeature[]): Projection {
-  const { south, west, north, east } = getEnclosingBounds(features.flatMap((feature) => feature.points));
-  const center = { lat: (south + north) / 2, lng: (west + east) / 2 };
-  const metersPerLat = getDistanceMeters(center, { ...center, lat: center.lat + 0.01 }) * 100;
-  const metersPerLng = getDistanceMeters(center, { ...center, lng: center.lng + 0.01 }) * 100;
-  const pointsPerMeter = Math.min(
-    (BODY_WIDTH - 2 * SKETCH_PADDING) / Math.max(MIN_EXTENT_METERS, (east - west) * metersPerLng),
-    (SKETCH_HEIGHT - 2 * SKETCH_PADDING) / Math.max(MIN_EXTENT_METERS, (north - south) * metersPerLat),
-  );
-  return {
-    pointsPerMeter,
-    project: ({ lat, lng }) => ({
-      x: BODY_LEFT + BODY_WIDTH / 2 + (lng - center.lng) * metersPerLng * pointsPerMeter,
-      y: SKETCH_HEIGHT / 2 - (lat - center.lat) * metersPerLat * pointsPerMeter,
-    }),
-  };
-}
 
 function drawOutline(feature: SketchFeature, { project }: Projection): PageElement {
   const stroke = { stroke: feature.color, isDashed: feature.isDashed };
@@ -133,13 +106,16 @@ function layOutLegendEntry({ label = '', color }: SketchFeature, index: number, 
 }
 
 /** Draws `features` to scale with a north arrow, a scale bar and a numbered legend. */
-export function layOutSketch(features: SketchFeature[], metrics: FontMetrics): LayoutRow[] {
+export function layOutSketch({ features, baseMap = [] }: SketchBlock, metrics: FontMetrics): LayoutRow[] {
   const projection = createProjection(features);
   const labelledFeatures = features.filter((feature) => feature.label);
-  const elements = [
+  const badges = drawBadges(labelledFeatures, projection);
+  const badgeCenters = badges.filter((element) => element.kind === 'circle');
+  const elements: PageElement[] = [
+    { kind: 'clippedGroup', height: SKETCH_HEIGHT, elements: drawBaseMap(baseMap, badgeCenters, projection, metrics) },
     createBox(SKETCH_HEIGHT, { stroke: PRINT_COLORS.rule, strokeWidth: 0.6 }),
     ...features.filter(({ geometry }) => geometry !== 'point').map((feature) => drawOutline(feature, projection)),
-    ...drawBadges(labelledFeatures, projection),
+    ...badges,
     ...drawScaleBar(projection),
     ...drawNorthArrow(),
   ];

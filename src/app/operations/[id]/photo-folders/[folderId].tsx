@@ -1,0 +1,10 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { PhotoFolderScreen } from '@/components/documents/photo-folder/photo-folder-screen';
+
+export { ErrorBoundary } from '@/components/common/route-error-boundary';
+
+export default function PhotoFolderRoute() {
+  const { id, folderId } = useLocalSearchParams<{ id: string; folderId: string }>();
+  return <PhotoFolderScreen operationId={id} folderId={folderId} />;
+}

@@ -1,0 +1,94 @@
+import { router } from 'expo-router';
+import Play from 'lucide-react-native/icons/play';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { OperationMap } from '@/components/archive/operation-map';
+import { StatusBadge } from '@/components/archive/status-badge';
+import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { useTrack } from '@/hooks/archive/use-track';
+import { getBerlinDate } from '@/lib/berlin-time';
+import { formatDateWithWeekday, formatDistance, formatDuration, joinDetails } from '@/lib/format';
+import { formatPrecinct } from '@/models/addresses/format-address';
+import type { OperationLog } from '@/models/archive/operation-log';
+import { simplifyTrack } from '@/models/archive/track-replay';
+import { getOperationDurationMs, getTravelDurationMs } from '@/models/operations/lifecycle';
+
+function Figure({ label, value }: { label: string; value: string | null }) {
+  return (
+    <View accessible aria-label={`${label}: ${value ?? '–'}`} role="group">
+      <Text variant="secondary">{label}</Text>
+      <Text variant="strong" isTabular>
+        {value ?? '–'}
+      </Text>
+    </View>
+  );
+}
+
+function formatOptionalDuration(durationMs: number | null): string | null {
+  return durationMs === null ? null : formatDuration(durationMs);
+}
+
+interface SummaryCardProps {
+  log: OperationLog;
+}
+
+export function SummaryCard({ log }: SummaryCardProps) {
+  const { t } = useTranslation();
+  const { operation } = log;
+  const { address } = operation;
+  const { data: points } = useTrack(operation);
+  const trackSegments = useMemo(() => simplifyTrack(points ?? []), [points]);
+
+  return (
+    <Card className="p-0">
+      <View className="h-48">
+        <OperationMap log={log} trackSegments={trackSegments} isInteractive={false} />
+        {points && points.length > 1 ? (
+          <IconButton
+            variant="floating"
+            icon={Play}
+            label={t('archive.replay.open')}
+            className="absolute top-3 right-3"
+            onPress={() => router.push(`/operations/${operation.id}/replay`)}
+          />
+        ) : null}
+      </View>
+      <View className="gap-0.5 p-4 pt-3">
+        <View className="flex-row items-start gap-2">
+          <Text variant="heading" className="flex-1">
+            {address.label}
+          </Text>
+          <StatusBadge status={operation.status} />
+        </View>
+        <Text variant="secondary" isTabular>
+          {joinDetails(
+            formatDateWithWeekday(getBerlinDate(operation.startedAt)),
+            operation.reason,
+            address.detail,
+            address.district || address.city,
+            address.precinctId && formatPrecinct(address.precinctId),
+            operation.fileRef && t('archive.fileRef', { fileRef: operation.fileRef }),
+          )}
+        </Text>
+        <View className="mt-2.5 flex-row flex-wrap justify-between gap-x-3 gap-y-2">
+          <Figure
+            label={t('archive.fields.travelDuration')}
+            value={formatOptionalDuration(getTravelDurationMs(operation))}
+          />
+          <Figure
+            label={t('archive.fields.operationDuration')}
+            value={formatOptionalDuration(getOperationDurationMs(operation))}
+          />
+          <Figure
+            label={t('archive.fields.distance')}
+            value={operation.distanceMeters > 0 ? formatDistance(operation.distanceMeters) : null}
+          />
+        </View>
+      </View>
+    </Card>
+  );
+}

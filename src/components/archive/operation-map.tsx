@@ -1,0 +1,36 @@
+import { useMemo } from 'react';
+
+import { AppMap } from '@/components/maps/app-map';
+import type { OperationLog } from '@/models/archive/operation-log';
+import { type Coordinates, getEnclosingBounds } from '@/models/maps/coordinates';
+import type { MapPosition } from '@/models/maps/overlays';
+
+const MAX_ZOOM = 16;
+
+interface OperationMapProps {
+  log: OperationLog;
+  trackSegments: Coordinates[][];
+  position?: MapPosition;
+  isInteractive?: boolean;
+}
+
+/** Fits the scene, the drawings and the track. */
+export function OperationMap({ log, trackSegments, ...mapProps }: OperationMapProps) {
+  const { operation, shapes, secondaryLocations } = log;
+  const pins = useMemo(() => secondaryLocations.map(({ address }) => address), [secondaryLocations]);
+  const camera = useMemo(() => {
+    const points = [operation.address, ...pins, ...shapes.flatMap((shape) => shape.points), ...trackSegments.flat()];
+    return { bounds: getEnclosingBounds(points), maxZoom: MAX_ZOOM };
+  }, [operation.address, pins, shapes, trackSegments]);
+
+  return (
+    <AppMap
+      camera={camera}
+      incident={operation.address}
+      shapes={shapes}
+      pins={pins}
+      trackSegments={trackSegments}
+      {...mapProps}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { splitNormalizedWords } from '@/lib/text/normalize-text';
+
+const MAX_TERM_COUNT = 12;
+
+/** Lets "023/1K/0412" be found as "0231K0412" and as "412" too. */
+function getReferenceVariants(reference: string): string[] {
+  const words = splitNormalizedWords(reference);
+  return [words.join(' '), words.join(''), words.map((word) => word.replace(/^0+/, '')).join(' ')];
+}
+
+/** Returns the text that `getSearchTerms` is matched against: normalised words, each after a space. */
+export function buildSearchText(references: string[], texts: string[]): string {
+  const fields = [
+    ...references.flatMap(getReferenceVariants),
+    ...texts.map((text) => splitNormalizedWords(text).join(' ')),
+  ];
+  return ` ${[...new Set(fields)].join(' | ')}`;
+}
+
+/**
+ * Returns the substrings that a search text must all contain. Letters match anywhere in a word, so that "jacke" finds
+ * "Lederjacke"; a number matches only the start of one. Punctuation joins words to a phrase, as in "23/2".
+ */
+export function getSearchTerms(query: string): string[] {
+  return query
+    .split(/\s+/)
+    .map((token) => splitNormalizedWords(token).join(' '))
+    .filter((term) => term !== '')
+    .slice(0, MAX_TERM_COUNT)
+    .map((term) => (/^\d/.test(term) ? ` ${term}` : term));
+}

@@ -1,0 +1,81 @@
+import { getBerlinDate } from '@/lib/berlin-time';
+import { joinDetails } from '@/lib/format';
+import { t } from '@/lib/i18n';
+import type { OperationLog } from '@/models/archive/operation-log';
+import { buildReport, type Report } from '@/models/archive/report';
+import { findFastestPoint } from '@/models/archive/track-replay';
+import type { SketchFeature } from '@/models/documents/pdf/blocks';
+import { createProjection } from '@/models/documents/pdf/sketch-projection';
+import { buildReportBlocks, listSketchFeatures } from '@/models/documents/report-blocks';
+import { type BaseFeature, decodeTile, DETAIL_LEVELS } from '@/models/maps/base-tile';
+import { doBoundsOverlap } from '@/models/maps/coordinates';
+import { getGridCells } from '@/models/maps/grid';
+import { findTiles } from '@/repositories/maps/pack-map';
+import type { ArchiveServices } from '@/services/archive';
+import type { OperationServices } from '@/services/operations';
+import type { RegionServices } from '@/services/regions';
+import type { ServiceContext } from '@/services/service-context';
+
+import { exportPdf } from './pdf-export';
+
+/** The least scale, in points per metre, for each of the first `DETAIL_LEVELS`. A smaller sketch has no base map. */
+const MIN_SCALES = [0.3, 0.08, 0.02];
+
+export interface ReportOptions {
+  includesSpeeds: boolean;
+}
+
+export interface ReportService {
+  /** Null means an unknown operation. */
+  getReport(operationId: string, options: ReportOptions): Promise<Report | null>;
+  exportReport(operationId: string, options: ReportOptions): Promise<void>;
+}
+
+export type ReportContext = ServiceContext & {
+  regions: RegionServices;
+  operations: OperationServices;
+  archive: ArchiveServices;
+};
+
+async function loadBaseMap(regions: RegionServices, features: SketchFeature[]): Promise<BaseFeature[]> {
+  if (features.length === 0) return [];
+  const { bounds, pointsPerMeter } = createProjection(features);
+  const levelIndex = MIN_SCALES.findIndex((minScale) => pointsPerMeter >= minScale);
+  if (levelIndex === -1) return [];
+  const { gridLevel } = DETAIL_LEVELS[levelIndex];
+  const packs = (await regions.getOpenPacks()).filter(({ info }) => doBoundsOverlap(info.bounds, bounds));
+  const tiles = await Promise.all(
+    packs.map(({ database }) => findTiles(database, gridLevel, getGridCells(bounds, gridLevel))),
+  );
+  return tiles.flat().flatMap(({ content }) => decodeTile(content));
+}
+
+export function createReportService(context: ReportContext): ReportService {
+  const { archive, operations, regions } = context;
+
+  async function loadReport(log: OperationLog, { includesSpeeds }: ReportOptions): Promise<Report> {
+    return buildReport(log, includesSpeeds ? findFastestPoint(await operations.getTrack(log.operation.id)) : null);
+  }
+
+  return {
+    async getReport(operationId, options) {
+      const log = await archive.getOperationLog(operationId);
+      return log && loadReport(log, options);
+    },
+
+    async exportReport(operationId, options) {
+      const log = await archive.getOperationLog(operationId);
+      if (!log) throw new Error(`No operation has operationId "${operationId}"`);
+      const { operation } = log;
+      const title = t('archive.report.title');
+      const features = listSketchFeatures(log);
+      await exportPdf(context, {
+        title,
+        subtitle: joinDetails(operation.reason, operation.address.label),
+        fileName: `${title} ${getBerlinDate(operation.startedAt)} ${operation.fileRef || operation.address.label}`,
+        references: operation,
+        blocks: buildReportBlocks(await loadReport(log, options), features, await loadBaseMap(regions, features)),
+      });
+    },
+  };
+}
