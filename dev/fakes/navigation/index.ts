@@ -1,9 +1,31 @@
-import type { NavigationDependencies } from '@/api/navigation/dependencies';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { NavigationDependencies, Speech, WakeLock } from '@/api/navigation/dependencies';
 
 import type { FakeContext } from '../fake-context';
+import { createFakeLiveDisplay, type FakeLiveDisplay } from './live-display';
+import { createFakeOnlineRouter } from './online-router';
 
-export type NavigationFakes = NavigationDependencies;
+export interface NavigationFakes extends NavigationDependencies {
+  speech: Speech & { store: StoreApi<{ spokenTexts: string[]; isSpeaking: boolean }> };
+  wakeLock: WakeLock & { store: StoreApi<{ isAwake: boolean }> };
+  liveDisplay: FakeLiveDisplay;
+}
 
 export function createNavigationFakes(context: FakeContext): NavigationFakes {
-  return {};
+  const speechStore = createStore(() => ({ spokenTexts: [] as string[], isSpeaking: false }));
+  const wakeLockStore = createStore(() => ({ isAwake: false }));
+
+  return {
+    onlineRouter: createFakeOnlineRouter(context.conditions),
+    speech: {
+      store: speechStore,
+      async speakText(text) {
+        speechStore.setState(({ spokenTexts }) => ({ spokenTexts: [...spokenTexts, text], isSpeaking: true }));
+      },
+      stopSpeaking: async () => speechStore.setState({ isSpeaking: false }),
+    },
+    wakeLock: { store: wakeLockStore, setScreenAwake: async (isAwake) => wakeLockStore.setState({ isAwake }) },
+    liveDisplay: createFakeLiveDisplay(context),
+  };
 }
