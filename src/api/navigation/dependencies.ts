@@ -29,7 +29,7 @@ export interface LiveDisplay {
 }
 
 export interface NavigationDependencies {
-  /** Asked when no region pack has a route. The release has none. */
+  /** Asked when no region pack covers a trip. The release has none. */
   onlineRouter: Router | null;
   speech: Speech;
   wakeLock: WakeLock;

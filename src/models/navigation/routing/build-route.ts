@@ -3,15 +3,11 @@ import { type Coordinates, getBearingDegrees, getDistanceMeters } from '@/models
 import { getArcCoordinates, getEdge, type StreetNetwork } from '../network/street-network';
 import { buildManoeuvres, getRoadName } from './build-manoeuvres';
 import type { Path } from './find-path';
-import type { Manoeuvre, ManoeuvreType, Route, RoutePoint } from './route';
+import { interpolateCoordinates, type Manoeuvre, type ManoeuvreType, type Route, type RoutePoint } from './route';
 import { getTurnSeconds } from './turn-graph';
 
 /** A destination closer to the road's centre line than this has no side. */
 const MIN_SIDE_DISTANCE_METERS = 5;
-
-function interpolate(from: Coordinates, to: Coordinates, fraction: number): Coordinates {
-  return { lat: from.lat + (to.lat - from.lat) * fraction, lng: from.lng + (to.lng - from.lng) * fraction };
-}
 
 /** Returns the part of `line` between two shares of its length; at least two points. */
 function sliceLine(line: Coordinates[], startFraction: number, endFraction: number): Coordinates[] {
@@ -26,7 +22,7 @@ function sliceLine(line: Coordinates[], startFraction: number, endFraction: numb
       offsets.findIndex((offset) => offset >= meters),
     );
     const fraction = (meters - offsets[index - 1]) / (offsets[index] - offsets[index - 1]) || 0;
-    return interpolate(line[index - 1], line[index], fraction);
+    return interpolateCoordinates(line[index - 1], line[index], fraction);
   }
 
   const innerPoints = line.filter((_, index) => offsets[index] > startMeters && offsets[index] < endMeters);

@@ -60,3 +60,16 @@ export type RouteDestination = Coordinates & Partial<Pick<AddressRef, 'kind' | '
 export function isArrival({ type }: Manoeuvre): boolean {
   return type === 'arrive' || type === 'arriveLeft' || type === 'arriveRight';
 }
+
+export function interpolateCoordinates(from: Coordinates, to: Coordinates, fraction: number): Coordinates {
+  return { lat: from.lat + (to.lat - from.lat) * fraction, lng: from.lng + (to.lng - from.lng) * fraction };
+}
+
+/** Returns the line from `offsetMeters` to the end of `route`; empty if nothing remains. */
+export function getRemainingCoordinates({ points }: Route, offsetMeters: number): Coordinates[] {
+  const nextIndex = points.findIndex((point) => point.offsetMeters > offsetMeters);
+  if (nextIndex === -1) return [];
+  const [previous, next] = [points[nextIndex - 1], points[nextIndex]];
+  const fraction = (offsetMeters - previous.offsetMeters) / (next.offsetMeters - previous.offsetMeters);
+  return [interpolateCoordinates(previous, next, fraction), ...points.slice(nextIndex)];
+}

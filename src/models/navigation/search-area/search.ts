@@ -116,15 +116,14 @@ export function getSearchOrigin(operation: SearchedOperation, sightings: readonl
   return { source, lat: address.lat, lng: address.lng, time: offenceAt ?? startedAt, headingDegrees: null };
 }
 
-/** The area grows in steps of this length, each rounded up so that the area is never too small. */
-export const GROWTH_STEP_SECONDS = 30;
+const GROWTH_STEP_SECONDS = 30;
 
-export function createReachQuery(origin: SearchOrigin, mode: TravelMode, nowMs: number): ReachQuery {
-  const stepCount = Math.max(1, Math.ceil((nowMs - toEpochMs(origin.time)) / 1000 / GROWTH_STEP_SECONDS));
-  return {
-    center: { lat: origin.lat, lng: origin.lng },
-    mode,
-    elapsedSeconds: Math.min(stepCount * GROWTH_STEP_SECONDS, MAX_ESCAPE_SECONDS),
-    headingDegrees: origin.headingDegrees,
-  };
+/** Returns the time since `originTime`, rounded up to a step so that the area is never too small. */
+export function getEscapeSeconds(originTime: string, nowMs: number): number {
+  const stepCount = Math.max(1, Math.ceil((nowMs - toEpochMs(originTime)) / 1000 / GROWTH_STEP_SECONDS));
+  return Math.min(stepCount * GROWTH_STEP_SECONDS, MAX_ESCAPE_SECONDS);
+}
+
+export function createReachQuery(origin: SearchOrigin, mode: TravelMode, elapsedSeconds: number): ReachQuery {
+  return { center: { lat: origin.lat, lng: origin.lng }, mode, elapsedSeconds, headingDegrees: origin.headingDegrees };
 }
