@@ -43,6 +43,7 @@ export interface SearchService {
   getSearchArea(query: ReachQuery): Promise<SearchArea>;
   /** Null hides the radius. */
   setTravelMode(operationId: string, mode: TravelMode | null): Promise<void>;
+  /** Also shows the radius on foot, if none is shown yet. */
   addSighting(operationId: string, sighting: NewSighting): Promise<void>;
   removeSighting(operationId: string, sightingId: string): Promise<void>;
   /** Replaces the sectors by one open sector for each deployed vehicle, at most 12. */
@@ -98,9 +99,10 @@ export function createSearchService({ database, random, regions, operations }: N
       runLoggedWrite(operationId, ({ transaction }) => saveTravelMode(transaction, operationId, mode)),
 
     addSighting: (operationId, sighting) =>
-      runLoggedWrite(operationId, ({ transaction, loggedAt }) =>
-        insertSighting(transaction, operationId, { ...sighting, id: random.createId(), recordedAt: loggedAt }),
-      ),
+      runLoggedWrite(operationId, async ({ transaction, loggedAt }) => {
+        await saveTravelMode(transaction, operationId, (await findTravelMode(transaction, operationId)) ?? 'foot');
+        await insertSighting(transaction, operationId, { ...sighting, id: random.createId(), recordedAt: loggedAt });
+      }),
 
     removeSighting: (operationId, sightingId) =>
       runLoggedWrite(operationId, ({ transaction }) => deleteSighting(transaction, operationId, sightingId)),
@@ -112,7 +114,10 @@ export function createSearchService({ database, random, regions, operations }: N
       }
       const outlines = divideArea(await getSearchArea(query), Math.min(vehicleCount, MAX_SECTOR_COUNT));
       const sectors = outlines.map((outline) => ({ ...outline, id: random.createId(), title: getSectorTitle(outline) }));
-      await runLoggedWrite(operationId, (write) => replaceSectors(write.transaction, operationId, sectors, write.loggedAt));
+      await runLoggedWrite(operationId, async ({ transaction, loggedAt }) => {
+        await saveTravelMode(transaction, operationId, query.mode);
+        await replaceSectors(transaction, operationId, sectors, loggedAt);
+      });
     },
 
     assignSector: (operationId, sectorId, deploymentId) =>

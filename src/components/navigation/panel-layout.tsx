@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/badge';
+import { Text } from '@/components/ui/text';
+import { useNow } from '@/hooks/use-now';
+import { toEpochMs } from '@/lib/berlin-time';
+import { formatStopwatch } from '@/lib/format';
+import type { Operation } from '@/models/operations/operation';
+
+import type { GuidancePanelProps } from './guidance-panel';
+
+function Stopwatch({ operation }: { operation: Operation }) {
+  const { t } = useTranslation();
+  const elapsedMs = Math.max(0, useNow(1000).getTime() - toEpochMs(operation.startedAt));
+  const isEnRoute = operation.status === 'enRoute';
+  const phase = t(isEnRoute ? 'navigation.guidance.enRoute' : 'navigation.guidance.operation');
+  return <Badge tone={isEnRoute ? 'accent' : 'success'} label={`${phase} ${formatStopwatch(elapsedMs)}`} />;
+}
+
+interface PanelLayoutProps extends GuidancePanelProps {
+  renderSymbol(size: number): ReactNode;
+  /** The single line of the compact panel. */
+  summary: string;
+  children: ReactNode;
+  action?: ReactNode;
+  footer: ReactNode;
+}
+
+/** The frame that all states of the guidance panel share, so that the map below does not jump. */
+export function PanelLayout(props: PanelLayoutProps) {
+  const { operation, leading, isCompact, renderSymbol, summary, children, action, footer } = props;
+  const leadingSlot = leading ? <View className="-my-2 -mr-2 -ml-3">{leading}</View> : null;
+
+  return isCompact ? (
+    <View className="min-h-12 flex-row items-center gap-3 px-4 py-2">
+      {leadingSlot}
+      {renderSymbol(24)}
+      <Text variant="strong" isTabular numberOfLines={1} className="flex-1 text-on-panel">
+        {summary}
+      </Text>
+      <Stopwatch operation={operation} />
+    </View>
+  ) : (
+    <View className="gap-2 px-4 pt-2 pb-3">
+      <View className="min-h-18 flex-row items-center gap-3">
+        {leadingSlot}
+        {renderSymbol(48)}
+        <View className="flex-1">{children}</View>
+        {action}
+      </View>
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">{footer}</View>
+        <Stopwatch operation={operation} />
+      </View>
+    </View>
+  );
+}
