@@ -18,7 +18,7 @@ export function createVoiceService(
   guidanceStore: StoreApi<GuidanceState>,
   preferences: PreferenceStore,
 ): BackgroundService {
-  const recordingStore = operations.recording.store;
+  const recordingStore = operations.recorder.store;
   let lastAnnouncement: Announcement | null = null;
   let subscriptions: Unsubscribe[] = [];
 
