@@ -1,6 +1,7 @@
 import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 
+import { usePackRevision } from '@/hooks/regions/use-pack-revision';
 import { useDependencies, useServices } from '@/hooks/use-app';
 import {
   createReachQuery,
@@ -50,10 +51,11 @@ function useEscapeSeconds(originTime: string): number {
 /** Computes the area around `origin` and keeps it growing. Without a `mode`, nothing is computed. */
 export function useSearchArea(origin: SearchOrigin, mode: TravelMode | null): UseQueryResult<SearchArea> {
   const { navigation } = useServices();
+  const packRevision = usePackRevision();
   const elapsedSeconds = useEscapeSeconds(origin.time);
   const query = mode === null ? null : createReachQuery(origin, mode, elapsedSeconds);
   return useQuery({
-    queryKey: ['navigation', 'searchArea', query],
+    queryKey: ['navigation', 'searchArea', packRevision, query],
     queryFn: query === null ? skipToken : () => navigation.getSearchArea(query),
     placeholderData: keepPreviousData,
     structuralSharing: false,

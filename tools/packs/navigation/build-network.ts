@@ -27,6 +27,15 @@ export function getListOffsets(lists: readonly { length: number }[]): Uint32Arra
   return offsets;
 }
 
+function packPoints(coordinates: Coordinates[]): Int32Array {
+  const points = new Int32Array(2 * coordinates.length);
+  coordinates.forEach(({ lng, lat }, index) => {
+    points[2 * index] = toMicrodegrees(lng);
+    points[2 * index + 1] = toMicrodegrees(lat);
+  });
+  return points;
+}
+
 function buildEdgeIndex(edges: SourceEdge[]): Flatbush {
   const index = new Flatbush(edges.length, undefined, Int32Array);
   for (const edge of edges) {
@@ -42,7 +51,7 @@ export function buildNetwork(edges: SourceEdge[], nodeCount: number): StreetNetw
   const labels: RoadLabel[] = [];
   const labelIndexes = new Map<string, number>();
   function internLabel(label: RoadLabel): number {
-    const key = JSON.stringify(label);
+    const key = `${label.name}\n${label.ref}\n${label.destination}`;
     const index = labelIndexes.get(key) ?? labels.push(label) - 1;
     labelIndexes.set(key, index);
     return index;
@@ -62,7 +71,7 @@ export function buildNetwork(edges: SourceEdge[], nodeCount: number): StreetNetw
     edgeFlags: Uint8Array.from(edges, (edge) => edge.profile.flags),
     edgeLabelIndexes: Uint32Array.from(edges, (edge) => internLabel(edge.label)),
     edgePointOffsets: getListOffsets(lines),
-    points: Int32Array.from(lines.flat().flatMap(({ lng, lat }) => [toMicrodegrees(lng), toMicrodegrees(lat)])),
+    points: packPoints(lines.flat()),
     arcEndNodes,
     nodeArcOffsets: getListOffsets(arcsByNode),
     nodeArcs: Uint32Array.from(arcsByNode.flat()),

@@ -29,14 +29,24 @@ function readLabel(tags: OsmTags): RoadLabel {
   };
 }
 
+interface NodeRun {
+  nodeIds: number[];
+  coordinates: Coordinates[];
+}
+
 /** Splits `nodeIds` at the nodes that the extract lacks. */
-function findCompleteRuns(osm: OsmData, nodeIds: number[]): number[][] {
-  const runs: number[][] = [[]];
+function findCompleteRuns(osm: OsmData, nodeIds: number[]): NodeRun[] {
+  const runs: NodeRun[] = [{ nodeIds: [], coordinates: [] }];
   nodeIds.forEach((nodeId, index) => {
-    if (osm.getCoordinates(nodeId) === undefined) runs.push([]);
-    else if (nodeId !== nodeIds[index - 1]) runs[runs.length - 1].push(nodeId);
+    const point = osm.getCoordinates(nodeId);
+    if (point === undefined) {
+      runs.push({ nodeIds: [], coordinates: [] });
+    } else if (nodeId !== nodeIds[index - 1]) {
+      runs[runs.length - 1].nodeIds.push(nodeId);
+      runs[runs.length - 1].coordinates.push(point);
+    }
   });
-  return runs.filter((run) => run.length >= 2);
+  return runs.filter((run) => run.nodeIds.length >= 2);
 }
 
 function removeSmallIslands(edges: SourceEdge[], nodeCount: number): SourceEdge[] {
@@ -61,17 +71,17 @@ function removeSmallIslands(edges: SourceEdge[], nodeCount: number): SourceEdge[
 /** Returns the edges of the ways that `rules` accept, in way order. At a barrier, each edge ends in a node of its own. */
 export function splitWays(osm: OsmData, rules: AccessRules): { edges: SourceEdge[]; nodeCount: number } {
   const blockedNodeIds = new Set(osm.nodes.filter(({ tags }) => rules.isNodeBlocked(tags)).map(({ id }) => id));
-  const runs = osm.ways.flatMap((way) => {
+  const wayParts = osm.ways.flatMap((way) => {
     const profile = rules.getWayProfile(way.tags);
     if (profile === null) return [];
     const label = readLabel(way.tags);
-    return findCompleteRuns(osm, way.nodeIds).map((nodeIds) => ({ wayId: way.id, nodeIds, profile, label }));
+    return findCompleteRuns(osm, way.nodeIds).map((run) => ({ wayId: way.id, profile, label, run }));
   });
 
   const visitedNodeIds = new Set<number>();
   const sharedNodeIds = new Set<number>();
-  for (const nodeId of runs.flatMap((run) => run.nodeIds)) {
-    (visitedNodeIds.has(nodeId) ? sharedNodeIds : visitedNodeIds).add(nodeId);
+  for (const { run } of wayParts) {
+    for (const nodeId of run.nodeIds) (visitedNodeIds.has(nodeId) ? sharedNodeIds : visitedNodeIds).add(nodeId);
   }
 
   const nodesById = new Map<number, number>();
@@ -83,15 +93,16 @@ export function splitWays(osm: OsmData, rules: AccessRules): { edges: SourceEdge
   }
 
   const edges: SourceEdge[] = [];
-  for (const { nodeIds, ...way } of runs) {
+  for (const { wayId, profile, label, run } of wayParts) {
+    const { nodeIds } = run;
     let startIndex = 0;
     for (let index = 1; index < nodeIds.length; index += 1) {
       const endNodeId = nodeIds[index];
       if (index < nodeIds.length - 1 && !sharedNodeIds.has(endNodeId) && !blockedNodeIds.has(endNodeId)) continue;
       const startNodeId = nodeIds[startIndex];
-      const coordinates = nodeIds.slice(startIndex, index + 1).flatMap((nodeId) => osm.getCoordinates(nodeId) ?? []);
+      const coordinates = run.coordinates.slice(startIndex, index + 1);
       const [startNode, endNode] = [assignNode(startNodeId), assignNode(endNodeId)];
-      edges.push({ ...way, startNodeId, endNodeId, startNode, endNode, coordinates });
+      edges.push({ wayId, profile, label, startNodeId, endNodeId, startNode, endNode, coordinates });
       startIndex = index;
     }
   }

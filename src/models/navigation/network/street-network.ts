@@ -98,25 +98,36 @@ export function getEdgeSeconds(network: NetworkArrays, edge: number): number {
 /** Returns the arcs that start where `arc` ends, including its opposite arc. */
 export function getFollowingArcs(network: NetworkArrays, arc: number): number[] {
   const node = network.arcEndNodes[arc];
-  return Array.from(network.nodeArcs.subarray(network.nodeArcOffsets[node], network.nodeArcOffsets[node + 1]));
+  const arcs: number[] = [];
+  for (let index = network.nodeArcOffsets[node]; index < network.nodeArcOffsets[node + 1]; index += 1) {
+    arcs.push(network.nodeArcs[index]);
+  }
+  return arcs;
+}
+
+function getPoint({ points }: NetworkArrays, index: number): Coordinates {
+  return { lng: points[2 * index] / MICRODEGREES_PER_DEGREE, lat: points[2 * index + 1] / MICRODEGREES_PER_DEGREE };
 }
 
 export function getArcCoordinates(network: NetworkArrays, arc: number): Coordinates[] {
   const edge = getEdge(arc);
   const coordinates: Coordinates[] = [];
   for (let index = network.edgePointOffsets[edge]; index < network.edgePointOffsets[edge + 1]; index += 1) {
-    coordinates.push({
-      lng: network.points[2 * index] / MICRODEGREES_PER_DEGREE,
-      lat: network.points[2 * index + 1] / MICRODEGREES_PER_DEGREE,
-    });
+    coordinates.push(getPoint(network, index));
   }
   return isForwardArc(arc) ? coordinates : coordinates.reverse();
 }
 
-export function getDepartureBearing(network: NetworkArrays, arc: number): number {
-  const [start, ...rest] = getArcCoordinates(network, arc);
-  const reference = rest.find((point) => getDistanceMeters(start, point) >= BEARING_BASELINE_METERS);
-  return getBearingDegrees(start, reference ?? rest[rest.length - 1]);
+function getDepartureBearing(network: NetworkArrays, arc: number): number {
+  const firstIndex = network.edgePointOffsets[getEdge(arc)];
+  const lastIndex = network.edgePointOffsets[getEdge(arc) + 1] - 1;
+  const step = isForwardArc(arc) ? 1 : -1;
+  let index = isForwardArc(arc) ? firstIndex : lastIndex;
+  const start = getPoint(network, index);
+  do {
+    index += step;
+  } while (index > firstIndex && index < lastIndex && getDistanceMeters(start, getPoint(network, index)) < BEARING_BASELINE_METERS);
+  return getBearingDegrees(start, getPoint(network, index));
 }
 
 /** Returns the change of direction in [-180, 180); a right turn is positive. */
