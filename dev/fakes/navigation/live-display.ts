@@ -38,7 +38,8 @@ export function createFakeLiveDisplay({ deviceStorage, conditions, appLifecycle 
     isShowing: async () => store.getState().content !== null,
     async startDisplay(content, staleAt) {
       const { notificationPermission } = conditions.getState();
-      if (notificationPermission !== 'granted') throw new Error(`notificationPermission is "${notificationPermission}"`);
+      if (notificationPermission !== 'granted')
+        throw new Error(`notificationPermission is "${notificationPermission}"`);
       if (!appLifecycle.isInForeground()) throw new Error('startDisplay requires the foreground');
       store.setState(({ startCount }) => ({ content, staleAtMs: staleAt.getTime(), startCount: startCount + 1 }));
     },

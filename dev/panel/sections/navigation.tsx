@@ -6,7 +6,14 @@ import { PanelButton, PanelSection, type SectionProps } from '../controls';
 
 function LiveDisplayPreview({ app }: SectionProps) {
   const content = useStore(app.fakes.liveDisplay.store, (state) => state.content);
-  const style = { display: 'block', width: '100%', padding: 12, borderRadius: 16, background: '#0F172B', color: 'white' };
+  const style = {
+    display: 'block',
+    width: '100%',
+    padding: 12,
+    borderRadius: 16,
+    background: '#0F172B',
+    color: 'white',
+  };
   return (
     <output aria-label="Lock screen and watch" style={style}>
       {content === null ? (
@@ -29,7 +36,9 @@ export function NavigationSection({ app }: SectionProps) {
 
   function driveRoute(): void {
     const { guidance } = app.services.navigation.guidanceStore.getState();
-    locationProvider.startDrive(guidance ? getRemainingCoordinates(guidance.route, guidance.progress.offsetMeters) : []);
+    locationProvider.startDrive(
+      guidance ? getRemainingCoordinates(guidance.route, guidance.progress.offsetMeters) : [],
+    );
   }
 
   return (

@@ -22,7 +22,8 @@ export function createNavigationAdapters({ platform }: SharedDependencies): Navi
       stopSpeaking: ExpoSpeech.stop,
     },
     wakeLock: {
-      setScreenAwake: (isAwake) => (isAwake ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG)),
+      setScreenAwake: (isAwake) =>
+        isAwake ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
     },
     liveDisplay: createLiveDisplay(),
   };

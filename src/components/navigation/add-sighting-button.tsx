@@ -38,7 +38,9 @@ export function AddSightingButton({ operationId }: AddSightingButtonProps) {
         onSelect={handleSelect}
         onClose={() => setIsPickerOpen(false)}
       />
-      {address === null ? null : <SightingSheet operationId={operationId} address={address} onClose={() => setAddress(null)} />}
+      {address === null ? null : (
+        <SightingSheet operationId={operationId} address={address} onClose={() => setAddress(null)} />
+      )}
     </>
   );
 }

@@ -37,7 +37,9 @@ export function DirectionPicker({ headingDegrees, onChange }: DirectionPickerPro
           <Icon as={heading === null ? CircleQuestionMark : ArrowUp} color={isSelected ? 'onPrimary' : 'foreground'} />
         </View>
         <Text variant="label" className={isSelected ? 'text-on-primary' : undefined}>
-          {heading === null ? t('navigation.sightings.unknownDirection') : t(`navigation.compass.${getCompassPoint(heading, 8)}`)}
+          {heading === null
+            ? t('navigation.sightings.unknownDirection')
+            : t(`navigation.compass.${getCompassPoint(heading, 8)}`)}
         </Text>
       </Pressable>
     );

@@ -13,7 +13,10 @@ interface ArrowShape {
 const SLIGHT_TURN = { route: 'M8 21v-7.3a4 4 0 0 1 1.2-2.9L17 3M10.5 3H17v6.5' };
 const TURN = { route: 'M5 21v-8a4 4 0 0 1 4-4h11M15 4l5 5-5 5' };
 const SHARP_TURN = { route: 'M6 21V6.5a2 2 0 0 1 3.4-1.4L20 15.7M20 9.2v6.5h-6.5' };
-const FORK = { route: 'M12 21v-7a4 4 0 0 1 1.2-2.8L20 4.4M14.5 4H20.4v5.9', otherRoad: 'M12 14a4 4 0 0 0-1.2-2.8L4 4.4' };
+const FORK = {
+  route: 'M12 21v-7a4 4 0 0 1 1.2-2.8L20 4.4M14.5 4H20.4v5.9',
+  otherRoad: 'M12 14a4 4 0 0 0-1.2-2.8L4 4.4',
+};
 const EXIT = { route: 'M6 21v-1.5a5 5 0 0 1 1.5-3.5L19 4.5M13 4.5h6v6', otherRoad: 'M6 21V3' };
 const DESTINATION_PIN = 'M17 14s-4.5-4-4.5-7.2a4.5 4.5 0 0 1 9 0C21.5 10 17 14 17 14zM17 6.8v.01';
 const ARRIVAL_BESIDE = { route: `M5.5 21V10M2 13.5 5.5 10 9 13.5${DESTINATION_PIN}` };
@@ -54,7 +57,13 @@ export function ManoeuvreArrow({ type, size }: ManoeuvreArrowProps) {
   const isMirrored = type === 'left' || type.endsWith('Left');
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
-      <G fill="none" strokeWidth={2.4} strokeLinecap="round" strokeLinejoin="round" transform={isMirrored ? MIRROR_TRANSFORM : undefined}>
+      <G
+        fill="none"
+        strokeWidth={2.4}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+        transform={isMirrored ? MIRROR_TRANSFORM : undefined}
+      >
         <G stroke={colors.onPanelMuted} opacity={0.45}>
           {otherRoad ? <Path d={otherRoad} /> : null}
           {hasRing ? <Circle cx={10} cy={12.5} r={5} /> : null}

@@ -72,7 +72,11 @@ export function ManoeuvreView(props: GuidancePanelProps) {
   const { step, fix } = guidance;
   const { manoeuvre, followingManoeuvre } = step;
   const hasSignal = nowMs - fix.timestampMs <= MAX_FIX_AGE_MS;
-  const notice = isRerouting ? t('navigation.guidance.rerouting') : hasSignal ? null : t('navigation.guidance.noSignal');
+  const notice = isRerouting
+    ? t('navigation.guidance.rerouting')
+    : hasSignal
+      ? null
+      : t('navigation.guidance.noSignal');
   const distance = describeManoeuvreDistance(step.manoeuvreDistanceMeters);
   const road = describeRoad(manoeuvre);
   const needsAction = road === '' || manoeuvre.exitNumber !== null;
@@ -83,7 +87,11 @@ export function ManoeuvreView(props: GuidancePanelProps) {
     <PanelLayout
       {...props}
       renderSymbol={(size) =>
-        hasSignal ? <ManoeuvreArrow type={manoeuvre.type} size={size} /> : <Icon as={SatelliteDish} size={size} color="onPanelMuted" />
+        hasSignal ? (
+          <ManoeuvreArrow type={manoeuvre.type} size={size} />
+        ) : (
+          <Icon as={SatelliteDish} size={size} color="onPanelMuted" />
+        )
       }
       summary={notice ?? joinDetails(distance, target)}
       action={<MuteButton />}

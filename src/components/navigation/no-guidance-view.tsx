@@ -28,7 +28,9 @@ export function NoGuidanceView(props: GuidancePanelProps) {
   return (
     <PanelLayout
       {...props}
-      renderSymbol={(size) => <Icon as={hasFailed ? RouteOff : LocateFixed} size={Math.min(size, 36)} color="onPanelMuted" />}
+      renderSymbol={(size) => (
+        <Icon as={hasFailed ? RouteOff : LocateFixed} size={Math.min(size, 36)} color="onPanelMuted" />
+      )}
       summary={title}
       footer={
         <Pressable

@@ -28,7 +28,8 @@ export function RadiusSummary({ origin, mode, action }: RadiusSummaryProps) {
   const hints = [
     area?.basis === 'circle' && t('navigation.searchArea.circleHint'),
     area?.isClipped && t('navigation.searchArea.clippedHint'),
-    area?.query.elapsedSeconds === MAX_ESCAPE_SECONDS && t('navigation.searchArea.limitHint', { minutes: MAX_ESCAPE_SECONDS / 60 }),
+    area?.query.elapsedSeconds === MAX_ESCAPE_SECONDS &&
+      t('navigation.searchArea.limitHint', { minutes: MAX_ESCAPE_SECONDS / 60 }),
   ].filter(Boolean);
 
   return (
@@ -45,7 +46,11 @@ export function RadiusSummary({ origin, mode, action }: RadiusSummaryProps) {
         {action}
       </View>
       {error ? (
-        <Banner tone="error" message={getUserMessage(error)} action={{ label: t('common.actions.retry'), onPress: refetch }} />
+        <Banner
+          tone="error"
+          message={getUserMessage(error)}
+          action={{ label: t('common.actions.retry'), onPress: refetch }}
+        />
       ) : hints.length > 0 ? (
         <Banner tone="info" message={hints.join(' ')} />
       ) : null}

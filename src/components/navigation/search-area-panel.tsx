@@ -40,7 +40,11 @@ export function SearchAreaPanel({ operation }: SearchAreaPanelProps) {
               value={overview.mode ?? 'off'}
               onChange={(value) => setMode.run(value === 'off' ? null : value)}
             />
-            <RadiusSummary origin={origin} mode={overview.mode} action={<AddSightingButton operationId={operation.id} />} />
+            <RadiusSummary
+              origin={origin}
+              mode={overview.mode}
+              action={<AddSightingButton operationId={operation.id} />}
+            />
             <SectorSection operationId={operation.id} overview={overview} origin={origin} />
             <SightingList operationId={operation.id} sightings={overview.sightings} />
           </View>

@@ -30,8 +30,14 @@ function SectorSheet({ operationId, state, vehicles, onClose }: SectorRowProps &
   const { navigation } = useServices();
   const { sector, status } = state;
   const options = { onSuccess: onClose };
-  const assign = useCommand((deploymentId: string) => navigation.assignSector(operationId, sector.id, deploymentId), options);
-  const setStatus = useCommand((next: 'open' | 'searched') => navigation.setSectorStatus(operationId, sector.id, next), options);
+  const assign = useCommand(
+    (deploymentId: string) => navigation.assignSector(operationId, sector.id, deploymentId),
+    options,
+  );
+  const setStatus = useCommand(
+    (next: 'open' | 'searched') => navigation.setSectorStatus(operationId, sector.id, next),
+    options,
+  );
 
   return (
     <Sheet isOpen title={getSectorName(sector)} onClose={onClose}>
@@ -39,16 +45,31 @@ function SectorSheet({ operationId, state, vehicles, onClose }: SectorRowProps &
         <Section title={t('navigation.sectors.assignTo')}>
           <ChipRow>
             {vehicles.map(({ id, callSign }) => (
-              <Chip key={id} label={callSign} isSelected={status === 'assigned' && id === state.vehicle?.id} onPress={() => assign.run(id)} />
+              <Chip
+                key={id}
+                label={callSign}
+                isSelected={status === 'assigned' && id === state.vehicle?.id}
+                onPress={() => assign.run(id)}
+              />
             ))}
           </ChipRow>
         </Section>
       )}
       {status === 'searched' ? null : (
-        <Button size="large" icon={Check} label={t('navigation.sectors.markSearched')} onPress={() => setStatus.run('searched')} />
+        <Button
+          size="large"
+          icon={Check}
+          label={t('navigation.sectors.markSearched')}
+          onPress={() => setStatus.run('searched')}
+        />
       )}
       {status === 'open' ? null : (
-        <Button variant="secondary" icon={RotateCcw} label={t('navigation.sectors.reopen')} onPress={() => setStatus.run('open')} />
+        <Button
+          variant="secondary"
+          icon={RotateCcw}
+          label={t('navigation.sectors.reopen')}
+          onPress={() => setStatus.run('open')}
+        />
       )}
     </Sheet>
   );
@@ -60,7 +81,10 @@ export function SectorRow(props: SectorRowProps) {
   const { sector, status, vehicle } = props.state;
   const changedAt = sector.changes.at(-1)?.changedAt;
   const statusLabel = t(`navigation.sectors.status.${status}`);
-  const proposal = vehicle === null ? t('navigation.sectors.noFreeVehicle') : t('navigation.sectors.proposal', { callSign: vehicle.callSign });
+  const proposal =
+    vehicle === null
+      ? t('navigation.sectors.noFreeVehicle')
+      : t('navigation.sectors.proposal', { callSign: vehicle.callSign });
   const subtitle =
     status === 'open'
       ? proposal
@@ -73,7 +97,11 @@ export function SectorRow(props: SectorRowProps) {
         title={getSectorName(sector)}
         subtitle={subtitle}
         trailing={<Badge label={statusLabel} tone={STATUS_TONES[status]} />}
-        accessibilityLabel={t('navigation.sectors.rowLabel', { name: getSectorName(sector), status: statusLabel, subtitle })}
+        accessibilityLabel={t('navigation.sectors.rowLabel', {
+          name: getSectorName(sector),
+          status: statusLabel,
+          subtitle,
+        })}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen ? <SectorSheet {...props} onClose={() => setIsSheetOpen(false)} /> : null}

@@ -58,7 +58,12 @@ export function SectorSection({ operationId, overview, origin }: SectorSectionPr
   return (
     <View className="gap-2">
       {states.some(({ status, vehicle }) => status === 'open' && vehicle !== null) ? (
-        <Button icon={Send} label={t('navigation.sectors.assignAll')} isLoading={assignAll.isPending} onPress={assignAll.run} />
+        <Button
+          icon={Send}
+          label={t('navigation.sectors.assignAll')}
+          isLoading={assignAll.isPending}
+          onPress={assignAll.run}
+        />
       ) : null}
       <View>
         {states.map((state) => (

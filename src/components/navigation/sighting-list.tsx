@@ -37,7 +37,10 @@ export function SightingList({ operationId, sightings }: SightingListProps) {
             key={sighting.id}
             icon={Eye}
             title={sighting.label}
-            subtitle={joinDetails(t('common.units.clockTime', { value: formatTime(sighting.seenAt) }), describeSightingHeading(sighting))}
+            subtitle={joinDetails(
+              t('common.units.clockTime', { value: formatTime(sighting.seenAt) }),
+              describeSightingHeading(sighting),
+            )}
             trailing={
               <IconButton
                 icon={X}

@@ -41,7 +41,9 @@ export function SightingSheet({ operationId, address, onClose }: SightingSheetPr
           {MINUTES_AGO_OPTIONS.map((minutes) => (
             <Chip
               key={minutes}
-              label={minutes === 0 ? t('navigation.sightings.justNow') : t('navigation.sightings.minutesAgo', { minutes })}
+              label={
+                minutes === 0 ? t('navigation.sightings.justNow') : t('navigation.sightings.minutesAgo', { minutes })
+              }
               isSelected={minutes === minutesAgo}
               onPress={() => setMinutesAgo(minutes)}
             />

@@ -22,7 +22,10 @@ const SECTOR_VARIANTS = { open: 'sectorOpen', assigned: 'sectorAssigned', search
 
 function toSectorArea({ sector, status, vehicle }: SectorState): MapArea {
   // The last word of "Peter 23/2" tells the vehicles apart and fits into a sector.
-  const detail = status === 'assigned' ? vehicle?.callSign.split(' ').at(-1) : status === 'searched' && t('navigation.sectors.status.searched');
+  const detail =
+    status === 'assigned'
+      ? vehicle?.callSign.split(' ').at(-1)
+      : status === 'searched' && t('navigation.sectors.status.searched');
   const { id, polygons, labelPosition } = sector;
   return { id, variant: SECTOR_VARIANTS[status], polygons, label: joinDetails(sector.title, detail), labelPosition };
 }
@@ -34,7 +37,12 @@ function toRadiusArea({ basis, polygons }: SearchArea, hasLabel: boolean): MapAr
 }
 
 function toPin({ lat, lng, seenAt }: Sighting): MapPin {
-  return { lat, lng, label: t('navigation.sightings.pin', { time: formatTime(seenAt) }), color: statusColors.searchArea };
+  return {
+    lat,
+    lng,
+    label: t('navigation.sightings.pin', { time: formatTime(seenAt) }),
+    color: statusColors.searchArea,
+  };
 }
 
 /** Returns the radius, the sectors and the sightings of `operation` for the map. */

@@ -10,10 +10,17 @@ export async function findTravelMode(reader: SqlReader, operationId: string): Pr
   return rows.at(0)?.mode ?? null;
 }
 
-export async function saveTravelMode(executor: SqlExecutor, operationId: string, mode: TravelMode | null): Promise<void> {
+export async function saveTravelMode(
+  executor: SqlExecutor,
+  operationId: string,
+  mode: TravelMode | null,
+): Promise<void> {
   await (mode === null
     ? executor.runStatement('DELETE FROM search_radii WHERE operation_id = ?', [operationId])
-    : executor.runStatement('INSERT OR REPLACE INTO search_radii (operation_id, mode) VALUES (?, ?)', [operationId, mode]));
+    : executor.runStatement('INSERT OR REPLACE INTO search_radii (operation_id, mode) VALUES (?, ?)', [
+        operationId,
+        mode,
+      ]));
 }
 
 export function findSightings(reader: SqlReader, operationId: string): Promise<Sighting[]> {
@@ -69,7 +76,9 @@ export async function findSectors(reader: SqlReader, operationId: string): Promi
 
 /** Six decimals of a degree are about 10 cm. */
 function serialisePolygons(polygons: MultiPolygon): string {
-  return JSON.stringify(polygons, (_, value: unknown) => (typeof value === 'number' ? Number(value.toFixed(6)) : value));
+  return JSON.stringify(polygons, (_, value: unknown) =>
+    typeof value === 'number' ? Number(value.toFixed(6)) : value,
+  );
 }
 
 /** Marks the operation's current sectors as replaced and inserts `sectors`. */
@@ -79,16 +88,26 @@ export async function replaceSectors(
   sectors: readonly Omit<Sector, 'createdAt' | 'replacedAt' | 'changes'>[],
   createdAt: string,
 ): Promise<void> {
-  await executor.runStatement('UPDATE search_sectors SET replaced_at = ? WHERE operation_id = ? AND replaced_at IS NULL', [
-    createdAt,
-    operationId,
-  ]);
+  await executor.runStatement(
+    'UPDATE search_sectors SET replaced_at = ? WHERE operation_id = ? AND replaced_at IS NULL',
+    [createdAt, operationId],
+  );
   for (const [index, { id, title, street, polygons, labelPosition }] of sectors.entries()) {
     await executor.runStatement(
       `INSERT INTO search_sectors
          (id, operation_id, sort_index, title, street, polygons_json, label_lat, label_lng, created_at)
        VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-      [id, operationId, index, title, street, serialisePolygons(polygons), labelPosition.lat, labelPosition.lng, createdAt],
+      [
+        id,
+        operationId,
+        index,
+        title,
+        street,
+        serialisePolygons(polygons),
+        labelPosition.lat,
+        labelPosition.lng,
+        createdAt,
+      ],
     );
   }
 }

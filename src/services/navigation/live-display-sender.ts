@@ -77,7 +77,8 @@ export function createLiveDisplaySender(context: NavigationContext): LiveDisplay
 
   return {
     store,
-    isExpiring: () => lifetimeMs !== null && !appLifecycle.isInForeground() && getAgeMs() >= lifetimeMs - EXPIRY_WARNING_MS,
+    isExpiring: () =>
+      lifetimeMs !== null && !appLifecycle.isInForeground() && getAgeMs() >= lifetimeMs - EXPIRY_WARNING_MS,
     async sendContent(content, isUrgent) {
       try {
         await (content === null ? endDisplay() : showContent(content, isUrgent));

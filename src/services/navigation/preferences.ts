@@ -12,7 +12,7 @@ export interface NavigationPreferences {
 export type PreferenceStore = StoreApi<NavigationPreferences>;
 
 export function createPreferenceStore(storage: SettingsStorage): PreferenceStore {
-  return createPersistedStore<NavigationPreferences>(storage, 'navigation', {
+  return createPersistedStore<NavigationPreferences>(storage, 'navigation-preferences', {
     isVoiceMuted: false,
     isAddressHidden: false,
   });

@@ -110,10 +110,17 @@ export function createSearchService({ database, random, regions, operations }: N
     async divideSearchArea(operationId, query) {
       const vehicleCount = getDeployedVehicles(await findVehicles(database, operationId)).length;
       if (vehicleCount === 0) {
-        throw new UserError(`Operation "${operationId}" has no deployed vehicle`, t('navigation.sectors.errors.noVehicles'));
+        throw new UserError(
+          `Operation "${operationId}" has no deployed vehicle`,
+          t('navigation.sectors.errors.noVehicles'),
+        );
       }
       const outlines = divideArea(await getSearchArea(query), Math.min(vehicleCount, MAX_SECTOR_COUNT));
-      const sectors = outlines.map((outline) => ({ ...outline, id: random.createId(), title: getSectorTitle(outline) }));
+      const sectors = outlines.map((outline) => ({
+        ...outline,
+        id: random.createId(),
+        title: getSectorTitle(outline),
+      }));
       await runLoggedWrite(operationId, async ({ transaction, loggedAt }) => {
         await saveTravelMode(transaction, operationId, query.mode);
         await replaceSectors(transaction, operationId, sectors, loggedAt);
@@ -124,7 +131,10 @@ export function createSearchService({ database, random, regions, operations }: N
       runLoggedWrite(operationId, async (write) => {
         const { vehicles, states } = await readSectorStates(write);
         if (!getDeployedVehicles(vehicles).some(({ id }) => id === deploymentId)) {
-          throw new UserError(`No deployed vehicle with id "${deploymentId}"`, t('operations.errors.vehicleNotDeployed'));
+          throw new UserError(
+            `No deployed vehicle with id "${deploymentId}"`,
+            t('operations.errors.vehicleNotDeployed'),
+          );
         }
         const held = states.find(({ status, vehicle }) => status === 'assigned' && vehicle?.id === deploymentId);
         if (held?.sector.id === sectorId) return;
@@ -146,7 +156,8 @@ export function createSearchService({ database, random, regions, operations }: N
       runLoggedWrite(operationId, async (write) => {
         const current = getSectorState((await readSectorStates(write)).states, sectorId);
         if (current.status === status) return;
-        const deploymentId = status === 'searched' && current.status === 'assigned' ? (current.vehicle?.id ?? null) : null;
+        const deploymentId =
+          status === 'searched' && current.status === 'assigned' ? (current.vehicle?.id ?? null) : null;
         await insertSectorChange(write.transaction, sectorId, { status, deploymentId, changedAt: write.loggedAt });
       }),
   };

@@ -31,7 +31,8 @@ export function createSystemMapsFallback(
     memory.setState({ handledOperationId: operation.id });
 
     const { fix } = operations.position.store.getState();
-    const isNearby = fix !== null && fix.accuracyMeters + getDistanceMeters(fix, operation.address) < MIN_DISTANCE_METERS;
+    const isNearby =
+      fix !== null && fix.accuracyMeters + getDistanceMeters(fix, operation.address) < MIN_DISTANCE_METERS;
     if (status !== 'guiding' && !isNearby) {
       // The panel keeps a button for the same link, which reports a failure.
       links.openUrl(getSystemMapsUrl(platform, operation.address)).catch(() => undefined);

@@ -14,7 +14,9 @@ const ATTEMPTS_PER_TRIP = 20;
 
 /** Returns up to `tripCount` random pairs of `positions`; the same ones on every run. */
 export function generateTrips(positions: readonly Coordinates[], tripCount: number): Trip[] {
-  const position = fc.nat(positions.length - 1).map((index) => ({ lat: positions[index].lat, lng: positions[index].lng }));
+  const position = fc
+    .nat(positions.length - 1)
+    .map((index) => ({ lat: positions[index].lat, lng: positions[index].lng }));
   const trip = fc.record({ from: position, to: position });
   return fc
     .sample(trip, { seed: 4, numRuns: tripCount * ATTEMPTS_PER_TRIP, unbiased: true })

@@ -19,7 +19,14 @@ const props = {
 function evaluateLayout(environment) {
   const createNode = (type, nodeProps) => ({ type, props: nodeProps });
   const components = ['HStack', 'VStack', 'Image', 'Spacer', 'Text'].map((name) => [name, name]);
-  const modifierNames = ['activityBackgroundTint', 'font', 'foregroundStyle', 'lineLimit', 'minimumScaleFactor', 'padding'];
+  const modifierNames = [
+    'activityBackgroundTint',
+    'font',
+    'foregroundStyle',
+    'lineLimit',
+    'minimumScaleFactor',
+    'padding',
+  ];
   const modifiers = modifierNames.map((name) => [name, () => name]);
   const globals = { ...Object.fromEntries([...components, ...modifiers]), _jsx: createNode, _jsxs: createNode };
   return runInNewContext(`(${renderLiveActivity})`, globals)(props, environment);

@@ -20,7 +20,9 @@ export function describeShortAction(manoeuvre: Manoeuvre): string {
 /** Returns "Heußweg" or "A 7 · Ri. Flensburg"; empty for an unnamed road and for the arrival. */
 export function describeRoad(manoeuvre: Manoeuvre): string {
   const { roadName, signpost } = manoeuvre;
-  return isArrival(manoeuvre) ? '' : joinDetails(roadName, signpost && t('navigation.instruction.signpost', { signpost }));
+  return isArrival(manoeuvre)
+    ? ''
+    : joinDetails(roadName, signpost && t('navigation.instruction.signpost', { signpost }));
 }
 
 /** Returns the whole instruction, such as "Rechts auffahren auf A 7 Richtung Flensburg". */
@@ -48,7 +50,10 @@ function prefixDistance(instruction: string, meters: number): string {
   return t('navigation.voice.inKilometers', { value, instruction });
 }
 
-export function buildVoicePrompt({ manoeuvre, stage, distanceMeters }: Announcement, following: Manoeuvre | null): string {
+export function buildVoicePrompt(
+  { manoeuvre, stage, distanceMeters }: Announcement,
+  following: Manoeuvre | null,
+): string {
   const instruction = describeInstruction(manoeuvre);
   if (stage !== 'now') return prefixDistance(instruction, distanceMeters);
   return following === null

@@ -126,7 +126,11 @@ function getDepartureBearing(network: NetworkArrays, arc: number): number {
   const start = getPoint(network, index);
   do {
     index += step;
-  } while (index > firstIndex && index < lastIndex && getDistanceMeters(start, getPoint(network, index)) < BEARING_BASELINE_METERS);
+  } while (
+    index > firstIndex &&
+    index < lastIndex &&
+    getDistanceMeters(start, getPoint(network, index)) < BEARING_BASELINE_METERS
+  );
   return getBearingDegrees(start, getPoint(network, index));
 }
 

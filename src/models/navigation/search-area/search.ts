@@ -68,7 +68,9 @@ export function getSectorName({ title, street }: Sector): string {
 /** Returns "Richtung Nordost"; empty for an unknown direction. */
 export function describeSightingHeading({ headingDegrees }: Sighting): string {
   if (headingDegrees === null) return '';
-  return t('navigation.sightings.heading', { direction: t(`navigation.compass.${getCompassPoint(headingDegrees, 8)}`) });
+  return t('navigation.sightings.heading', {
+    direction: t(`navigation.compass.${getCompassPoint(headingDegrees, 8)}`),
+  });
 }
 
 export interface SectorState {

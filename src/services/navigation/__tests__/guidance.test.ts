@@ -1,4 +1,10 @@
-import { driveThrough, flushTasks, SCENE, startGuidanceApp, startOperationAt } from '../../../../dev/testing/guidance-app';
+import {
+  driveThrough,
+  flushTasks,
+  SCENE,
+  startGuidanceApp,
+  startOperationAt,
+} from '../../../../dev/testing/guidance-app';
 import { toPosition } from '../../../../dev/testing/street-map';
 import { restartTestApp } from '../../../../dev/testing/test-app';
 
@@ -100,7 +106,7 @@ describe('voice', () => {
 
   it('stays silent while the microphone records', async () => {
     const { app, operation } = await startGuidedOperation();
-    await app.services.operations.recorder.startRecording(operation.id, { kind: 'person', number: 1 });
+    await app.services.operations.recorder.startRecording(operation.id, { kind: 'suspect', number: 1 });
 
     await driveThrough(app, [0, 0], [0, 590]);
 

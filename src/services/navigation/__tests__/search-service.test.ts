@@ -20,7 +20,9 @@ async function startSearch(vehicleCount, options) {
 
   async function describeSectors() {
     const overview = await navigation.getSearchOverview(operation.id);
-    return getSectorStates(overview.sectors, overview.vehicles).map(({ status, vehicle }) => `${status} ${vehicle?.callSign}`);
+    return getSectorStates(overview.sectors, overview.vehicles).map(
+      ({ status, vehicle }) => `${status} ${vehicle?.callSign}`,
+    );
   }
   return { app, navigation, operations, operation, id: operation.id, vehicles, sectors, describeSectors };
 }
@@ -67,7 +69,10 @@ describe('sectors', () => {
 
     const overview = await navigation.getSearchOverview(id);
     expect(overview.vehicles[0].tasks).toMatchObject([
-      { text: `Fahndung Abschnitt ${sectors[0].title} · ${sectors[0].street}`, assignedAt: overview.sectors[0].changes[0].changedAt },
+      {
+        text: `Fahndung Abschnitt ${sectors[0].title} · ${sectors[0].street}`,
+        assignedAt: overview.sectors[0].changes[0].changedAt,
+      },
     ]);
   });
 
@@ -106,7 +111,10 @@ describe('sectors', () => {
 
     await navigation.divideSearchArea(id, query);
 
-    expect((await navigation.getSearchLog(id)).sectors.map(({ replacedAt }) => replacedAt !== null)).toEqual([true, false]);
+    expect((await navigation.getSearchLog(id)).sectors.map(({ replacedAt }) => replacedAt !== null)).toEqual([
+      true,
+      false,
+    ]);
   });
 
   it('refuses changes to a closed operation', async () => {

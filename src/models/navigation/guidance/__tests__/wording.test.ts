@@ -7,7 +7,10 @@ const buildManoeuvre = (fields) => ({ type: 'right', roadName: '', signpost: '',
 describe('instructions', () => {
   it.each([
     [{}, 'Rechts abbiegen'],
-    [{ type: 'roundabout', exitNumber: 3, roadName: 'Lindenallee' }, 'Im Kreisverkehr die dritte Ausfahrt nehmen auf Lindenallee'],
+    [
+      { type: 'roundabout', exitNumber: 3, roadName: 'Lindenallee' },
+      'Im Kreisverkehr die dritte Ausfahrt nehmen auf Lindenallee',
+    ],
     [{ type: 'rampRight', roadName: 'A 7', signpost: 'Flensburg' }, 'Rechts auffahren auf A 7 Richtung Flensburg'],
     [{ type: 'exitRight', roadName: 'Kieler Straße', signpost: 'Stellingen' }, 'Ausfahrt nehmen Richtung Stellingen'],
   ])('describes %j', (fields, expected) => {
@@ -25,14 +28,21 @@ describe('instructions', () => {
   it('adds a manoeuvre that follows closely', () => {
     const announcement = { manoeuvre: buildManoeuvre(), stage: 'now', distanceMeters: 40 };
 
-    expect(buildVoicePrompt(announcement, buildManoeuvre({ type: 'left' }))).toBe('Rechts abbiegen. Danach: Links abbiegen');
+    expect(buildVoicePrompt(announcement, buildManoeuvre({ type: 'left' }))).toBe(
+      'Rechts abbiegen. Danach: Links abbiegen',
+    );
   });
 });
 
 describe('buildLiveContent', () => {
   const nowMs = Date.parse('2027-01-10T00:12:00Z');
   const operation = { addressLabel: 'Osterstraße 12', startedAt: '2027-01-10T00:10:00Z', arrivedAt: null };
-  const step = { manoeuvre: buildManoeuvre({ roadName: 'Heußweg' }), manoeuvreDistanceMeters: 148, remainingMeters: 900, remainingSeconds: 180 };
+  const step = {
+    manoeuvre: buildManoeuvre({ roadName: 'Heußweg' }),
+    manoeuvreDistanceMeters: 148,
+    remainingMeters: 900,
+    remainingSeconds: 180,
+  };
   const shift = { title: 'Nachtdienst' };
   const buildContent = (fields) =>
     buildLiveContent({
@@ -56,23 +66,32 @@ describe('buildLiveContent', () => {
   });
 
   it('shows the address without a route', () => {
-    expect(buildContent({ operation })).toMatchObject({ title: 'Anfahrt', subtitle: 'Osterstraße 12', footer: 'seit 01:10 Uhr' });
+    expect(buildContent({ operation })).toMatchObject({
+      title: 'Anfahrt',
+      subtitle: 'Osterstraße 12',
+      footer: 'seit 01:10 Uhr',
+    });
   });
 
   it('drops the turn after 30 s without a fix', () => {
-    expect(buildContent({ operation, step, lastFixMs: nowMs - 31_000 })).toMatchObject({ title: 'Anfahrt', footer: 'Kein GPS-Signal' });
+    expect(buildContent({ operation, step, lastFixMs: nowMs - 31_000 })).toMatchObject({
+      title: 'Anfahrt',
+      footer: 'Kein GPS-Signal',
+    });
   });
 
   it('gives the time of a stale position during a shift', () => {
     expect(buildContent({ shift, lastFixMs: nowMs - 120_000 }).subtitle).toBe('Letzter Standort 01:10 Uhr');
   });
 
-  it.each([[{ operation, step }], [{ operation }], [{ operation: { ...operation, arrivedAt: operation.startedAt } }], [{ shift }]])(
-    'names no street when the address is hidden (case %#)',
-    (fields) => {
-      expect(JSON.stringify(buildContent({ ...fields, isAddressHidden: true }))).not.toMatch(/Osterstraße|Heußweg/);
-    },
-  );
+  it.each([
+    [{ operation, step }],
+    [{ operation }],
+    [{ operation: { ...operation, arrivedAt: operation.startedAt } }],
+    [{ shift }],
+  ])('names no street when the address is hidden (case %#)', (fields) => {
+    expect(JSON.stringify(buildContent({ ...fields, isAddressHidden: true }))).not.toMatch(/Osterstraße|Heußweg/);
+  });
 });
 
 it('links to Google Maps on Android, with coordinates only', () => {
