@@ -19,3 +19,13 @@ export async function removeAllPacks(page: Page) {
     }
   });
 }
+
+/** Lists a later version of a pack in the index of the fake host. */
+export async function publishUpdate(page: Page, packId: string) {
+  await page.evaluate(async (id) => {
+    const index = await (await fetch('/packs/index.json')).json();
+    const entry = index.packs.find((pack: { id: string }) => pack.id === id);
+    index.packs.push({ ...entry, version: '2099-01-01T00:00:00.000Z' });
+    window.preview.fakes.packHost.publishFile('index.json', new TextEncoder().encode(JSON.stringify(index)));
+  }, packId);
+}

@@ -33,6 +33,7 @@ export interface OnwardStop extends Coordinates {
 export interface EscapeRide extends Departure {
   /** The next stop by the timetable, or the last one once the trip has ended. */
   currentStop: OnwardStop;
+  hasEnded: boolean;
 }
 
 export interface NearbyStop extends Coordinates {
