@@ -48,7 +48,10 @@ test('departures', async ({ page }) => {
   await captureScreen(page, 'regions/departures', { isMainScreen: true });
   await page.getByRole('radio', { name: 'Seit Tatzeit' }).click();
   await captureScreen(page, 'regions/departures-escape', { isMainScreen: true });
-  await page.getByRole('button', { name: /Nächster Halt/ }).first().click();
+  await page
+    .getByRole('button', { name: /Nächster Halt/ })
+    .first()
+    .click();
   await captureScreen(page, 'regions/departures-trip');
 });
 

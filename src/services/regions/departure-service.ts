@@ -89,9 +89,9 @@ async function findRides(source: TimetableSource, stops: NearbyStop[], offenceMs
   const rides = selectReachableDepartures(stops, departures, offenceMs);
   const currentStops = await findCurrentStops(pack.database, rides, nowMs);
   return rides.map((ride, index): EscapeRide => {
- const currentStop = currentStops[index];
- return { ...ride, currentStop, hasEnded: Date.parse(currentStop.arrivalAt) < nowMs };
-});
+    const currentStop = currentStops[index];
+    return { ...ride, currentStop, hasEnded: Date.parse(currentStop.arrivalAt) < nowMs };
+  });
 }
 
 export function createDepartureService({ clock, realtimeSource, getPacks }: DepartureContext): DepartureService {

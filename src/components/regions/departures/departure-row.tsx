@@ -33,7 +33,12 @@ export function DepartureRow({ departure, status, tone, countdown, isCancelled, 
   const { t } = useTranslation();
   const { line, mode, direction } = departure;
   const time = formatTime(departure.scheduledAt);
-  const label = t('regions.departures.rowLabel', { mode: t(`regions.departures.modes.${mode}`), line, direction, time });
+  const label = t('regions.departures.rowLabel', {
+    mode: t(`regions.departures.modes.${mode}`),
+    line,
+    direction,
+    time,
+  });
   return (
     <Pressable
       aria-label={[label, status, countdown].filter(Boolean).join(', ')}

@@ -40,7 +40,7 @@ export function DeparturesScreen({ point, label, offenceTime }: DeparturesScreen
           label={t('regions.departures.view')}
           options={VIEWS.map((value) => ({ value, label: t(`regions.departures.${value}`) }))}
           value={view}
-          onChange={setView}
+          onChange={(value) => setView(value)}
         />
         {view === 'upcoming' ? (
           <UpcomingDepartures point={point} />

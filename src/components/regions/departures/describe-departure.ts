@@ -33,10 +33,17 @@ export function describeLiveDeparture(departure: LiveDeparture, nowMs: number): 
   return { status, tone: 'warning', countdown };
 }
 
-export function describeEscapeRide({ scheduledAt, currentStop, hasEnded }: EscapeRide, nowMs: number): DepartureDescription {
+export function describeEscapeRide(
+  { scheduledAt, currentStop, hasEnded }: EscapeRide,
+  nowMs: number,
+): DepartureDescription {
   const departureMs = Date.parse(scheduledAt);
   if (departureMs >= nowMs) {
-    return { status: t('regions.departures.notDeparted'), tone: 'warning', countdown: formatCountdown(departureMs, nowMs) };
+    return {
+      status: t('regions.departures.notDeparted'),
+      tone: 'warning',
+      countdown: formatCountdown(departureMs, nowMs),
+    };
   }
   const key = hasEnded ? 'lastStop' : 'nextStop';
   const status = t(`regions.departures.${key}`, { name: currentStop.name, time: formatTime(currentStop.arrivalAt) });

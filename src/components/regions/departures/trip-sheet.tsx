@@ -27,7 +27,11 @@ interface StopRowProps {
 function StopRow({ stop, isPassed, isNext, isLast, onPress }: StopRowProps) {
   const { t } = useTranslation();
   const time = formatTime(stop.arrivalAt);
-  const dotClassName = isNext ? 'h-4 w-4 bg-accent' : isPassed ? 'h-2.5 w-2.5 bg-line-strong' : 'h-2.5 w-2.5 bg-primary';
+  const dotClassName = isNext
+    ? 'h-4 w-4 bg-accent'
+    : isPassed
+      ? 'h-2.5 w-2.5 bg-line-strong'
+      : 'h-2.5 w-2.5 bg-primary';
   return (
     <Pressable
       aria-label={t('regions.departures.stopLabel', { name: stop.name, time })}

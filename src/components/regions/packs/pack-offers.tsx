@@ -37,7 +37,9 @@ function OfferCard({ entry }: OfferCardProps) {
           />
         </PackTaskView>
       ) : (
-        <Banner message={t(`regions.packs.${formatVersion > PACK_FORMAT_VERSION ? 'needsNewerApp' : 'outdatedFormat'}`)} />
+        <Banner
+          message={t(`regions.packs.${formatVersion > PACK_FORMAT_VERSION ? 'needsNewerApp' : 'outdatedFormat'}`)}
+        />
       )}
     </Card>
   );
