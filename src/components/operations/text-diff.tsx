@@ -13,20 +13,17 @@ interface TextDiffProps extends TextProps {
   /** Null for a first version, which is shown without highlights. */
   previous: string | null;
   current: string;
-  /** Leaves out removed words, for text that is read aloud. */
-  isRemovedHidden?: boolean;
 }
 
-/** Shows `current` with the words that are new since `previous` in bold on a highlight. */
-export function TextDiff({ previous, current, isRemovedHidden, ...textProps }: TextDiffProps) {
+/** Shows `current` with the words that are new since `previous` highlighted, and the dropped ones struck through. */
+export function TextDiff({ previous, current, ...textProps }: TextDiffProps) {
   const changes = useMemo(() => diffText(previous ?? current, current), [previous, current]);
-  const visibleChanges = isRemovedHidden ? changes.filter(({ kind }) => kind !== 'removed') : changes;
   return (
     <Text {...textProps}>
-      {visibleChanges.map(({ kind, text }, index) => (
+      {changes.map(({ kind, text }, index) => (
         <Fragment key={index}>
           <TextSpan className={CHANGE_CLASS_NAMES[kind]}>{text}</TextSpan>
-          {kind === 'removed' && visibleChanges[index + 1]?.kind === 'added' ? ' ' : null}
+          {kind === 'removed' && changes[index + 1]?.kind === 'added' ? ' ' : null}
         </Fragment>
       ))}
     </Text>

@@ -9,9 +9,9 @@ export function useStartOperation(): Command<OperationStart> {
   const { operations } = useServices();
   const { haptics } = useDependencies();
 
-  async function startOperation(start: OperationStart): Promise<{ next?: string }> {
+  async function startOperation(start: OperationStart): Promise<Record<string, string>> {
     if (operations.activeStore.getState().operation !== null) {
-      return { next: JSON.stringify(start) };
+      return { nextAddress: JSON.stringify(start.address), nextTemplateId: start.templateId ?? '' };
     }
     await operations.startOperation(start);
     haptics.playFeedback('success');

@@ -46,6 +46,8 @@ export interface DescriptionSubject extends SubjectRef {
   versions: DescriptionVersion[];
 }
 
+export const FIRST_SUSPECT: SubjectRef = { kind: 'suspect', number: 1 };
+
 export const EMPTY_DESCRIPTION: DescriptionContent = { text: '', attributes: {} };
 
 export function isSameSubject(first: SubjectRef, second: SubjectRef): boolean {
@@ -83,4 +85,23 @@ export function toggleAttribute(
   const keptValues = isExclusive ? [] : values;
   const toggled = values.includes(value) ? values.filter((other) => other !== value) : [...keptValues, value];
   return { ...content, attributes: { ...content.attributes, [key]: toggled } };
+}
+
+/** Returns the weapons in the latest descriptions of all subjects, each once. */
+export function getWeapons(subjects: readonly DescriptionSubject[]): string[] {
+  return [...new Set(subjects.flatMap((subject) => getLatestVersion(subject).attributes.weapon ?? []))];
+}
+
+/** Returns the first suspect and every subject in `subjects`, each once: suspects before vehicles, by number. */
+export function listSubjectRefs(subjects: readonly SubjectRef[]): SubjectRef[] {
+  const all = [FIRST_SUSPECT, ...subjects];
+  return all
+    .filter((subject, index) => all.findIndex((other) => isSameSubject(other, subject)) === index)
+    .map(({ kind, number }) => ({ kind, number }))
+    .sort((first, second) => first.kind.localeCompare(second.kind) || first.number - second.number);
+}
+
+export function createNextSubjectRef(subjects: readonly SubjectRef[], kind: SubjectKind): SubjectRef {
+  const numbers = subjects.filter((subject) => subject.kind === kind).map(({ number }) => number);
+  return { kind, number: Math.max(0, ...numbers) + 1 };
 }

@@ -1,15 +1,15 @@
 import type { Coordinates } from '@/models/maps/coordinates';
-import type { MapShapeKind } from '@/models/maps/map-shape';
-import type { DescriptionContent, SubjectKind, SubjectRef } from '@/models/operations/description';
+import { MAX_SHAPE_POINT_COUNT, type MapShapeKind, SHAPE_GEOMETRIES } from '@/models/maps/map-shape';
+import { type DescriptionContent, type DescriptionSubject, EMPTY_DESCRIPTION, isSameDescription, isSameSubject, type SubjectKind, type SubjectRef } from '@/models/operations/description';
 import type { OperationNotes } from '@/models/operations/operation';
 
 export const OPERATION_TABS = ['vehicles', 'drawing', 'description', 'notes', 'locations'] as const;
 export type OperationTab = (typeof OPERATION_TABS)[number];
 
-export type DrawingTool = Exclude<MapShapeKind, 'marker'>;
+export const DRAWING_TOOLS = ['cordon', 'searchArea', 'staging', 'cordonLine'] as const satisfies MapShapeKind[];
 
 export interface ShapeDraft {
-  kind: DrawingTool;
+  kind: (typeof DRAWING_TOOLS)[number];
   points: Coordinates[];
   label: string;
 }
@@ -39,4 +39,20 @@ export function getDescriptionDraftKey({ kind, number }: SubjectRef): `descripti
 
 export function getDescriptionDrafts(drafts: OperationDrafts): DescriptionDraft[] {
   return Object.entries(drafts).flatMap(([key, draft]) => (key.startsWith('description:') && draft ? [draft] : []));
+}
+
+/** Returns the subjects whose draft differs from their latest version. */
+export function findUnsavedSubjects(drafts: OperationDrafts, subjects: readonly DescriptionSubject[]): SubjectRef[] {
+  return getDescriptionDrafts(drafts)
+    .filter(({ subject, content }) => {
+      const latest = subjects.find((saved) => isSameSubject(saved, subject))?.versions.at(-1);
+      return !isSameDescription(subject.kind, latest ?? EMPTY_DESCRIPTION, content);
+    })
+    .map(({ subject }) => subject);
+}
+
+/** Appends `point`. For a staging position, it replaces the previous one. */
+export function addDraftPoint(draft: ShapeDraft, point: Coordinates): ShapeDraft {
+  const points = SHAPE_GEOMETRIES[draft.kind] === 'point' ? [point] : [...draft.points, point];
+  return { ...draft, points: points.slice(0, MAX_SHAPE_POINT_COUNT) };
 }

@@ -2,6 +2,7 @@ import { t } from '@/lib/i18n';
 import {
   type AttributeKey,
   type DescriptionContent,
+  type DescriptionSubject,
   normalizeDescription,
   type SubjectKind,
   type SubjectRef,
@@ -45,4 +46,10 @@ export function buildRadioMessage(kind: SubjectKind, content: DescriptionContent
   ]
     .filter(Boolean)
     .join(' ');
+}
+
+/** Returns the last message that differs from the current one, so that a version with only new audio hides no change. */
+export function findPreviousRadioMessage({ kind, versions }: DescriptionSubject): string | null {
+  const messages = versions.map((version) => buildRadioMessage(kind, version));
+  return messages.findLast((message) => message !== messages.at(-1)) || null;
 }

@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import Flag from 'lucide-react-native/icons/flag';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ConfirmDialog } from '@/components/common/dialog';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { useOperationCommand } from '@/hooks/operations/use-operation-command';
+import { getBerlinTime } from '@/lib/berlin-time';
+import { formatDuration } from '@/lib/format';
+import { getTravelDurationMs } from '@/models/operations/lifecycle';
+import type { Operation } from '@/models/operations/operation';
+
+interface LifecycleButtonsProps {
+  operation: Operation;
+}
+
+/** The arrival time takes the place of its button, so that a second tap cannot hit "Beenden". */
+export function LifecycleButtons({ operation }: LifecycleButtonsProps) {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const [isEndDialogOpen, setIsEndDialogOpen] = useState(false);
+  const { id, arrivedAt } = operation;
+  const recordArrival = useOperationCommand((operations) => operations.recordArrival(id));
+  const endOperation = useOperationCommand(
+    (operations) => operations.endOperation(id),
+    () => {
+      setIsEndDialogOpen(false);
+      router.replace(`/operations/${id}/log`);
+    },
+  );
+
+  return (
+    <View className="flex-row items-center gap-3 border-t border-line px-4 pt-2.5" style={{ paddingBottom: bottom + 10 }}>
+      {arrivedAt === null ? (
+        <Button size="large" icon={Flag} label={t('operations.lifecycle.arrive')} onPress={recordArrival.run} className="flex-1 px-2" />
+      ) : (
+        <View className="flex-1 border-l-4 border-on-scene pl-3">
+          <Text variant="label" isTabular className="font-semibold">
+            {t('operations.lifecycle.arrivedAt', { time: getBerlinTime(arrivedAt) })}
+          </Text>
+          <Text variant="caption" isTabular>
+            {t('operations.lifecycle.travelDuration', { duration: formatDuration(getTravelDurationMs(operation) ?? 0) })}
+          </Text>
+        </View>
+      )}
+      <Button
+        size="large"
+        variant={arrivedAt === null ? 'secondary' : 'primary'}
+        label={t('operations.lifecycle.endShort')}
+        accessibilityLabel={t('operations.lifecycle.end')}
+        onPress={() => setIsEndDialogOpen(true)}
+      />
+      <ConfirmDialog
+        isOpen={isEndDialogOpen}
+        isLoading={endOperation.isPending}
+        title={t('operations.lifecycle.endTitle')}
+        message={t(arrivedAt === null ? 'operations.lifecycle.endMessageWithoutArrival' : 'operations.lifecycle.endMessage')}
+        confirmLabel={t('operations.lifecycle.end')}
+        onConfirm={endOperation.run}
+        onCancel={() => setIsEndDialogOpen(false)}
+      />
+    </View>
+  );
+}

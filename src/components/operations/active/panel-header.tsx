@@ -1,0 +1,74 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
+import { Pressable } from '@/components/ui/pressable';
+import { Text, TextSpan } from '@/components/ui/text';
+import { formatTime, joinDetails } from '@/lib/format';
+import { formatPrecinct } from '@/models/addresses/format-address';
+import { getWeapons } from '@/models/operations/description';
+import type { OperationRecord } from '@/models/operations/operation-record';
+
+import { OffenceSheet } from './offence-sheet';
+import { OperationMenu } from './operation-menu';
+import { useOperationView } from './view-state';
+
+interface PanelHeaderProps {
+  record: OperationRecord;
+  canExpand: boolean;
+}
+
+export function PanelHeader({ record, canExpand }: PanelHeaderProps) {
+  const { t } = useTranslation();
+  const { isExpanded, expandPanel, collapsePanel } = useOperationView();
+  const [openSheet, setOpenSheet] = useState<'offence' | 'menu' | null>(null);
+  const { operation } = record;
+  const { address, reason, offenceAt } = operation;
+  const offence = joinDetails(reason, offenceAt && t('operations.offence.timeValue', { time: formatTime(offenceAt) }));
+  const precinct = address.precinctId === null ? '' : formatPrecinct(address.precinctId);
+  const weapons = getWeapons(record.subjects);
+  const closeSheet = () => setOpenSheet(null);
+
+  return (
+    <View className="flex-row items-center pt-2 pr-1 pl-4">
+      <Pressable
+        accessibilityHint={t('operations.offence.editHint')}
+        onPress={() => setOpenSheet('offence')}
+        className="min-h-12 flex-1 justify-center"
+      >
+        <Text variant="heading" numberOfLines={2}>
+          {address.label}
+          {address.detail ? <TextSpan className="text-sm font-normal text-muted">{` ${address.detail}`}</TextSpan> : null}
+        </Text>
+        <Text variant="secondary" isTabular numberOfLines={2}>
+          {offence || <TextSpan className="font-medium text-accent">{t('operations.offence.add')}</TextSpan>}
+          {precinct ? ` · ${precinct}` : null}
+        </Text>
+        {weapons.length > 0 ? (
+          <View className="flex-row items-center gap-1">
+            <Icon as={TriangleAlert} size={14} color="error" />
+            <Text variant="label" numberOfLines={1} className="shrink font-semibold text-error">
+              {t('operations.subjects.armed', { weapons: weapons.join(', ') })}
+            </Text>
+          </View>
+        ) : null}
+      </Pressable>
+      {canExpand ? (
+        <IconButton
+          icon={isExpanded ? ChevronDown : ChevronUp}
+          label={t(isExpanded ? 'operations.screen.collapsePanel' : 'operations.screen.expandPanel')}
+          onPress={isExpanded ? collapsePanel : expandPanel}
+        />
+      ) : null}
+      <IconButton icon={EllipsisVertical} label={t('operations.menu.open')} onPress={() => setOpenSheet('menu')} />
+      {openSheet === 'offence' ? <OffenceSheet operation={operation} onClose={closeSheet} /> : null}
+      {openSheet === 'menu' ? <OperationMenu operation={operation} onClose={closeSheet} /> : null}
+    </View>
+  );
+}

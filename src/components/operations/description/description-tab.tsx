@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { PanelScrollView, PanelTextField } from '@/components/operations/active/panel-parts';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { Section } from '@/components/ui/section';
+import { useDraft } from '@/hooks/operations/use-draft';
+import { useOperationCommand } from '@/hooks/operations/use-operation-command';
+import {
+  type DescriptionContent,
+  EMPTY_DESCRIPTION,
+  FIRST_SUSPECT,
+  isSameDescription,
+  isSameSubject,
+} from '@/models/operations/description';
+import { getDescriptionDraftKey } from '@/models/operations/drafts';
+import type { OperationRecord } from '@/models/operations/operation-record';
+import { MAX_TEXT_LENGTHS } from '@/models/operations/text-limits';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+
+import { AttributeFields } from './attribute-fields';
+import { RadioMessageSheet } from './radio-message-sheet';
+import { RecordButton, RecordingProblem } from './recording-controls';
+import { SubjectChips } from './subject-chips';
+import { VersionCard } from './version-card';
+
+interface DescriptionTabProps {
+  record: OperationRecord;
+}
+
+export function DescriptionTab({ record: { operation, subjects } }: DescriptionTabProps) {
+  const { t } = useTranslation();
+  const [isRadioMessageOpen, setIsRadioMessageOpen] = useState(false);
+  const [subject = FIRST_SUSPECT, setSubject] = useDraft('subject');
+  const draftKey = getDescriptionDraftKey(subject);
+  const [draft, setDraft] = useDraft(draftKey);
+
+  const versions = subjects.find((candidate) => isSameSubject(candidate, subject))?.versions ?? [];
+  const savedContent = versions.at(-1) ?? EMPTY_DESCRIPTION;
+  const content = draft?.content ?? { text: savedContent.text, attributes: savedContent.attributes };
+  const handleChange = (changed: DescriptionContent) => setDraft({ subject, content: changed });
+  const saveDescription = useOperationCommand(
+    (operations) => operations.saveDescription(operation.id, subject, { content }),
+    () => Keyboard.dismiss(),
+  );
+  const [latestCard, ...earlierCards] = versions
+    .map((version, index) => <VersionCard key={version.id} kind={subject.kind} version={version} previous={versions[index - 1]} />)
+    .reverse();
+
+  return (
+    <>
+      <PanelScrollView>
+        <SubjectChips subjects={subjects} selected={subject} onSelect={setSubject} />
+        <RecordingProblem />
+        <PanelTextField
+          multiline
+          isLabelHidden
+          minLineCount={2}
+          label={t('operations.description.text')}
+          placeholder={t(`operations.description.placeholders.${subject.kind}`)}
+          maxLength={MAX_TEXT_LENGTHS.description}
+          value={content.text}
+          onChangeText={(text) => handleChange({ ...content, text })}
+        />
+        {latestCard}
+        <AttributeFields key={draftKey} kind={subject.kind} content={content} onChange={handleChange} />
+        {earlierCards.length > 0 ? (
+          <View className="mt-2">
+            <Section title={t('operations.description.history')}>{earlierCards}</Section>
+          </View>
+        ) : null}
+      </PanelScrollView>
+      <View className="flex-row items-center gap-2 border-t border-line px-4 py-2">
+        <RecordButton operationId={operation.id} subject={subject} />
+        <Button
+          label={t('common.actions.save')}
+          accessibilityLabel={t('operations.description.save')}
+          isDisabled={isSameDescription(subject.kind, savedContent, content)}
+          onPress={saveDescription.run}
+          className="flex-1 px-2"
+        />
+        <IconButton
+          variant="inset"
+          icon={Megaphone}
+          label={t('operations.radioMessage.title')}
+          isDisabled={subjects.length === 0}
+          onPress={() => setIsRadioMessageOpen(true)}
+          className="rounded-xl"
+        />
+      </View>
+      <RadioMessageSheet isOpen={isRadioMessageOpen} subjects={subjects} onClose={() => setIsRadioMessageOpen(false)} />
+    </>
+  );
+}

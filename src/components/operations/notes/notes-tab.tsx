@@ -1,0 +1,76 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Banner } from '@/components/common/banner';
+import { PanelScrollView, PanelTextField, TimedRow } from '@/components/operations/active/panel-parts';
+import { Section } from '@/components/ui/section';
+import { useDraft } from '@/hooks/operations/use-draft';
+import { useTemplates } from '@/hooks/templates/use-templates';
+import { useServices } from '@/hooks/use-app';
+import { useCommand } from '@/hooks/use-command';
+import type { OperationNotes } from '@/models/operations/operation';
+import type { OperationRecord } from '@/models/operations/operation-record';
+import { MAX_TEXT_LENGTHS } from '@/models/operations/text-limits';
+
+import { QuickEventChips } from './quick-event-chips';
+
+interface NotesTabProps {
+  record: OperationRecord;
+}
+
+export function NotesTab({ record: { operation, events } }: NotesTabProps) {
+  const { t } = useTranslation();
+  const [draft, setDraft] = useDraft('notes');
+  const template = useTemplates().data?.find(({ id }) => id === operation.templateId);
+  const saveNotes = useCommand(useServices().operations.saveNoteDraft);
+
+  // An unmounted field gets no blur event.
+  const saveOnUnmount = useEffectEvent(() => saveNotes.run());
+  useEffect(() => () => saveOnUnmount(), []);
+
+  function getFieldProps(name: keyof OperationNotes) {
+    return {
+      label: t(`operations.notes.${name}`),
+      value: draft?.[name] ?? operation[name],
+      onChangeText: (text: string) => setDraft({ ...draft, [name]: text }),
+      onBlur: () => saveNotes.run(),
+    };
+  }
+
+  return (
+    <PanelScrollView>
+      <QuickEventChips operationId={operation.id} />
+      <View className="flex-row gap-3">
+        {(['fileRef', 'caseNumber'] as const).map((name) => (
+          <PanelTextField
+            key={name}
+            {...getFieldProps(name)}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            enterKeyHint="done"
+            maxLength={MAX_TEXT_LENGTHS.reference}
+            className="flex-1"
+          />
+        ))}
+      </View>
+      <PanelTextField
+        {...getFieldProps('notes')}
+        multiline
+        minLineCount={4}
+        placeholder={t('operations.notes.placeholder')}
+        maxLength={MAX_TEXT_LENGTHS.notes}
+      />
+      {template?.notes ? <Banner tone="info" message={`${template.name}: ${template.notes}`} /> : null}
+      {events.length > 0 ? (
+        <View className="mt-2">
+          <Section title={t('operations.notes.events')}>
+            {events.toReversed().map((event) => (
+              <TimedRow key={event.id} time={event.occurredAt} text={t(`operations.events.kinds.${event.kind}`)} />
+            ))}
+          </Section>
+        </View>
+      ) : null}
+    </PanelScrollView>
+  );
+}
