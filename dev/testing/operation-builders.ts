@@ -36,3 +36,26 @@ export function buildFix({ seconds = 0, ...fields }: Partial<LocationFix> & { se
     ...fields,
   };
 }
+
+interface StraightDriveOptions {
+  fixCount: number;
+  speedKmh: number;
+  from?: Coordinates;
+}
+
+/** Returns one fix a second on a line due east. */
+export function buildStraightDrive({ fixCount, speedKmh, from = DEMO_START_POSITION }: StraightDriveOptions): LocationFix[] {
+  return Array.from({ length: fixCount }, (_, seconds) =>
+    buildFix({ ...offsetCoordinates(from, (seconds * speedKmh) / 3.6, 0), seconds, speedKmh, headingDegrees: 90 }),
+  );
+}
+
+/** Adds seeded, normally distributed noise with the standard deviation `sigmaMeters` on each axis. */
+export function addPositionNoise(fixes: LocationFix[], sigmaMeters: number, seed: number): LocationFix[] {
+  const createRandom = createSeededRandom(seed);
+  return fixes.map((fix) => {
+    const radiusMeters = sigmaMeters * Math.sqrt(-2 * Math.log(1 - createRandom()));
+    const angle = 2 * Math.PI * createRandom();
+    return { ...fix, ...offsetCoordinates(fix, radiusMeters * Math.cos(angle), radiusMeters * Math.sin(angle)) };
+  });
+}

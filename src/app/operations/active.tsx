@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { ActiveOperationScreen } from '@/components/operations/active/active-operation-screen';
-import { parseAddressParameter } from '@/models/addresses/address-parameter';
+import { parseAddressParameter } from '@/models/maps/address-parameter';
 
 export { ErrorBoundary } from '@/components/common/route-error-boundary';
 

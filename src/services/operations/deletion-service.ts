@@ -1,7 +1,8 @@
 import { deleteAddenda } from '@/repositories/operations/addenda';
 import { deleteVersions } from '@/repositories/operations/descriptions';
 import { deleteDrafts } from '@/repositories/operations/drafts';
-import { deleteOperation, findOperationState } from '@/repositories/operations/operations';
+import { findOperationRecord } from '@/repositories/operations/operation-records';
+import { deleteOperation } from '@/repositories/operations/operations';
 import type { AddressServices } from '@/services/addresses';
 import type { ServiceContext } from '@/services/service-context';
 
@@ -9,14 +10,14 @@ import { getAudioDirectory, getOperationDirectory } from './operation-files';
 import { type OperationParts, releaseActiveOperation } from './operation-parts';
 
 export interface DeletionService {
-  /** Deletes an active or closed operation with all its rows and files. */
+  /** Deletes an active or closed operation with all its rows and files, and its addresses from the search history. */
   deleteOperation(operationId: string): Promise<void>;
   /** Deletes the descriptions, audio, notes, addenda and drafts of an operation, and keeps its times. */
   deletePersonalData(operationId: string): Promise<void>;
 }
 
 export function createDeletionService(
-  { database, fileStore }: ServiceContext & { addresses: AddressServices },
+  { database, fileStore, addresses }: ServiceContext & { addresses: AddressServices },
   parts: OperationParts,
 ): DeletionService {
   const { writer, recorder, drafts } = parts;
@@ -29,9 +30,12 @@ export function createDeletionService(
 
   return {
     async deleteOperation(operationId) {
-      const state = await findOperationState(database, operationId);
-      if (state === null) {
+      const record = await findOperationRecord(database, operationId);
+      if (record === null) {
         return;
+      }
+      for (const { address } of [record.operation, ...record.secondaryLocations]) {
+        await addresses.removeRecentLocation(address);
       }
       await deleteOperation(database, operationId);
       if (isActive(operationId)) {

@@ -14,7 +14,7 @@ export interface OperationPreferences {
 export type PreferenceStore = StoreApi<OperationPreferences>;
 
 export function createPreferenceStore(storage: SettingsStorage): PreferenceStore {
-  return createPersistedStore<OperationPreferences>(storage, 'operations', {
+  return createPersistedStore<OperationPreferences>(storage, 'operation-preferences', {
     isSpeedLoggingEnabled: true,
     hasSeenConsentNote: false,
     recentCallSigns: [],

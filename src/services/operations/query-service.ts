@@ -3,6 +3,7 @@ import { getBoundsAround } from '@/models/maps/coordinates';
 import type { Operation } from '@/models/operations/operation';
 import type { OperationRecord } from '@/models/operations/operation-record';
 import type { TrackPoint } from '@/models/operations/track';
+import { isSameLocation } from '@/models/templates/location-template';
 import { findOperationRecord } from '@/repositories/operations/operation-records';
 import {
   findActiveOperationState,
@@ -13,7 +14,7 @@ import {
 import { findTrackPoints } from '@/repositories/operations/tracks';
 import type { ServiceContext } from '@/services/service-context';
 
-/** Tells a namesake in another town from the same address. */
+/** The greatest distance at which `isSameLocation` matches. */
 const ADDRESS_SEARCH_RADIUS_METERS = 300;
 
 export interface QueryService {
@@ -36,7 +37,7 @@ export function createQueryService({ database }: ServiceContext): QueryService {
     findOperationsBetween: (start, end) => findOperationsBetween(database, start, end),
     async findOperationsAtAddress(address) {
       const nearby = await findOperationsInBounds(database, getBoundsAround(address, ADDRESS_SEARCH_RADIUS_METERS));
-      return nearby.filter((operation) => operation.address.label === address.label);
+      return nearby.filter((operation) => isSameLocation(operation.address, address));
     },
   };
 }

@@ -8,7 +8,7 @@ import type { OperationEvent, QuickEventKind } from '@/models/operations/event';
 import type { Offence, SecondaryLocation } from '@/models/operations/operation';
 import { parseOptionalText } from '@/models/operations/text-limits';
 import { deleteShape, findOperationShapes, saveShape } from '@/repositories/maps/shapes';
-import { deleteEvent, insertEvent } from '@/repositories/operations/events';
+import { deleteEvent, findEvents, insertEvent } from '@/repositories/operations/events';
 import {
   deleteSecondaryLocation,
   findSecondaryLocations,
@@ -17,6 +17,8 @@ import {
 import type { ServiceContext } from '@/services/service-context';
 
 import type { OperationWriter } from './operation-writer';
+
+const DOUBLE_TAP_INTERVAL_MS = 1000;
 
 /** What happened and where: the offence, drawings, secondary locations and timed events of an active operation. */
 export interface SceneService {
@@ -28,6 +30,7 @@ export interface SceneService {
   addSecondaryLocation(operationId: string, address: AddressRef): Promise<SecondaryLocation>;
   removeSecondaryLocation(location: SecondaryLocation): Promise<void>;
   restoreSecondaryLocation(location: SecondaryLocation): Promise<void>;
+  /** The same event twice within a second counts as a double tap and is logged once. */
   logEvent(operationId: string, kind: QuickEventKind): Promise<OperationEvent>;
   removeEvent(operationId: string, eventId: string): Promise<void>;
 }
@@ -95,6 +98,10 @@ export function createSceneService({ random }: ServiceContext, { runLoggedWrite 
 
     logEvent: (operationId, kind) =>
       runLoggedWrite(operationId, async ({ transaction, loggedAt }) => {
+        const previous = (await findEvents(transaction, operationId)).at(-1);
+        if (previous?.kind === kind && Date.parse(loggedAt) - Date.parse(previous.occurredAt) < DOUBLE_TAP_INTERVAL_MS) {
+          return previous;
+        }
         const event = { id: random.createId(), operationId, kind, occurredAt: loggedAt };
         await insertEvent(transaction, event);
         return event;

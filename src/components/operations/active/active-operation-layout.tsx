@@ -1,5 +1,3 @@
-import { useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +8,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { navigateBack } from '@/components/common/navigate-back';
 import { GuidancePanel } from '@/components/navigation/guidance-panel';
 import { IconButton } from '@/components/ui/icon-button';
+import { useStopRecordingOnUnmount } from '@/hooks/operations/use-stop-recording-on-unmount';
 import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import type { OperationRecord } from '@/models/operations/operation-record';
 
@@ -38,11 +37,11 @@ export function ActiveOperationLayout({ record }: ActiveOperationLayoutProps) {
   const { operation } = record;
   const view = useOperationViewState();
   const isWide = useIsWideLayout();
-  const isFocused = useIsFocused();
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const isTyping = useKeyboardState((state) => state.isVisible) && view.isExpanded;
   const [headerHeight, setHeaderHeight] = useState(0);
+  useStopRecordingOnUnmount();
 
   const panelHeight = Math.min(frame.height * PANEL_HEIGHT_FRACTION, MAX_PANEL_HEIGHT);
   const panelWidth = Math.min(frame.width * PANEL_WIDTH_FRACTION, MAX_PANEL_WIDTH);
@@ -54,7 +53,6 @@ export function ActiveOperationLayout({ record }: ActiveOperationLayoutProps) {
 
   return (
     <OperationViewContext value={view}>
-      {isFocused ? <StatusBar style="light" /> : null}
       <View className="flex-1 bg-panel">
         <View className="flex-1" style={isWide ? { marginRight: panelWidth } : { marginBottom: panelHeight - PANEL_OVERLAP }}>
           <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
