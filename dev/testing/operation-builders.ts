@@ -1,8 +1,10 @@
+import { type Coordinates, offsetCoordinates } from '@/models/maps/coordinates';
 import { startOperation } from '@/models/operations/lifecycle';
 import type { LocationFix } from '@/models/operations/location-fix';
 import type { Operation } from '@/models/operations/operation';
 
 import { DEMO_ADDRESSES, DEMO_START_POSITION } from '../demo-region/locations';
+import { createRandom } from '../demo-region/plane';
 
 const STARTED_AT = '2027-01-10T09:00:00.000Z';
 
@@ -52,10 +54,10 @@ export function buildStraightDrive({ fixCount, speedKmh, from = DEMO_START_POSIT
 
 /** Adds seeded, normally distributed noise with the standard deviation `sigmaMeters` on each axis. */
 export function addPositionNoise(fixes: LocationFix[], sigmaMeters: number, seed: number): LocationFix[] {
-  const createRandom = createSeededRandom(seed);
+  const getRandom = createRandom(seed);
   return fixes.map((fix) => {
-    const radiusMeters = sigmaMeters * Math.sqrt(-2 * Math.log(1 - createRandom()));
-    const angle = 2 * Math.PI * createRandom();
+    const radiusMeters = sigmaMeters * Math.sqrt(-2 * Math.log(1 - getRandom()));
+    const angle = 2 * Math.PI * getRandom();
     return { ...fix, ...offsetCoordinates(fix, radiusMeters * Math.cos(angle), radiusMeters * Math.sin(angle)) };
   });
 }

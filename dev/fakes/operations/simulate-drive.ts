@@ -1,4 +1,5 @@
 import { type Coordinates, getBearingDegrees, getDistanceMeters } from '@/models/maps/coordinates';
+import { interpolateCoordinates } from '@/models/navigation/routing/route';
 
 export const FIX_INTERVAL_MS = 1000;
 
@@ -8,19 +9,19 @@ export interface DriveStep extends Coordinates {
 }
 
 /** Returns one position per second along `path`. The last one stands still at its end. */
-export function simulateDrive(path: readonly Coordinates[], speedKmh: number): DriveStep[] {
-  const stepMeters = speedKmh / 3.6;
+export function simulateDrive(path: readonly Coordinates[], getSpeedKmh: (seconds: number) => number): DriveStep[] {
   const steps: DriveStep[] = [];
   let offsetMeters = 0;
   for (let index = 1; index < path.length; index += 1) {
     const from = path[index - 1];
     const to = path[index];
     const lengthMeters = getDistanceMeters(from, to);
-    for (; offsetMeters < lengthMeters; offsetMeters += stepMeters) {
+    while (offsetMeters < lengthMeters) {
       const fraction = offsetMeters / lengthMeters;
+      const speedKmh = getSpeedKmh(steps.length);
+      offsetMeters += speedKmh / 3.6;
       steps.push({
-        lat: from.lat + (to.lat - from.lat) * fraction,
-        lng: from.lng + (to.lng - from.lng) * fraction,
+        ...interpolateCoordinates(from, to, fraction),
         speedKmh,
         headingDegrees: getBearingDegrees(from, to),
       });

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,18 +8,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConfirmDialog } from '@/components/common/dialog';
 import { Button } from '@/components/ui/button';
-import { Text } from '@/components/ui/text';
 import { useOperationCommand } from '@/hooks/operations/use-operation-command';
-import { getBerlinTime } from '@/lib/berlin-time';
-import { formatDuration } from '@/lib/format';
-import { getTravelDurationMs } from '@/models/operations/lifecycle';
 import type { Operation } from '@/models/operations/operation';
 
 interface LifecycleButtonsProps {
   operation: Operation;
 }
 
-/** The arrival time takes the place of its button, so that a second tap cannot hit "Beenden". */
+/** "Beenden" keeps its position after the arrival, so that a second tap on "Eingetroffen" cannot hit it. */
 export function LifecycleButtons({ operation }: LifecycleButtonsProps) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
@@ -38,14 +35,7 @@ export function LifecycleButtons({ operation }: LifecycleButtonsProps) {
       {arrivedAt === null ? (
         <Button size="large" icon={Flag} label={t('operations.lifecycle.arrive')} onPress={recordArrival.run} className="flex-1 px-2" />
       ) : (
-        <View className="flex-1 border-l-4 border-on-scene pl-3">
-          <Text variant="label" isTabular className="font-semibold">
-            {t('operations.lifecycle.arrivedAt', { time: getBerlinTime(arrivedAt) })}
-          </Text>
-          <Text variant="caption" isTabular>
-            {t('operations.lifecycle.travelDuration', { duration: formatDuration(getTravelDurationMs(operation) ?? 0) })}
-          </Text>
-        </View>
+        <Button size="large" variant="secondary" icon={ScrollText} label={t('operations.lifecycle.openLog')} onPress={() => router.push(`/operations/${id}/log`)} className="flex-1 px-2" />
       )}
       <Button
         size="large"
