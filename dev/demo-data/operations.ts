@@ -39,22 +39,72 @@ const OPERATIONS: DemoOperation[] = [
     fileRef: '023/1K/0412',
     notes: 'Kiosk, Beute ca. 400 € Bargeld. Videoaufzeichnung gesichert.',
   },
-  { address: lindenallee20, origin: DEMO_START_POSITION, reason: 'Alarmauslösung', minutesAgo: 190, durationMinutes: 16, notes: 'Fehlalarm.' },
-  { address: steindamm71, origin: lindenallee20, reason: 'Verkehrsunfall', minutesAgo: 290, durationMinutes: 55, fileRef: '041/1V/0087' },
-  { address: hauptstrasse12, origin: roundabout, reason: 'Ruhestörung', minutesAgo: DAY_MINUTES + 60, durationMinutes: 21 },
-  { address: osterstrasse40, origin: hauptstrasse12, reason: 'Diebstahl', minutesAgo: DAY_MINUTES + 240, durationMinutes: 38, fileRef: '023/1K/0398' },
-  { address: osterstrasse40, origin: roundabout, reason: 'Diebstahl', minutesAgo: 4 * DAY_MINUTES, durationMinutes: 42, fileRef: '023/1K/0371' },
-  { address: steindamm71, origin: DEMO_START_POSITION, reason: 'Hilflose Person', minutesAgo: 9 * DAY_MINUTES, durationMinutes: 27 },
+  {
+    address: lindenallee20,
+    origin: DEMO_START_POSITION,
+    reason: 'Alarmauslösung',
+    minutesAgo: 190,
+    durationMinutes: 16,
+    notes: 'Fehlalarm.',
+  },
+  {
+    address: steindamm71,
+    origin: lindenallee20,
+    reason: 'Verkehrsunfall',
+    minutesAgo: 290,
+    durationMinutes: 55,
+    fileRef: '041/1V/0087',
+  },
+  {
+    address: hauptstrasse12,
+    origin: roundabout,
+    reason: 'Ruhestörung',
+    minutesAgo: DAY_MINUTES + 60,
+    durationMinutes: 21,
+  },
+  {
+    address: osterstrasse40,
+    origin: hauptstrasse12,
+    reason: 'Diebstahl',
+    minutesAgo: DAY_MINUTES + 240,
+    durationMinutes: 38,
+    fileRef: '023/1K/0398',
+  },
+  {
+    address: osterstrasse40,
+    origin: roundabout,
+    reason: 'Diebstahl',
+    minutesAgo: 4 * DAY_MINUTES,
+    durationMinutes: 42,
+    fileRef: '023/1K/0371',
+  },
+  {
+    address: steindamm71,
+    origin: DEMO_START_POSITION,
+    reason: 'Hilflose Person',
+    minutesAgo: 9 * DAY_MINUTES,
+    durationMinutes: 27,
+  },
 ];
 
 const STANDING_INTERVAL_MS = 5000;
 
 /** Drives `path` with a speed that rises and falls, then stands at `scene` until `endedAtMs`. */
 function simulateFixes(path: Coordinates[], scene: Coordinates, startedAtMs: number, endedAtMs: number): LocationFix[] {
-  const steps = simulateDrive(path, (seconds) => Math.min(8 + 6 * seconds, 42 + 14 * Math.sin(seconds / 9) + 8 * Math.sin(seconds / 23)));
-  const fixes = steps.map((step, index) => ({ ...step, accuracyMeters: 5, timestampMs: startedAtMs + index * FIX_INTERVAL_MS }));
+  const steps = simulateDrive(path, (seconds) =>
+    Math.min(8 + 6 * seconds, 42 + 14 * Math.sin(seconds / 9) + 8 * Math.sin(seconds / 23)),
+  );
+  const fixes = steps.map((step, index) => ({
+    ...step,
+    accuracyMeters: 5,
+    timestampMs: startedAtMs + index * FIX_INTERVAL_MS,
+  }));
   const stoppedAtMs = startedAtMs + steps.length * FIX_INTERVAL_MS;
-  for (let timestampMs = stoppedAtMs + STANDING_INTERVAL_MS; timestampMs < endedAtMs; timestampMs += STANDING_INTERVAL_MS) {
+  for (
+    let timestampMs = stoppedAtMs + STANDING_INTERVAL_MS;
+    timestampMs < endedAtMs;
+    timestampMs += STANDING_INTERVAL_MS
+  ) {
     fixes.push({ lat: scene.lat, lng: scene.lng, speedKmh: 0, headingDegrees: null, accuracyMeters: 8, timestampMs });
   }
   return fixes;

@@ -35,13 +35,45 @@ const SUSPECT: DescriptionAttributes = {
 
 const VERSIONS = [
   { subjectNumber: 1, number: 1, seconds: 58, text: '', attributes: SUSPECT },
-  { subjectNumber: 2, number: 1, seconds: 420, text: 'Trägt eine Sporttasche', attributes: { sex: ['männlich'], build: ['kräftig'] } },
-  { subjectNumber: 1, number: 2, seconds: 663, text: '', attributes: { ...SUSPECT, clothing: ['rote Jacke', 'blaue Jeans'] } },
+  {
+    subjectNumber: 2,
+    number: 1,
+    seconds: 420,
+    text: 'Trägt eine Sporttasche',
+    attributes: { sex: ['männlich'], build: ['kräftig'] },
+  },
+  {
+    subjectNumber: 1,
+    number: 2,
+    seconds: 663,
+    text: '',
+    attributes: { ...SUSPECT, clothing: ['rote Jacke', 'blaue Jeans'] },
+  },
 ];
 
 const SHAPES = [
-  { kind: 'cordon', label: 'Kiosk', seconds: 290, points: [[-28, 22], [30, 16], [26, -26], [-32, -20]] },
-  { kind: 'searchArea', label: 'Nord', seconds: 350, points: [[-70, 60], [-50, 230], [160, 210], [130, 45]] },
+  {
+    kind: 'cordon',
+    label: 'Kiosk',
+    seconds: 290,
+    points: [
+      [-28, 22],
+      [30, 16],
+      [26, -26],
+      [-32, -20],
+    ],
+  },
+  {
+    kind: 'searchArea',
+    label: 'Nord',
+    seconds: 350,
+    points: [
+      [-70, 60],
+      [-50, 230],
+      [160, 210],
+      [130, 45],
+    ],
+  },
   { kind: 'staging', label: 'RTW', seconds: 372, points: [[-90, -8]] },
 ] as const;
 
@@ -53,30 +85,61 @@ const EVENTS = [
 
 const CLIP_DURATION_MS = 14_000;
 
-export async function insertRobberyEntries({ fakes }: FakeApp, transaction: SqlExecutor, operation: Operation): Promise<void> {
+export async function insertRobberyEntries(
+  { fakes }: FakeApp,
+  transaction: SqlExecutor,
+  operation: Operation,
+): Promise<void> {
   const { createId } = fakes.random;
   const operationId = operation.id;
   const getTime = (seconds: number) => new Date(Date.parse(operation.startedAt) + seconds * 1000).toISOString();
-  const clip = { path: `${getAudioDirectory(operationId)}/description.m4a`, durationMs: CLIP_DURATION_MS, wasInterrupted: false };
+  const clip = {
+    path: `${getAudioDirectory(operationId)}/description.m4a`,
+    durationMs: CLIP_DURATION_MS,
+    wasInterrupted: false,
+  };
   await fakes.fileStore.writeBytes(clip.path, encodeFakeClip(CLIP_DURATION_MS));
 
   for (const { callSign, seconds, task, releaseSeconds } of VEHICLES) {
     const id = createId();
     const releasedAt = releaseSeconds === null ? null : getTime(releaseSeconds);
     await insertDeployment(transaction, { id, operationId, callSign, addedAt: getTime(seconds), releasedAt });
-    await insertVehicleTask(transaction, { id: createId(), deploymentId: id, text: task, assignedAt: getTime(seconds + 9) });
+    await insertVehicleTask(transaction, {
+      id: createId(),
+      deploymentId: id,
+      text: task,
+      assignedAt: getTime(seconds + 9),
+    });
   }
   for (const { subjectNumber, seconds, ...content } of VERSIONS) {
-    const version = { ...content, id: createId(), audio: content.number === 2 ? clip : null, savedAt: getTime(seconds) };
+    const version = {
+      ...content,
+      id: createId(),
+      audio: content.number === 2 ? clip : null,
+      savedAt: getTime(seconds),
+    };
     await insertVersion(transaction, operationId, { kind: 'suspect', number: subjectNumber }, version);
   }
   for (const { kind, label, seconds, points: offsets } of SHAPES) {
     const points = offsets.map(([east, north]) => offsetCoordinates(operation.address, east, north));
-    await saveShape(transaction, createMapShape({ id: createId(), operationId, kind, label, points, createdAt: getTime(seconds) }));
+    await saveShape(
+      transaction,
+      createMapShape({ id: createId(), operationId, kind, label, points, createdAt: getTime(seconds) }),
+    );
   }
   for (const { kind, seconds } of EVENTS) {
     await insertEvent(transaction, { id: createId(), operationId, kind, occurredAt: getTime(seconds) });
   }
-  await insertSecondaryLocation(transaction, { id: createId(), operationId, address: DEMO_ADDRESSES.hauptstrasse12, addedAt: getTime(1180) });
-  await insertAddendum(transaction, { id: createId(), operationId, text: 'Messer im Gebüsch an der Hauptstraße sichergestellt.', addedAt: getTime(4200) });
+  await insertSecondaryLocation(transaction, {
+    id: createId(),
+    operationId,
+    address: DEMO_ADDRESSES.hauptstrasse12,
+    addedAt: getTime(1180),
+  });
+  await insertAddendum(transaction, {
+    id: createId(),
+    operationId,
+    text: 'Messer im Gebüsch an der Hauptstraße sichergestellt.',
+    addedAt: getTime(4200),
+  });
 }

@@ -46,7 +46,11 @@ interface StraightDriveOptions {
 }
 
 /** Returns one fix a second on a line due east. */
-export function buildStraightDrive({ fixCount, speedKmh, from = DEMO_START_POSITION }: StraightDriveOptions): LocationFix[] {
+export function buildStraightDrive({
+  fixCount,
+  speedKmh,
+  from = DEMO_START_POSITION,
+}: StraightDriveOptions): LocationFix[] {
   return Array.from({ length: fixCount }, (_, seconds) =>
     buildFix({ ...offsetCoordinates(from, (seconds * speedKmh) / 3.6, 0), seconds, speedKmh, headingDegrees: 90 }),
   );

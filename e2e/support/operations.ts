@@ -44,3 +44,17 @@ export async function saveDescription(page: Page, text: string) {
   await pressButton(page, 'Beschreibung speichern');
   await expect(page.getByRole('button', { name: 'Beschreibung speichern' })).toBeDisabled();
 }
+
+/** Taps the visible map once its camera stands still. */
+export async function tapMap(page: Page, x: number, y: number) {
+  await expect(page.locator('[data-idle="false"]').filter({ visible: true })).toHaveCount(0);
+  await page.getByTestId('map').filter({ visible: true }).last().click({ position: { x, y } });
+}
+
+export function findLogEntries(page: Page, text: string) {
+  return page.getByRole('listitem').filter({ hasText: text, visible: true });
+}
+
+export async function setRecentCallSigns(page: Page, recentCallSigns: string[]) {
+  await page.evaluate((state) => window.preview.services.operations.preferences.setState(state), { recentCallSigns });
+}

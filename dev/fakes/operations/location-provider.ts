@@ -107,14 +107,14 @@ export function createFakeLocationProvider(context: FakeContext): FakeLocationPr
     async drive(path, speedKmh = DEFAULT_SPEED_KMH) {
       remainingSteps = [];
       isInstantDriveRunning = true;
-      for (const step of simulateDrive(path, () => speedKmh)) {
+      for (const step of simulateDrive(path, speedKmh)) {
         clock.advanceTime(FIX_INTERVAL_MS);
         await emitFix(step);
       }
       isInstantDriveRunning = false;
     },
     startDrive(path, speedKmh = DEFAULT_SPEED_KMH) {
-      remainingSteps = simulateDrive(path, () => speedKmh);
+      remainingSteps = simulateDrive(path, speedKmh);
     },
     async emitNextFix() {
       if (!isInstantDriveRunning) {

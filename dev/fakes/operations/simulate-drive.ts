@@ -8,8 +8,11 @@ export interface DriveStep extends Coordinates {
   headingDegrees: number | null;
 }
 
+/** Constant, or a function of the seconds since the start. */
+type SpeedKmh = number | ((seconds: number) => number);
+
 /** Returns one position per second along `path`. The last one stands still at its end. */
-export function simulateDrive(path: readonly Coordinates[], getSpeedKmh: (seconds: number) => number): DriveStep[] {
+export function simulateDrive(path: readonly Coordinates[], speed: SpeedKmh): DriveStep[] {
   const steps: DriveStep[] = [];
   let offsetMeters = 0;
   for (let index = 1; index < path.length; index += 1) {
@@ -18,7 +21,7 @@ export function simulateDrive(path: readonly Coordinates[], getSpeedKmh: (second
     const lengthMeters = getDistanceMeters(from, to);
     while (offsetMeters < lengthMeters) {
       const fraction = offsetMeters / lengthMeters;
-      const speedKmh = getSpeedKmh(steps.length);
+      const speedKmh = typeof speed === 'number' ? speed : speed(steps.length);
       offsetMeters += speedKmh / 3.6;
       steps.push({
         ...interpolateCoordinates(from, to, fraction),

@@ -44,11 +44,18 @@ export function OperationSection({ app }: SectionProps) {
       </label>
       <label>
         Latitude, longitude
-        <input placeholder="53.5764, 9.9515 ⏎" onKeyDown={(event) => event.key === 'Enter' && handlePositionText(event.currentTarget.value)} />
+        <input
+          placeholder="53.5764, 9.9515 ⏎"
+          onKeyDown={(event) => event.key === 'Enter' && handlePositionText(event.currentTarget.value)}
+        />
       </label>
       <label>
         GPS signal
-        <input type="checkbox" defaultChecked onChange={(event) => locationProvider.setHasSignal(event.target.checked)} />
+        <input
+          type="checkbox"
+          defaultChecked
+          onChange={(event) => locationProvider.setHasSignal(event.target.checked)}
+        />
       </label>
       <PanelButton app={app} label="Drive to the scene" action={() => locationProvider.startDrive(getPathToScene())} />
       <PanelButton app={app} label="Drive there at once" action={() => locationProvider.drive(getPathToScene())} />

@@ -1,6 +1,14 @@
 import type { Coordinates } from '@/models/maps/coordinates';
-import { MAX_SHAPE_POINT_COUNT, type MapShapeKind, SHAPE_GEOMETRIES } from '@/models/maps/map-shape';
-import { type DescriptionContent, type DescriptionSubject, EMPTY_DESCRIPTION, isSameDescription, isSameSubject, type SubjectKind, type SubjectRef } from '@/models/operations/description';
+import { type MapShapeKind, MAX_SHAPE_POINT_COUNT, SHAPE_GEOMETRIES } from '@/models/maps/map-shape';
+import {
+  type DescriptionContent,
+  type DescriptionSubject,
+  EMPTY_DESCRIPTION,
+  isSameDescription,
+  isSameSubject,
+  type SubjectKind,
+  type SubjectRef,
+} from '@/models/operations/description';
 import type { OperationNotes } from '@/models/operations/operation';
 
 export const OPERATION_TABS = ['vehicles', 'drawing', 'description', 'notes', 'locations'] as const;

@@ -4,21 +4,22 @@
  */
 export interface LogClock {
   lastLoggedMs: number;
-  /** Logged time minus device time; 0 unless the device clock is behind `lastLoggedMs`. */
+  /** Logged time minus device time; 0 unless the device clock was set back. */
   offsetMs: number;
 }
 
-export function advanceLogClock(clock: LogClock, deviceTimeMs: number): LogClock {
-  if (deviceTimeMs > clock.lastLoggedMs) {
+/** A smaller step back comes from time synchronisation. Logged time then waits for the device clock to catch up. */
+const MIN_SETBACK_MS = 5000;
+
+export function advanceLogClock({ lastLoggedMs, offsetMs }: LogClock, deviceTimeMs: number): LogClock {
+  if (deviceTimeMs > lastLoggedMs) {
     return { lastLoggedMs: deviceTimeMs, offsetMs: 0 };
   }
-  const loggedMs = Math.max(deviceTimeMs + clock.offsetMs, clock.lastLoggedMs + 1);
-  return { lastLoggedMs: loggedMs, offsetMs: loggedMs - deviceTimeMs };
+  const loggedMs = Math.max(deviceTimeMs + offsetMs, lastLoggedMs + 1);
+  const setbackMs = loggedMs - (deviceTimeMs + offsetMs);
+  return { lastLoggedMs: loggedMs, offsetMs: setbackMs < MIN_SETBACK_MS ? offsetMs : offsetMs + setbackMs };
 }
 
-/** Smaller corrections come from network time synchronisation and are not logged. */
-const MIN_LOGGED_SETBACK_MS = 30_000;
-
 export function wasClockSetBack(previous: LogClock, current: LogClock): boolean {
-  return current.offsetMs - previous.offsetMs >= MIN_LOGGED_SETBACK_MS;
+  return current.offsetMs > previous.offsetMs;
 }

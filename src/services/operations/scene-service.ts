@@ -99,7 +99,10 @@ export function createSceneService({ random }: ServiceContext, { runLoggedWrite 
     logEvent: (operationId, kind) =>
       runLoggedWrite(operationId, async ({ transaction, loggedAt }) => {
         const previous = (await findEvents(transaction, operationId)).at(-1);
-        if (previous?.kind === kind && Date.parse(loggedAt) - Date.parse(previous.occurredAt) < DOUBLE_TAP_INTERVAL_MS) {
+        if (
+          previous?.kind === kind &&
+          Date.parse(loggedAt) - Date.parse(previous.occurredAt) < DOUBLE_TAP_INTERVAL_MS
+        ) {
           return previous;
         }
         const event = { id: random.createId(), operationId, kind, occurredAt: loggedAt };

@@ -3,7 +3,10 @@ import { isUsableFix } from '@/models/operations/tracker';
 import { toLocationAccess, toLocationFix } from '../location-conversion';
 
 const convert = (coords) =>
-  toLocationFix({ timestamp: 1000.4, coords: { latitude: 53.6, longitude: 10, accuracy: 5, speed: 10, heading: 90, ...coords } });
+  toLocationFix({
+    timestamp: 1000.4,
+    coords: { latitude: 53.6, longitude: 10, accuracy: 5, speed: 10, heading: 90, ...coords },
+  });
 
 it('converts the speed to km/h and the timestamp to whole milliseconds', () => {
   expect(convert({})).toMatchObject({ speedKmh: 36, timestampMs: 1000 });

@@ -54,12 +54,22 @@ export function ActiveOperationLayout({ record }: ActiveOperationLayoutProps) {
   return (
     <OperationViewContext value={view}>
       <View className="flex-1 bg-panel">
-        <View className="flex-1" style={isWide ? { marginRight: panelWidth } : { marginBottom: panelHeight - PANEL_OVERLAP }}>
+        <View
+          className="flex-1"
+          style={isWide ? { marginRight: panelWidth } : { marginBottom: panelHeight - PANEL_OVERLAP }}
+        >
           <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
             <GuidancePanel
               operation={operation}
               isCompact={isMapCovered}
-              leading={<IconButton icon={ChevronLeft} color="onPanel" label={t('common.actions.back')} onPress={navigateBack} />}
+              leading={
+                <IconButton
+                  icon={ChevronLeft}
+                  color="onPanel"
+                  label={t('common.actions.back')}
+                  onPress={navigateBack}
+                />
+              }
             />
             {isTyping ? null : <OperationNotices operation={operation} />}
           </View>

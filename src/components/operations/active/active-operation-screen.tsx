@@ -70,7 +70,11 @@ export function ActiveOperationScreen({ next }: ActiveOperationScreenProps) {
     <>
       <OperationLoader key={operation.id} operation={operation} />
       {next ? (
-        <NextOperationDialog operation={operation} next={next} onClose={() => router.setParams({ nextAddress: undefined, nextTemplateId: undefined })} />
+        <NextOperationDialog
+          operation={operation}
+          next={next}
+          onClose={() => router.setParams({ nextAddress: undefined, nextTemplateId: undefined })}
+        />
       ) : null}
     </>
   );

@@ -31,11 +31,27 @@ export function LifecycleButtons({ operation }: LifecycleButtonsProps) {
   );
 
   return (
-    <View className="flex-row items-center gap-3 border-t border-line px-4 pt-2.5" style={{ paddingBottom: bottom + 10 }}>
+    <View
+      className="flex-row items-center gap-3 border-t border-line px-4 pt-2.5"
+      style={{ paddingBottom: bottom + 10 }}
+    >
       {arrivedAt === null ? (
-        <Button size="large" icon={Flag} label={t('operations.lifecycle.arrive')} onPress={recordArrival.run} className="flex-1 px-2" />
+        <Button
+          size="large"
+          icon={Flag}
+          label={t('operations.lifecycle.arrive')}
+          onPress={recordArrival.run}
+          className="flex-1 px-2"
+        />
       ) : (
-        <Button size="large" variant="secondary" icon={ScrollText} label={t('operations.lifecycle.openLog')} onPress={() => router.push(`/operations/${id}/log`)} className="flex-1 px-2" />
+        <Button
+          size="large"
+          variant="secondary"
+          icon={ScrollText}
+          label={t('operations.lifecycle.openLog')}
+          onPress={() => router.push(`/operations/${id}/log`)}
+          className="flex-1 px-2"
+        />
       )}
       <Button
         size="large"
@@ -48,7 +64,9 @@ export function LifecycleButtons({ operation }: LifecycleButtonsProps) {
         isOpen={isEndDialogOpen}
         isLoading={endOperation.isPending}
         title={t('operations.lifecycle.endTitle')}
-        message={t(arrivedAt === null ? 'operations.lifecycle.endMessageWithoutArrival' : 'operations.lifecycle.endMessage')}
+        message={t(
+          arrivedAt === null ? 'operations.lifecycle.endMessageWithoutArrival' : 'operations.lifecycle.endMessage',
+        )}
         confirmLabel={t('operations.lifecycle.end')}
         onConfirm={endOperation.run}
         onCancel={() => setIsEndDialogOpen(false)}

@@ -34,7 +34,11 @@ export function NextOperationDialog({ operation, next, onClose }: NextOperationD
         {t('operations.next.message', { current: operation.address.label, next: next.address.label })}
       </Text>
       <View className="gap-2">
-        <Button label={t('operations.next.replace')} isLoading={replaceOperation.isPending} onPress={replaceOperation.run} />
+        <Button
+          label={t('operations.next.replace')}
+          isLoading={replaceOperation.isPending}
+          onPress={replaceOperation.run}
+        />
         <Button variant="secondary" label={t('operations.next.addLocation')} onPress={addLocation.run} />
         <Button variant="secondary" label={t('common.actions.cancel')} onPress={onClose} />
       </View>

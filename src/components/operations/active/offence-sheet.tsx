@@ -66,16 +66,24 @@ export function OffenceSheet({ operation, onClose }: OffenceSheetProps) {
               <Chip
                 key={minutes}
                 label={t('operations.offence.minutesAgo', { minutes })}
-                onPress={() => updateOffence.run({ offenceAt: new Date(getNowMs() - minutes * MINUTE_MS).toISOString() })}
+                onPress={() =>
+                  updateOffence.run({ offenceAt: new Date(getNowMs() - minutes * MINUTE_MS).toISOString() })
+                }
               />
             ))}
             <Chip
               icon={Clock}
-              label={offenceAt ? t('common.units.clockTime', { value: formatTime(offenceAt) }) : t('operations.offence.exactTime')}
+              label={
+                offenceAt
+                  ? t('common.units.clockTime', { value: formatTime(offenceAt) })
+                  : t('operations.offence.exactTime')
+              }
               isSelected={offenceAt ? true : undefined}
               onPress={() => setOpenDialog('time')}
             />
-            {offenceAt ? <Chip label={t('operations.offence.clearTime')} onPress={() => updateOffence.run({ offenceAt: null })} /> : null}
+            {offenceAt ? (
+              <Chip label={t('operations.offence.clearTime')} onPress={() => updateOffence.run({ offenceAt: null })} />
+            ) : null}
           </ChipRow>
         </Section>
         <Button size="large" label={t('common.actions.done')} onPress={onClose} className="mt-1" />

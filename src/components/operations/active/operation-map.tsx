@@ -38,7 +38,10 @@ function chooseCamera(
     return { key: 'search', bounds: searchBounds };
   }
   if (view.tab === 'locations' && secondaryLocations.length > 0) {
-    return { key: 'locations', bounds: getEnclosingBounds([scene, ...secondaryLocations.map(({ address }) => address)]) };
+    return {
+      key: 'locations',
+      bounds: getEnclosingBounds([scene, ...secondaryLocations.map(({ address }) => address)]),
+    };
   }
   // The map must stand still while points are tapped.
   if (operation.status === 'enRoute' && view.tab !== 'drawing') {
@@ -91,7 +94,12 @@ export function OperationMap({ record, bottomInset }: OperationMapProps) {
       onPress={handlePress}
       controls={
         view.tab === 'drawing' ? null : (
-          <IconButton variant="floating" icon={Radar} label={t('operations.drawing.openSearch')} onPress={view.openSearch} />
+          <IconButton
+            variant="floating"
+            icon={Radar}
+            label={t('operations.drawing.openSearch')}
+            onPress={view.openSearch}
+          />
         )
       }
     />

@@ -38,7 +38,12 @@ export function OperationMenu({ operation, onClose }: OperationMenuProps) {
   ) : (
     <Sheet isOpen title={t('operations.screen.title')} onClose={onClose}>
       <ListGroup>
-        <ListRow icon={ScrollText} title={t('operations.menu.log')} subtitle={t('operations.menu.logHint')} onPress={handleOpenLog} />
+        <ListRow
+          icon={ScrollText}
+          title={t('operations.menu.log')}
+          subtitle={t('operations.menu.logHint')}
+          onPress={handleOpenLog}
+        />
         {operation.arrivalMode === 'automatic' && operation.arrivedAt !== null ? (
           <ListRow
             icon={Undo2}
@@ -48,7 +53,13 @@ export function OperationMenu({ operation, onClose }: OperationMenuProps) {
             onPress={undoArrival.run}
           />
         ) : null}
-        <ListRow isDestructive icon={Trash2} title={t('operations.lifecycle.delete')} hasChevron={false} onPress={() => setIsDeleting(true)} />
+        <ListRow
+          isDestructive
+          icon={Trash2}
+          title={t('operations.lifecycle.delete')}
+          hasChevron={false}
+          onPress={() => setIsDeleting(true)}
+        />
       </ListGroup>
     </Sheet>
   );

@@ -43,7 +43,11 @@ function Notice({ tone, icon, message, action }: NoticeProps) {
   const { left } = useSafeAreaInsets();
   const look = TONES[tone];
   return (
-    <View role="alert" className={`min-h-10 flex-row items-center gap-3 ${look.root}`} style={{ paddingLeft: left + 16 }}>
+    <View
+      role="alert"
+      className={`min-h-10 flex-row items-center gap-3 ${look.root}`}
+      style={{ paddingLeft: left + 16 }}
+    >
       <Icon as={icon} color={look.color} />
       <Text variant="secondary" isTabular className={`flex-1 py-1.5 ${look.text}`}>
         {message}
@@ -68,7 +72,11 @@ function SignalNotice({ operation }: OperationNoticesProps) {
   const lastFixMs = useTrackingStatus((status) => status.lastFixMs) ?? Date.parse(operation.startedAt);
   const isSignalLost = useLoggedNowMs() - lastFixMs > MAX_FIX_INTERVAL_MS;
   return isSignalLost ? (
-    <Notice tone="warning" icon={SatelliteDish} message={t('operations.tracking.noSignal', { time: getBerlinTime(lastFixMs) })} />
+    <Notice
+      tone="warning"
+      icon={SatelliteDish}
+      message={t('operations.tracking.noSignal', { time: getBerlinTime(lastFixMs) })}
+    />
   ) : null;
 }
 
@@ -92,7 +100,10 @@ function TrackingNotice({ operation }: OperationNoticesProps) {
       tone="warning"
       icon={LocateOff}
       message={t(`operations.tracking.${isUndetermined ? 'denied' : access}`)}
-      action={{ label: t('operations.tracking.allow'), onPress: isUndetermined ? position.requestAccess : links.openSystemSettings }}
+      action={{
+        label: t('operations.tracking.allow'),
+        onPress: isUndetermined ? position.requestAccess : links.openSystemSettings,
+      }}
     />
   );
 }
@@ -100,7 +111,9 @@ function TrackingNotice({ operation }: OperationNoticesProps) {
 function ArrivalOffer({ operation }: OperationNoticesProps) {
   const { t } = useTranslation();
   const offeredAt = useTrackingStatus((status) => status.offeredArrivalAt);
-  const recordArrival = useOperationCommand((operations, stoppedAt: string) => operations.recordArrival(operation.id, stoppedAt));
+  const recordArrival = useOperationCommand((operations, stoppedAt: string) =>
+    operations.recordArrival(operation.id, stoppedAt),
+  );
   return offeredAt === null ? null : (
     <Notice
       tone="info"

@@ -44,7 +44,9 @@ export function PanelHeader({ record, canExpand }: PanelHeaderProps) {
       >
         <Text variant="heading" numberOfLines={2}>
           {address.label}
-          {address.detail ? <TextSpan className="text-sm font-normal text-muted">{` ${address.detail}`}</TextSpan> : null}
+          {address.detail ? (
+            <TextSpan className="text-sm font-normal text-muted">{` ${address.detail}`}</TextSpan>
+          ) : null}
         </Text>
         <Text variant="secondary" isTabular numberOfLines={2}>
           {offence || <TextSpan className="font-medium text-accent">{t('operations.offence.add')}</TextSpan>}

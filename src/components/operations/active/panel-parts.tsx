@@ -3,8 +3,8 @@ import { Children, isValidElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Icon, type IconComponent } from '@/components/ui/icon';
-import { Divider } from '@/components/ui/list';
 import { IconButton } from '@/components/ui/icon-button';
+import { Divider } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 import { useBackButton } from '@/hooks/use-back-button';
@@ -72,12 +72,14 @@ interface PanelListProps {
 export function PanelList({ children }: PanelListProps) {
   return (
     <View className="-mt-2">
-      {Children.toArray(children).filter(isValidElement).map((row, index) => (
-        <View key={row.key}>
-          {index > 0 ? <Divider /> : null}
-          {row}
-        </View>
-      ))}
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((row, index) => (
+          <View key={row.key}>
+            {index > 0 ? <Divider /> : null}
+            {row}
+          </View>
+        ))}
     </View>
   );
 }

@@ -36,7 +36,11 @@ function AttributeRow({ title, children }: AttributeRowProps) {
   );
 }
 
-function OptionChips({ name, content, onChange }: AttributeProps & { name: Exclude<AttributeKey, 'clothing' | 'licencePlate'> }) {
+function OptionChips({
+  name,
+  content,
+  onChange,
+}: AttributeProps & { name: Exclude<AttributeKey, 'clothing' | 'licencePlate'> }) {
   const { t } = useTranslation();
   const options: string[] = t(`operations.description.options.${name}`, { returnObjects: true });
   return (
@@ -128,7 +132,13 @@ export function AttributeFields({ kind, ...props }: AttributeProps & { kind: Sub
       {kind === 'vehicle' ? <LicencePlateField {...props} /> : null}
       {[...ATTRIBUTE_KEYS[kind]]
         .filter((name) => name !== 'licencePlate')
-        .map((name) => (name === 'clothing' ? <ClothingChips key={name} {...props} /> : <OptionChips key={name} name={name} {...props} />))}
+        .map((name) =>
+          name === 'clothing' ? (
+            <ClothingChips key={name} {...props} />
+          ) : (
+            <OptionChips key={name} name={name} {...props} />
+          ),
+        )}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -18,7 +19,6 @@ import {
 import { getDescriptionDraftKey } from '@/models/operations/drafts';
 import type { OperationRecord } from '@/models/operations/operation-record';
 import { MAX_TEXT_LENGTHS } from '@/models/operations/text-limits';
-import Megaphone from 'lucide-react-native/icons/megaphone';
 
 import { AttributeFields } from './attribute-fields';
 import { RadioMessageSheet } from './radio-message-sheet';
@@ -46,7 +46,9 @@ export function DescriptionTab({ record: { operation, subjects } }: DescriptionT
     () => Keyboard.dismiss(),
   );
   const [latestCard, ...earlierCards] = versions
-    .map((version, index) => <VersionCard key={version.id} kind={subject.kind} version={version} previous={versions[index - 1]} />)
+    .map((version, index) => (
+      <VersionCard key={version.id} kind={subject.kind} version={version} previous={versions[index - 1]} />
+    ))
     .reverse();
 
   return (

@@ -66,7 +66,9 @@ export function RadioMessageSheet({ isOpen, subjects, onClose }: RadioMessageShe
           <SubjectMessage key={getSubjectTitle(subject)} subject={subject} />
         ))}
       </View>
-      {subjects.some(findPreviousRadioMessage) ? <Text variant="secondary">{t('operations.radioMessage.legend')}</Text> : null}
+      {subjects.some(findPreviousRadioMessage) ? (
+        <Text variant="secondary">{t('operations.radioMessage.legend')}</Text>
+      ) : null}
       <Button variant="secondary" icon={Copy} label={t('common.actions.copy')} onPress={copyMessage.run} />
     </Sheet>
   );

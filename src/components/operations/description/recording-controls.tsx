@@ -89,7 +89,11 @@ export function RecordingProblem() {
   if (hasUnsavedClip) {
     return (
       <>
-        <Banner tone="error" message={t('operations.audio.unsaved')} action={{ label: t('common.actions.retry'), onPress: saveRecording.run }} />
+        <Banner
+          tone="error"
+          message={t('operations.audio.unsaved')}
+          action={{ label: t('common.actions.retry'), onPress: saveRecording.run }}
+        />
         <Button variant="link" label={t('operations.audio.discard')} onPress={discardRecording.run} />
       </>
     );

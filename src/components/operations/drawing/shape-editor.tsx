@@ -62,7 +62,11 @@ export function ShapeEditor({ operationId, draft, onChange }: ShapeEditorProps) 
     <PanelScrollView>
       <SubviewHeader
         title={t(`operations.drawing.tools.${kind}`)}
-        subtitle={points.length === 0 ? t(`operations.drawing.hints.${geometry}`) : t('operations.drawing.pointCount', { count: points.length })}
+        subtitle={
+          points.length === 0
+            ? t(`operations.drawing.hints.${geometry}`)
+            : t('operations.drawing.pointCount', { count: points.length })
+        }
         backLabel={t('operations.drawing.cancel')}
         onBack={handleCancel}
       />

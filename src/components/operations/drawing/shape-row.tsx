@@ -54,8 +54,18 @@ export function ShapeRow({ shape }: ShapeRowProps) {
           onPress={() => showOnMap(shape.id, shape.points)}
         />
       </View>
-      <IconButton icon={Pencil} color="muted" label={t('operations.drawing.rename', { name })} onPress={() => setIsRenaming(true)} />
-      <IconButton icon={Trash2} color="muted" label={t('operations.drawing.remove', { name })} onPress={removeShape.run} />
+      <IconButton
+        icon={Pencil}
+        color="muted"
+        label={t('operations.drawing.rename', { name })}
+        onPress={() => setIsRenaming(true)}
+      />
+      <IconButton
+        icon={Trash2}
+        color="muted"
+        label={t('operations.drawing.remove', { name })}
+        onPress={removeShape.run}
+      />
       <PromptDialog
         isOpen={isRenaming}
         title={kindName}

@@ -23,7 +23,9 @@ export function DeparturesRow({ scene: { lat, lng }, since }: DeparturesRowProps
           ? t('operations.locations.departuresHint')
           : t('operations.locations.escapeDeparturesHint', { time: formatTime(since) })
       }
-      onPress={() => router.push({ pathname: '/departures', params: since === null ? { lat, lng } : { lat, lng, since } })}
+      onPress={() =>
+        router.push({ pathname: '/departures', params: since === null ? { lat, lng } : { lat, lng, since } })
+      }
     />
   );
 }

@@ -50,12 +50,21 @@ function LocationRow({ location, scene }: LocationRowProps) {
         <ListRow
           icon={MapPin}
           title={address.label}
-          subtitle={joinDetails(address.detail, formatDistance(getDistanceMeters(scene, address)), getBerlinTime(location.addedAt))}
+          subtitle={joinDetails(
+            address.detail,
+            formatDistance(getDistanceMeters(scene, address)),
+            getBerlinTime(location.addedAt),
+          )}
           hasChevron={false}
           onPress={() => showOnMap(location.id, [address])}
         />
       </View>
-      <IconButton icon={Trash2} color="muted" label={t('operations.locations.remove', { name: address.label })} onPress={removeLocation.run} />
+      <IconButton
+        icon={Trash2}
+        color="muted"
+        label={t('operations.locations.remove', { name: address.label })}
+        onPress={removeLocation.run}
+      />
     </View>
   );
 }
@@ -75,7 +84,13 @@ export function LocationsTab({ record: { operation, secondaryLocations } }: Loca
 
   return (
     <PanelScrollView>
-      <Button variant="secondary" icon={Search} label={t('operations.locations.search')} onPress={() => setIsSearching(true)} className="my-1" />
+      <Button
+        variant="secondary"
+        icon={Search}
+        label={t('operations.locations.search')}
+        onPress={() => setIsSearching(true)}
+        className="my-1"
+      />
       <PanelList>
         {secondaryLocations.map((location) => (
           <LocationRow key={location.id} location={location} scene={scene} />

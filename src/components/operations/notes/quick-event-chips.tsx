@@ -26,12 +26,17 @@ interface QuickEventChipsProps {
 export function QuickEventChips({ operationId }: QuickEventChipsProps) {
   const { t } = useTranslation();
   const showToast = useShowToast();
-  const removeEvent = useOperationCommand((operations, eventId: string) => operations.removeEvent(operationId, eventId));
+  const removeEvent = useOperationCommand((operations, eventId: string) =>
+    operations.removeEvent(operationId, eventId),
+  );
   const logEvent = useOperationCommand(
     (operations, kind: QuickEventKind) => operations.logEvent(operationId, kind),
     ({ id, kind, occurredAt }) =>
       showToast({
-        message: t('operations.events.logged', { name: t(`operations.events.kinds.${kind}`), time: getBerlinTime(occurredAt) }),
+        message: t('operations.events.logged', {
+          name: t(`operations.events.kinds.${kind}`),
+          time: getBerlinTime(occurredAt),
+        }),
         action: { label: t('common.actions.undo'), onPress: () => removeEvent.run(id) },
       }),
   );

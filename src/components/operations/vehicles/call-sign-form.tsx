@@ -9,7 +9,13 @@ import { ChipRow } from '@/components/ui/chip';
 import { useDraft } from '@/hooks/operations/use-draft';
 import { useOperationCommand } from '@/hooks/operations/use-operation-command';
 import { useServices } from '@/hooks/use-app';
-import { completeCallSign, findUsualPrefix, formatCallSign, isSameCallSign, isValidCallSign } from '@/models/operations/call-sign';
+import {
+  completeCallSign,
+  findUsualPrefix,
+  formatCallSign,
+  isSameCallSign,
+  isValidCallSign,
+} from '@/models/operations/call-sign';
 import type { OperationRecord } from '@/models/operations/operation-record';
 import { MAX_TEXT_LENGTHS } from '@/models/operations/text-limits';
 import { getDeployedVehicles } from '@/models/operations/vehicle';
@@ -45,7 +51,11 @@ export function CallSignForm({ record: { operation, vehicles } }: CallSignFormPr
 
   return (
     <PanelScrollView>
-      <SubviewHeader title={t('operations.vehicles.add')} backLabel={t('operations.vehicles.showAll')} onBack={handleClose} />
+      <SubviewHeader
+        title={t('operations.vehicles.add')}
+        backLabel={t('operations.vehicles.showAll')}
+        onBack={handleClose}
+      />
       <PanelTextField
         autoFocus
         isLabelHidden
@@ -65,10 +75,18 @@ export function CallSignForm({ record: { operation, vehicles } }: CallSignFormPr
         onSubmitEditing={() => canAdd && addVehicle.run(completed)}
       />
       {canAdd ? (
-        <Button icon={Plus} label={t('operations.vehicles.addNamed', { callSign: completed })} onPress={() => addVehicle.run(completed)} />
+        <Button
+          icon={Plus}
+          label={t('operations.vehicles.addNamed', { callSign: completed })}
+          onPress={() => addVehicle.run(completed)}
+        />
       ) : null}
       {completed === typed ? null : (
-        <Button variant="link" label={t('operations.vehicles.addAsTyped', { callSign: typed })} onPress={() => addVehicle.run(typed)} />
+        <Button
+          variant="link"
+          label={t('operations.vehicles.addAsTyped', { callSign: typed })}
+          onPress={() => addVehicle.run(typed)}
+        />
       )}
       <ChipRow>
         <RecentCallSignChips deployed={deployed} filterText={text} onAdd={addVehicle.run} />

@@ -18,7 +18,9 @@ export function RecentCallSignChips({ deployed, filterText = '', onAdd }: Recent
   const { t } = useTranslation();
   const { preferences } = useServices().operations;
   const isDeployed = (callSign: string) => deployed.some((vehicle) => isSameCallSign(vehicle.callSign, callSign));
-  const [callSigns] = useState(() => preferences.getState().recentCallSigns.filter((callSign) => !isDeployed(callSign)));
+  const [callSigns] = useState(() =>
+    preferences.getState().recentCallSigns.filter((callSign) => !isDeployed(callSign)),
+  );
 
   return filterCallSigns(callSigns, filterText).map((callSign) => (
     <Chip

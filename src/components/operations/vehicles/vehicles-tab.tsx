@@ -33,7 +33,12 @@ function VehicleRow({ vehicle, onPress }: VehicleRowProps) {
       onPress={onPress}
     />
   ) : (
-    <ListRow icon={LogOut} title={vehicle.callSign} subtitle={t('operations.vehicles.released')} value={getBerlinTime(vehicle.releasedAt)} />
+    <ListRow
+      icon={LogOut}
+      title={vehicle.callSign}
+      subtitle={t('operations.vehicles.released')}
+      value={getBerlinTime(vehicle.releasedAt)}
+    />
   );
 }
 
@@ -45,7 +50,9 @@ export function VehiclesTab({ record }: VehiclesTabProps) {
   const { t } = useTranslation();
   const [callSignDraft, setCallSignDraft] = useDraft('callSign');
   const [deploymentId, setDeploymentId] = useDraft('deploymentId');
-  const addVehicle = useOperationCommand((operations, callSign: string) => operations.addVehicle(record.operation.id, callSign));
+  const addVehicle = useOperationCommand((operations, callSign: string) =>
+    operations.addVehicle(record.operation.id, callSign),
+  );
   const deployed = getDeployedVehicles(record.vehicles);
   const released = record.vehicles.filter(({ releasedAt }) => releasedAt !== null);
   const selected = deployed.find(({ id }) => id === deploymentId);

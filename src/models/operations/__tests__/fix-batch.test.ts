@@ -3,7 +3,12 @@ import fc from 'fast-check';
 import { offsetCoordinates } from '@/models/maps/coordinates';
 
 import { DEMO_START_POSITION } from '../../../../dev/demo-region/locations';
-import { addPositionNoise, buildFix, buildOperation, buildStraightDrive } from '../../../../dev/testing/operation-builders';
+import {
+  addPositionNoise,
+  buildFix,
+  buildOperation,
+  buildStraightDrive,
+} from '../../../../dev/testing/operation-builders';
 import { getOfferedArrivalTime } from '../arrival';
 import { applyFixes, INITIAL_TRACKING_STATE } from '../fix-batch';
 import { splitTrackAtGaps } from '../track';
@@ -103,7 +108,9 @@ describe('gaps', () => {
   });
 
   it('logs a late first fix', () => {
-    expect(track([buildFix({ seconds: 45 })]).gaps).toEqual([{ startedAt: '2027-01-10T09:00:00.000Z', endedAt: '2027-01-10T09:00:45.000Z' }]);
+    expect(track([buildFix({ seconds: 45 })]).gaps).toEqual([
+      { startedAt: '2027-01-10T09:00:00.000Z', endedAt: '2027-01-10T09:00:45.000Z' },
+    ]);
   });
 });
 
@@ -112,9 +119,15 @@ describe('arrival', () => {
   const getOffer = ({ tracking }) => getOfferedArrivalTime(tracking.stop, tracking.tracker.lastFix.timestampMs);
 
   it.each([30, null])('is logged at the first fix within 50 m with speed %s', (speedKmh) => {
-    const fixes = [70, 49, 20].map((meters, index) => buildFix({ ...offsetCoordinates(scene, meters, 0), seconds: index * 3, speedKmh }));
+    const fixes = [70, 49, 20].map((meters, index) =>
+      buildFix({ ...offsetCoordinates(scene, meters, 0), seconds: index * 3, speedKmh }),
+    );
 
-    expect(track(fixes).operation).toMatchObject({ status: 'onScene', arrivalMode: 'automatic', arrivedAt: '2027-01-10T09:00:03.000Z' });
+    expect(track(fixes).operation).toMatchObject({
+      status: 'onScene',
+      arrivalMode: 'automatic',
+      arrivedAt: '2027-01-10T09:00:03.000Z',
+    });
   });
 
   it('is not logged when passing the scene at 25 m and 110 km/h', () => {
@@ -136,7 +149,9 @@ describe('arrival', () => {
   it('is no longer offered after driving on', () => {
     const stop = offsetCoordinates(scene, 200, 0);
 
-    expect(getOffer(track([...buildStandstill(12, stop), buildFix({ ...stop, seconds: 13, speedKmh: 25 })]))).toBeNull();
+    expect(
+      getOffer(track([...buildStandstill(12, stop), buildFix({ ...stop, seconds: 13, speedKmh: 25 })])),
+    ).toBeNull();
   });
 
   it('is not offered for a stop far from the scene', () => {

@@ -54,7 +54,10 @@ it('stops tracking when the active operation is deleted', async () => {
 
   await operations.deleteOperation(id);
 
-  expect([operations.activeStore.getState().operation, fakes.locationProvider.isBackgroundRunning()]).toEqual([null, false]);
+  expect([operations.activeStore.getState().operation, fakes.locationProvider.isBackgroundRunning()]).toEqual([
+    null,
+    false,
+  ]);
 });
 
 it('deletes personal data and keeps the times', async () => {
@@ -64,6 +67,11 @@ it('deletes personal data and keeps the times', async () => {
 
   await operations.deletePersonalData(id);
 
-  expect(await getRecord()).toEqual({ ...record, operation: { ...record.operation, notes: '' }, subjects: [], addenda: [] });
+  expect(await getRecord()).toEqual({
+    ...record,
+    operation: { ...record.operation, notes: '' },
+    subjects: [],
+    addenda: [],
+  });
   expect(await fakes.fileStore.listFiles('operations')).toEqual([]);
 });

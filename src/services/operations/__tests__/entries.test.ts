@@ -13,16 +13,26 @@ describe('vehicles', () => {
     await operations.assignTask(id, vehicle.id, 'Absperrung Nord');
 
     expect((await getRecord()).vehicles).toMatchObject([
-      { callSign: 'Peter 14/1', addedAt: '2027-01-10T09:00:21.000Z', tasks: [{ text: 'Absperrung Nord', assignedAt: '2027-01-10T09:00:40.000Z' }] },
+      {
+        callSign: 'Peter 14/1',
+        addedAt: '2027-01-10T09:00:21.000Z',
+        tasks: [{ text: 'Absperrung Nord', assignedAt: '2027-01-10T09:00:40.000Z' }],
+      },
     ]);
   });
 
   it('adds only one of two simultaneous spellings of a call sign', async () => {
     const { operations, id } = await startTestOperation();
 
-    const results = await Promise.allSettled([operations.addVehicle(id, 'Peter 14/1'), operations.addVehicle(id, 'PETER 14-1')]);
+    const results = await Promise.allSettled([
+      operations.addVehicle(id, 'Peter 14/1'),
+      operations.addVehicle(id, 'PETER 14-1'),
+    ]);
 
-    expect(results).toMatchObject([{ status: 'fulfilled' }, { reason: { userMessage: 'Peter 14/1 ist bereits im Einsatz.' } }]);
+    expect(results).toMatchObject([
+      { status: 'fulfilled' },
+      { reason: { userMessage: 'Peter 14/1 ist bereits im Einsatz.' } },
+    ]);
   });
 
   it('refuses a call sign without a letter or digit', async () => {
@@ -69,7 +79,13 @@ describe('descriptions', () => {
     await saveText(app, 1, 'rote Jacke');
 
     expect((await app.getRecord()).subjects).toMatchObject([
-      { number: 1, versions: [{ number: 1, text: 'schwarze Jacke' }, { number: 2, text: 'rote Jacke' }] },
+      {
+        number: 1,
+        versions: [
+          { number: 1, text: 'schwarze Jacke' },
+          { number: 2, text: 'rote Jacke' },
+        ],
+      },
       { number: 2, versions: [{ number: 1, text: 'Glatze' }] },
     ]);
   });
@@ -91,9 +107,11 @@ describe('descriptions', () => {
     const app = await startTestOperation();
     await saveText(app, 1, 'rote Jacke');
 
-    await expect(app.services.database.runStatement("UPDATE description_versions SET text = ''")).rejects.toMatchObject({
-      message: expect.stringContaining('must not be updated'),
-    });
+    await expect(app.services.database.runStatement("UPDATE description_versions SET text = ''")).rejects.toMatchObject(
+      {
+        message: expect.stringContaining('must not be updated'),
+      },
+    );
   });
 });
 

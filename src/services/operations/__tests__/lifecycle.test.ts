@@ -29,7 +29,12 @@ it('keeps the first arrival time after a second tap', async () => {
 it('copies the staging positions of the template at the address', async () => {
   const { templates, operations } = (await startTestApp()).services;
   const address = DEMO_ADDRESSES.osterstrasse12;
-  await templates.saveTemplate({ name: 'Kaufhaus', address, notes: '', stagingPositions: [{ label: 'Hof', ...DEMO_START_POSITION }] });
+  await templates.saveTemplate({
+    name: 'Kaufhaus',
+    address,
+    notes: '',
+    stagingPositions: [{ label: 'Hof', ...DEMO_START_POSITION }],
+  });
 
   const { id } = await operations.startOperation({ address });
 
@@ -141,7 +146,9 @@ describe('drafts', () => {
 
     await app.operations.drafts.flushDrafts();
 
-    expect((await restartTestApp(app)).services.operations.drafts.store.getState().drafts).toEqual({ callSign: 'Peter 2' });
+    expect((await restartTestApp(app)).services.operations.drafts.store.getState().drafts).toEqual({
+      callSign: 'Peter 2',
+    });
   });
 
   it('of notes and descriptions are saved when the operation ends', async () => {
@@ -151,6 +158,9 @@ describe('drafts', () => {
 
     await operations.endOperation(id);
 
-    expect(await getRecord()).toMatchObject({ operation: { notes: 'Zeuge im 3. OG' }, subjects: [{ versions: [content] }] });
+    expect(await getRecord()).toMatchObject({
+      operation: { notes: 'Zeuge im 3. OG' },
+      subjects: [{ versions: [content] }],
+    });
   });
 });

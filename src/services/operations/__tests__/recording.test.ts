@@ -20,7 +20,10 @@ it('saves the clip below the operation with a relative path', async () => {
 
 it('saves the typed draft in the same version', async () => {
   const { operations, getVersions } = await recordTenSeconds();
-  operations.drafts.setDraft('description:suspect:1', { subject: FIRST_SUSPECT, content: { text: 'Glatze', attributes: {} } });
+  operations.drafts.setDraft('description:suspect:1', {
+    subject: FIRST_SUSPECT,
+    content: { text: 'Glatze', attributes: {} },
+  });
 
   await operations.recorder.stopRecording();
 

@@ -25,7 +25,9 @@ it('records a late, unordered batch with the screen off', async () => {
 
   await fakes.locationProvider.emitBatch(fixes.toReversed());
 
-  expect((await operations.getTrack(id)).map(({ timestampMs }) => timestampMs)).toEqual(fixes.map(({ timestampMs }) => timestampMs));
+  expect((await operations.getTrack(id)).map(({ timestampMs }) => timestampMs)).toEqual(
+    fixes.map(({ timestampMs }) => timestampMs),
+  );
 });
 
 it('continues the track after process death and logs the gap', async () => {
@@ -48,7 +50,9 @@ it('logs a gap that lasts until the end', async () => {
 
   await operations.endOperation(id);
 
-  expect((await getRecord()).gaps).toEqual([{ startedAt: '2027-01-10T09:00:00.000Z', endedAt: '2027-01-10T09:03:00.000Z' }]);
+  expect((await getRecord()).gaps).toEqual([
+    { startedAt: '2027-01-10T09:00:00.000Z', endedAt: '2027-01-10T09:03:00.000Z' },
+  ]);
 });
 
 it('keeps recording after the device clock was set back', async () => {
@@ -88,7 +92,12 @@ it('assigns the phase by the time of arrival', async () => {
 
   await fakes.locationProvider.drive([offsetCoordinates(scene, 74, 0), offsetCoordinates(scene, 30, 0)], 54);
 
-  expect((await operations.getTrack(id)).map(({ phase }) => phase)).toEqual(['approach', 'approach', 'onScene', 'onScene']);
+  expect((await operations.getTrack(id)).map(({ phase }) => phase)).toEqual([
+    'approach',
+    'approach',
+    'onScene',
+    'onScene',
+  ]);
 });
 
 describe('an undone automatic arrival', () => {
