@@ -1,12 +1,7 @@
-import { Screen } from '@/components/common/screen';
-import { t } from '@/lib/i18n';
+import { HomeScreen } from '@/components/maps/home/home-screen';
 
 export { ErrorBoundary } from '@/components/common/route-error-boundary';
 
 export default function HomeRoute() {
-  return (
-    <Screen isTabRoot title={t('common.tabs.map')}>
-      {null}
-    </Screen>
-  );
+  return <HomeScreen />;
 }

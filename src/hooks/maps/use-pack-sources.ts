@@ -9,7 +9,7 @@ import {
   createPackSources,
   createPrecinctSources,
 } from '@/lib/map-style/base-sources';
-import { KILOMETRE_MARKER_MIN_ZOOM, PRECINCT_MIN_ZOOM } from '@/lib/map-style/reference-layers';
+import { HOUSE_NUMBER_MIN_ZOOM, KILOMETRE_MARKER_MIN_ZOOM, PRECINCT_MIN_ZOOM } from '@/lib/map-style/reference-layers';
 import type { Viewport } from '@/models/maps/camera';
 import { getTileWindow } from '@/models/maps/tile-window';
 
@@ -32,14 +32,19 @@ export function usePackSources(
   viewport: Viewport,
   { showsBaseMap, showsReferenceLayers }: PackSourceOptions,
 ): PackSources {
-  const { maps, regions } = useServices();
-  const [{ showsKilometreMarkers, showsPrecincts }] = useLayerSettings();
+  const { maps, addresses, regions } = useServices();
+  const [{ showsHouseNumbers, showsKilometreMarkers, showsPrecincts }] = useLayerSettings();
   const tileWindow = getTileWindow(viewport);
   // Kilometre markers and precincts are sparse, so a coarse window saves reloading them during a drive.
   const coarseBounds = getTileWindow({ ...viewport, zoom: Math.min(viewport.zoom, KILOMETRE_MARKER_MIN_ZOOM) }).bounds;
   const isVisibleFrom = (minZoom: number) => showsReferenceLayers && viewport.zoom >= minZoom;
 
   const baseMap = usePackQuery(['base', tileWindow], () => maps.loadBaseMap(tileWindow), showsBaseMap);
+  const houseNumbers = usePackQuery(
+    ['house-numbers', tileWindow.bounds],
+    () => addresses.findHouseNumbers(tileWindow.bounds),
+    showsHouseNumbers && isVisibleFrom(HOUSE_NUMBER_MIN_ZOOM),
+  );
   const kilometres = usePackQuery(
     ['kilometres', coarseBounds],
     () => regions.findKilometreMarkers(coarseBounds),
@@ -52,7 +57,7 @@ export function usePackSources(
   );
 
   const baseSources = useMemo(() => createPackSources(baseMap ?? { packBounds: [], features: [] }), [baseMap]);
-  const houseNumberSource = useMemo(() => createHouseNumberSource([]), []);
+  const houseNumberSource = useMemo(() => createHouseNumberSource(houseNumbers ?? []), [houseNumbers]);
   const kilometreSource = useMemo(() => createKilometreSource(kilometres ?? []), [kilometres]);
   const precinctSources = useMemo(
     () => createPrecinctSources(showsPrecincts ? (precincts ?? []) : []),

@@ -31,16 +31,32 @@ export function writePath(writer: PbfWriter, path: readonly LngLat[]): void {
   }
 }
 
+/** Decodes the varints inline: Hermes has no JIT, so the calls to `readSVarint` would dominate. */
 export function readPath(reader: PbfReader): LngLat[] {
-  const pointCount = reader.readVarint();
-  const path: LngLat[] = [];
+  const path = new Array<LngLat>(reader.readVarint());
+  const bytes = reader.buf;
+  let position = reader.pos;
   let x = 0;
   let y = 0;
-  for (let index = 0; index < pointCount; index += 1) {
-    x += reader.readSVarint();
-    y += reader.readSVarint();
-    path.push([x / UNITS_PER_DEGREE, y / UNITS_PER_DEGREE]);
+  for (let index = 0, pointCount = path.length; index < pointCount; index += 1) {
+    let byte = bytes[position++];
+    let zigzag = byte & 0x7f;
+    for (let shift = 7; byte > 0x7f; shift += 7) {
+      byte = bytes[position++];
+      zigzag |= (byte & 0x7f) << shift;
+    }
+    x += (zigzag >> 1) ^ -(zigzag & 1);
+
+    byte = bytes[position++];
+    zigzag = byte & 0x7f;
+    for (let shift = 7; byte > 0x7f; shift += 7) {
+      byte = bytes[position++];
+      zigzag |= (byte & 0x7f) << shift;
+    }
+    y += (zigzag >> 1) ^ -(zigzag & 1);
+    path[index] = [x / UNITS_PER_DEGREE, y / UNITS_PER_DEGREE];
   }
+  reader.pos = position;
   return path;
 }
 

@@ -36,7 +36,7 @@ export interface MapServices {
 export function createMapServices(context: ServiceContext & { regions: RegionServices }): MapServices {
   const { database, regions, onlinePoiSource, random, clock } = context;
   return {
-    layerStore: createPersistedStore<LayerSettings>(context.settingsStorage, 'map-layers', {
+    layerStore: createPersistedStore<LayerSettings>(context.settingsStorage, 'map-preferences', {
       isSatellite: false,
       showsHouseNumbers: true,
       showsKilometreMarkers: true,

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/badge';
+import { Text } from '@/components/ui/text';
+import { usePosition } from '@/hooks/operations/use-position';
+import { formatDistance, joinDetails } from '@/lib/format';
+import type { AddressRef } from '@/models/addresses/address-ref';
+import { formatLocality, formatPrecinct } from '@/models/addresses/format-address';
+import { getDistanceMeters } from '@/models/maps/coordinates';
+
+interface LocationHeadingProps {
+  address: AddressRef;
+}
+
+export function LocationHeading({ address }: LocationHeadingProps) {
+  const { t } = useTranslation();
+  const position = usePosition();
+  const distance =
+    position && t('maps.location.distance', { distance: formatDistance(getDistanceMeters(position, address)) });
+  const details = joinDetails(formatLocality(address), distance);
+
+  return (
+    <View className="gap-0.5">
+      <View className="flex-row items-center gap-3">
+        <Text variant="title" role="heading" className="flex-1 text-xl">
+          {address.label}
+        </Text>
+        {address.precinctId ? <Badge label={formatPrecinct(address.precinctId)} /> : null}
+      </View>
+      {address.detail ? <Text className="font-medium">{address.detail}</Text> : null}
+      {details ? (
+        <Text variant="secondary" isTabular>
+          {details}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
