@@ -1,0 +1,291 @@
+import type { OffenceGroupDefinition } from '@/models/offences/offence';
+
+// prettier-ignore
+export function createParkingPathsGroups(): OffenceGroupDefinition[] {
+  return [
+    {
+      title: 'Parken auf dem Gehweg',
+      frequency: 'common',
+      synonyms: ['Gehwegparker', 'halb auf dem Gehweg geparkt', 'mit zwei Rädern auf dem Bordstein', 'aufgesetzt geparkt', 'Kinderwagen kommt nicht vorbei', 'Motorrad auf dem Gehweg abgestellt'],
+      rows: [
+        ['112454', {}, 5500, 0, 0, null, [], '§ 12 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a BKat'],
+        ['112655', { consequence: 'obstruction' }, 7000, 1, 0, 'B', [], '§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.1 BKat; § 19 OWiG'],
+        ['112658', { consequence: 'danger' }, 8000, 1, 0, 'B', [], '§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.3 BKat; § 19 OWiG'],
+        ['112659', { consequence: 'accident' }, 10000, 1, 0, 'B', [], '§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.4 BKat; § 19 OWiG'],
+        ['112656', { duration: 'over60' }, 7000, 1, 0, 'B', [], '§ 12 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.2 BKat'],
+        ['112657', { duration: 'over60', consequence: 'obstruction' }, 8000, 1, 0, 'B', [], '§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.2.1 BKat; § 19 OWiG'],
+      ],
+    },
+    {
+      title: 'Halten auf dem Gehweg',
+      frequency: 'occasional',
+      synonyms: [],
+      rows: [
+        ['112050', {}, 5000, 0, 0, null, [], '§ 12 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['112051', { consequence: 'obstruction' }, 5500, 0, 0, null, [], '§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+        ['112552', { consequence: 'danger' }, 7000, 0, 0, null, [], '§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+        ['112553', { consequence: 'accident' }, 9000, 0, 0, null, [], '§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+      ],
+    },
+    {
+      title: 'Parken auf beschildertem Radweg oder Radfahrstreifen',
+      frequency: 'common',
+      synonyms: ['auf dem Radweg geparkt', 'Radweg zugeparkt'],
+      rows: [
+        ['141174', {}, 5500, 0, 0, null, ['237'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a BKat'],
+        ['141775', { consequence: 'obstruction' }, 7000, 1, 0, 'B', ['237'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.1 BKat; § 19 OWiG'],
+        ['141778', { consequence: 'danger' }, 8000, 1, 0, 'B', ['237'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.3 BKat; § 19 OWiG'],
+        ['141779', { consequence: 'accident' }, 10000, 1, 0, 'B', ['237'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.4 BKat; § 19 OWiG'],
+        ['141776', { duration: 'over60' }, 7000, 1, 0, 'B', ['237'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.2 BKat'],
+        ['141777', { duration: 'over60', consequence: 'obstruction' }, 8000, 1, 0, 'B', ['237'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.2.1 BKat; § 19 OWiG'],
+      ],
+    },
+    {
+      title: 'Halten auf beschildertem Radweg oder Radfahrstreifen',
+      frequency: 'occasional',
+      synonyms: ['auf dem Radweg gehalten'],
+      rows: [
+        ['141070', {}, 5500, 0, 0, null, ['237'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['141071', { consequence: 'obstruction' }, 7000, 0, 0, null, ['237'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+        ['141572', { consequence: 'danger' }, 8000, 0, 0, null, ['237'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+        ['141573', { consequence: 'accident' }, 10000, 0, 0, null, ['237'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+      ],
+    },
+    {
+      title: 'Parken auf unbeschildertem Radweg',
+      frequency: 'occasional',
+      synonyms: ['auf dem Radweg geparkt'],
+      rows: [
+        ['112474', {}, 5500, 0, 0, null, [], '§ 12 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a BKat'],
+        ['112675', { consequence: 'obstruction' }, 7000, 1, 0, 'B', [], '§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.1 BKat; § 19 OWiG'],
+        ['112678', { consequence: 'danger' }, 8000, 1, 0, 'B', [], '§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.3 BKat; § 19 OWiG'],
+        ['112679', { consequence: 'accident' }, 10000, 1, 0, 'B', [], '§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.4 BKat; § 19 OWiG'],
+        ['112676', { duration: 'over60' }, 7000, 1, 0, 'B', [], '§ 12 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.2 BKat'],
+        ['112677', { duration: 'over60', consequence: 'obstruction' }, 8000, 1, 0, 'B', [], '§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.2.1 BKat; § 19 OWiG'],
+      ],
+    },
+    {
+      title: 'Halten auf unbeschildertem Radweg',
+      frequency: 'rare',
+      synonyms: ['auf dem Radweg gehalten'],
+      rows: [
+        ['112070', {}, 5500, 0, 0, null, [], '§ 12 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['112071', { consequence: 'obstruction' }, 7000, 0, 0, null, [], '§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+        ['112572', { consequence: 'danger' }, 8000, 0, 0, null, [], '§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+        ['112573', { consequence: 'accident' }, 10000, 0, 0, null, [], '§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+      ],
+    },
+    {
+      title: 'Parken auf gemeinsamem oder getrenntem Geh- und Radweg',
+      frequency: 'occasional',
+      synonyms: [],
+      rows: [
+        ['141194', {}, 5500, 0, 0, null, ['240', '241'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a BKat'],
+        ['141795', { consequence: 'obstruction' }, 7000, 1, 0, 'B', ['240', '241'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.1 BKat; § 19 OWiG'],
+        ['141798', { consequence: 'danger' }, 8000, 1, 0, 'B', ['240', '241'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.3 BKat; § 19 OWiG'],
+        ['141799', { consequence: 'accident' }, 10000, 1, 0, 'B', ['240', '241'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.4 BKat; § 19 OWiG'],
+        ['141796', { duration: 'over60' }, 7000, 1, 0, 'B', ['240', '241'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.2 BKat'],
+        ['141797', { duration: 'over60', consequence: 'obstruction' }, 8000, 1, 0, 'B', ['240', '241'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.2.1 BKat; § 19 OWiG'],
+      ],
+    },
+    {
+      title: 'Halten auf gemeinsamem oder getrenntem Geh- und Radweg',
+      frequency: 'rare',
+      synonyms: [],
+      rows: [
+        ['141090', {}, 5000, 0, 0, null, ['240', '241'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['141091', { consequence: 'obstruction' }, 5500, 0, 0, null, ['240', '241'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+        ['141592', { consequence: 'danger' }, 7000, 0, 0, null, ['240', '241'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+        ['141593', { consequence: 'accident' }, 9000, 0, 0, null, ['240', '241'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+      ],
+    },
+    {
+      title: 'Halten auf dem Schutzstreifen für Radfahrer',
+      frequency: 'common',
+      synonyms: ['auf dem Schutzstreifen geparkt'],
+      rows: [
+        ['142170', {}, 5500, 0, 0, null, ['340'], '§ 42 Abs. 2 iVm Anlage 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54a BKat'],
+        ['142671', { consequence: 'obstruction' }, 7000, 1, 0, 'B', ['340'], '§ 42 Abs. 2 iVm Anlage 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54a.1 BKat; § 19 OWiG'],
+        ['142672', { consequence: 'danger' }, 8000, 1, 0, 'B', ['340'], '§ 42 Abs. 2 iVm Anlage 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54a.2 BKat; § 19 OWiG'],
+        ['142673', { consequence: 'accident' }, 10000, 1, 0, 'B', ['340'], '§ 42 Abs. 2 iVm Anlage 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54a.3 BKat; § 19 OWiG'],
+      ],
+    },
+    {
+      title: 'Parken auf einer Fahrradstraße',
+      frequency: 'rare',
+      synonyms: [],
+      rows: [
+        ['141124', {}, 5500, 0, 0, null, ['244.1', '244.2'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['141525', { consequence: 'obstruction' }, 7000, 0, 0, null, ['244.1', '244.2'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+        ['141528', { consequence: 'danger' }, 8000, 0, 0, null, ['244.1', '244.2'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+        ['141529', { consequence: 'accident' }, 10000, 0, 0, null, ['244.1', '244.2'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+        ['141526', { duration: 'over60' }, 7000, 0, 0, null, ['244.1', '244.2'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['141527', { duration: 'over60', consequence: 'obstruction' }, 8000, 0, 0, null, ['244.1', '244.2'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+      ],
+    },
+    {
+      title: 'Halten auf einer Fahrradstraße',
+      frequency: 'rare',
+      synonyms: [],
+      rows: [
+        ['141020', {}, 5500, 0, 0, null, ['244.1', '244.2'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['141021', { consequence: 'obstruction' }, 7000, 0, 0, null, ['244.1', '244.2'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+        ['141522', { consequence: 'danger' }, 8000, 0, 0, null, ['244.1', '244.2'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+        ['141523', { consequence: 'accident' }, 10000, 0, 0, null, ['244.1', '244.2'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+      ],
+    },
+    {
+      title: 'Parken auf einem Reitweg',
+      frequency: 'rare',
+      synonyms: [],
+      rows: [
+        ['141442', {}, 2500, 0, 0, null, ['238'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52 BKat'],
+        ['141443', { consequence: 'obstruction' }, 4000, 0, 0, null, ['238'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52.1 BKat; § 19 OWiG'],
+        ['141444', { duration: 'over60' }, 4000, 0, 0, null, ['238'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52.2 BKat'],
+        ['141445', { duration: 'over60', consequence: 'obstruction' }, 5000, 0, 0, null, ['238'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52.2.1 BKat; § 19 OWiG'],
+      ],
+    },
+    {
+      title: 'Halten auf einem Reitweg',
+      frequency: 'rare',
+      synonyms: [],
+      rows: [
+        ['141030', {}, 2000, 0, 0, null, ['238'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['141031', { consequence: 'obstruction' }, 3500, 0, 0, null, ['238'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+      ],
+    },
+    {
+      title: 'Parken auf dem Zebrastreifen',
+      frequency: 'occasional',
+      synonyms: [],
+      rows: [
+        ['141292', {}, 2500, 0, 0, null, ['293', '350'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52 BKat'],
+        ['141293', { consequence: 'obstruction' }, 4000, 0, 0, null, ['293', '350'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52.1 BKat; § 19 OWiG'],
+        ['141294', { duration: 'over60' }, 4000, 0, 0, null, ['293', '350'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52.2 BKat'],
+        ['141295', { duration: 'over60', consequence: 'obstruction' }, 5000, 0, 0, null, ['293', '350'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52.2.1 BKat; § 19 OWiG'],
+      ],
+    },
+    {
+      title: 'Halten auf dem Zebrastreifen',
+      frequency: 'occasional',
+      synonyms: [],
+      rows: [
+        ['141290', {}, 2000, 0, 0, null, ['293', '350'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 51 BKat'],
+        ['141291', { consequence: 'obstruction' }, 3500, 0, 0, null, ['293', '350'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 51.1 BKat; § 19 OWiG'],
+      ],
+    },
+    {
+      title: 'Parken näher als 5 m vor dem Zebrastreifen',
+      frequency: 'occasional',
+      synonyms: [],
+      rows: [
+        ['141302', {}, 2500, 0, 0, null, ['293', '350'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52 BKat'],
+        ['141303', { consequence: 'obstruction' }, 4000, 0, 0, null, ['293', '350'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52.1 BKat; § 19 OWiG'],
+        ['141304', { duration: 'over60' }, 4000, 0, 0, null, ['293', '350'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52.2 BKat'],
+        ['141305', { duration: 'over60', consequence: 'obstruction' }, 5000, 0, 0, null, ['293', '350'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52.2.1 BKat; § 19 OWiG'],
+      ],
+    },
+    {
+      title: 'Halten näher als 5 m vor dem Zebrastreifen',
+      frequency: 'rare',
+      synonyms: [],
+      rows: [
+        ['141300', {}, 2000, 0, 0, null, ['293', '350'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 51 BKat'],
+        ['141301', { consequence: 'obstruction' }, 3500, 0, 0, null, ['293', '350'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 51.1 BKat; § 19 OWiG'],
+      ],
+    },
+    {
+      title: 'Behinderndes Parken auf der Fußgängerfurt einer Ampel',
+      frequency: 'rare',
+      synonyms: ['Fußgängerampel zugeparkt'],
+      rows: [
+        ['101048', {}, 2000, 0, 0, null, [], '§ 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+      ],
+    },
+    {
+      title: 'Erlaubtes Gehwegparken, aber nicht auf dem rechten Gehweg',
+      frequency: 'rare',
+      synonyms: [],
+      rows: [
+        ['112484', {}, 5500, 0, 0, null, ['315'], '§ 12 Abs. 4a, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a BKat'],
+        ['112685', { consequence: 'obstruction' }, 7000, 1, 0, 'B', ['315'], '§ 12 Abs. 4a, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.1 BKat; § 19 OWiG'],
+        ['112688', { consequence: 'danger' }, 8000, 1, 0, 'B', ['315'], '§ 12 Abs. 4a, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.3 BKat; § 19 OWiG'],
+        ['112689', { consequence: 'accident' }, 10000, 1, 0, 'B', ['315'], '§ 12 Abs. 4a, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.4 BKat; § 19 OWiG'],
+        ['112686', { duration: 'over60' }, 7000, 1, 0, 'B', ['315'], '§ 12 Abs. 4a, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.2 BKat'],
+        ['112687', { duration: 'over60', consequence: 'obstruction' }, 8000, 1, 0, 'B', ['315'], '§ 12 Abs. 4a, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.2.1 BKat; § 19 OWiG'],
+      ],
+    },
+    {
+      title: 'Erlaubtes Gehwegparken in der Einbahnstraße, aber nicht auf dem Gehweg',
+      frequency: 'rare',
+      synonyms: [],
+      rows: [
+        ['112494', {}, 5500, 0, 0, null, ['315'], '§ 12 Abs. 4a, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a BKat'],
+        ['112695', { consequence: 'obstruction' }, 7000, 1, 0, 'B', ['315'], '§ 12 Abs. 4a, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.1 BKat; § 19 OWiG'],
+        ['112698', { consequence: 'danger' }, 8000, 1, 0, 'B', ['315'], '§ 12 Abs. 4a, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.3 BKat; § 19 OWiG'],
+        ['112699', { consequence: 'accident' }, 10000, 1, 0, 'B', ['315'], '§ 12 Abs. 4a, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.4 BKat; § 19 OWiG'],
+        ['112696', { duration: 'over60' }, 7000, 1, 0, 'B', ['315'], '§ 12 Abs. 4a, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.2 BKat'],
+        ['112697', { duration: 'over60', consequence: 'obstruction' }, 8000, 1, 0, 'B', ['315'], '§ 12 Abs. 4a, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.2.1 BKat; § 19 OWiG'],
+      ],
+    },
+    {
+      title: 'Erlaubtes Gehwegparken, aber über Schachtdeckel oder Verschluss',
+      frequency: 'rare',
+      synonyms: ['auf dem Gully geparkt', 'Kanaldeckel', 'Gullydeckel', 'Hydrant zugeparkt'],
+      rows: [
+        ['112322', {}, 1000, 0, 0, null, [], '§ 12 Abs. 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54 BKat'],
+        ['112323', { consequence: 'obstruction' }, 1500, 0, 0, null, [], '§ 12 Abs. 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.1 BKat; § 19 OWiG'],
+        ['112324', { duration: 'over180' }, 2000, 0, 0, null, [], '§ 12 Abs. 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.2 BKat'],
+        ['112325', { duration: 'over180', consequence: 'obstruction' }, 3000, 0, 0, null, [], '§ 12 Abs. 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.2.1 BKat; § 19 OWiG'],
+      ],
+    },
+    {
+      title: 'Gehwegparken entgegen dem Zusatzzeichen',
+      frequency: 'rare',
+      synonyms: [],
+      rows: [
+        ['142202', {}, 1000, 0, 0, null, ['315'], '§ 42 Abs. 2 iVm Anlage 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54 BKat'],
+        ['142203', { consequence: 'obstruction' }, 1500, 0, 0, null, ['315'], '§ 42 Abs. 2 iVm Anlage 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.1 BKat; § 19 OWiG'],
+        ['142204', { duration: 'over180' }, 2000, 0, 0, null, ['315'], '§ 42 Abs. 2 iVm Anlage 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.2 BKat'],
+        ['142205', { duration: 'over180', consequence: 'obstruction' }, 3000, 0, 0, null, ['315'], '§ 42 Abs. 2 iVm Anlage 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.2.1 BKat; § 19 OWiG'],
+      ],
+    },
+    {
+      title: 'Gehwegparken mit mehr als 2,8 t',
+      frequency: 'rare',
+      synonyms: ['zu schwer für den Gehweg', 'Transporter oder Wohnmobil auf dem Gehweg'],
+      rows: [
+        ['142212', { situation: 'bei Beschilderung' }, 1000, 0, 0, null, ['315'], '§ 42 Abs. 2 iVm Anlage 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54 BKat'],
+        ['142213', { situation: 'bei Beschilderung', consequence: 'obstruction' }, 1500, 0, 0, null, ['315'], '§ 42 Abs. 2 iVm Anlage 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.1 BKat; § 19 OWiG'],
+        ['142214', { situation: 'bei Beschilderung', duration: 'over180' }, 2000, 0, 0, null, ['315'], '§ 42 Abs. 2 iVm Anlage 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.2 BKat'],
+        ['142215', { situation: 'bei Beschilderung', duration: 'over180', consequence: 'obstruction' }, 3000, 0, 0, null, ['315'], '§ 42 Abs. 2 iVm Anlage 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.2.1 BKat; § 19 OWiG'],
+        ['141042', { situation: 'bei Markierung' }, 1500, 0, 0, null, [], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['141043', { situation: 'bei Markierung', consequence: 'obstruction' }, 2500, 0, 0, null, [], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+        ['141044', { situation: 'bei Markierung', duration: 'over60' }, 2500, 0, 0, null, [], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['141045', { situation: 'bei Markierung', duration: 'over60', consequence: 'obstruction' }, 3500, 0, 0, null, [], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+      ],
+    },
+    {
+      title: 'Gehwegparken in falscher Aufstellung',
+      frequency: 'rare',
+      synonyms: ['quer statt längs geparkt', 'Aufstellungsart'],
+      rows: [
+        ['142222', {}, 1000, 0, 0, null, ['315'], '§ 42 Abs. 2 iVm Anlage 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54 BKat'],
+        ['142223', { consequence: 'obstruction' }, 1500, 0, 0, null, ['315'], '§ 42 Abs. 2 iVm Anlage 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.1 BKat; § 19 OWiG'],
+        ['142224', { duration: 'over180' }, 2000, 0, 0, null, ['315'], '§ 42 Abs. 2 iVm Anlage 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.2 BKat'],
+        ['142225', { duration: 'over180', consequence: 'obstruction' }, 3000, 0, 0, null, ['315'], '§ 42 Abs. 2 iVm Anlage 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.2.1 BKat; § 19 OWiG'],
+      ],
+    },
+    {
+      title: 'Gehwegparken über die erlaubte Zeit hinaus',
+      frequency: 'rare',
+      synonyms: [],
+      rows: [
+        ['142232', {}, 1000, 0, 0, null, ['315'], '§ 42 Abs. 2 iVm Anlage 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54 BKat'],
+        ['142233', { consequence: 'obstruction' }, 1500, 0, 0, null, ['315'], '§ 42 Abs. 2 iVm Anlage 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.1 BKat; § 19 OWiG'],
+        ['142234', { duration: 'over180' }, 2000, 0, 0, null, ['315'], '§ 42 Abs. 2 iVm Anlage 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.2 BKat'],
+        ['142235', { duration: 'over180', consequence: 'obstruction' }, 3000, 0, 0, null, ['315'], '§ 42 Abs. 2 iVm Anlage 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.2.1 BKat; § 19 OWiG'],
+      ],
+    },
+  ];
+}
