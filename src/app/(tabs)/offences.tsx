@@ -1,12 +1,7 @@
-import { Screen } from '@/components/common/screen';
-import { t } from '@/lib/i18n';
+import { OffenceCatalogueScreen } from '@/components/offences/offence-catalogue-screen';
 
 export { ErrorBoundary } from '@/components/common/route-error-boundary';
 
 export default function OffenceCatalogueRoute() {
-  return (
-    <Screen isTabRoot title={t('common.tabs.offences')}>
-      {null}
-    </Screen>
-  );
+  return <OffenceCatalogueScreen />;
 }

@@ -1,6 +1,6 @@
 import {
-  OFFENCE_TOPICS,
   type Offence,
+  OFFENCE_TOPICS,
   type OffenceGroup,
   type OffenceGroupDefinition,
   type OffenceTopic,

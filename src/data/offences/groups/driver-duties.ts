@@ -35,9 +35,9 @@ export function createDriverDutiesGroups(): OffenceGroupDefinition[] {
       ],
     },
     {
-      title: 'Gehör durch Geräte beeinträchtigt',
+      title: 'Mit eingeschränktem Gehör gefahren, etwa durch Kopfhörer',
       frequency: 'common',
-      synonyms: ['Kopfhörer', 'laute Musik im Auto', 'Radfahrer mit Kopfhörern', 'Ohrstöpsel', 'AirPods', 'Headset'],
+      synonyms: ['Gehör beeinträchtigt', 'Kopfhörer', 'laute Musik im Auto', 'Radfahrer mit Kopfhörern', 'Ohrstöpsel', 'AirPods', 'Headset'],
       rows: [
         ['123106', {}, 1000, 0, 0, null, [], '§ 23 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 107.1 BKat'],
       ],

@@ -181,7 +181,7 @@ function readExcess(text: string, measures: Measures): string {
   }
   const remainingText = text
     .replace(SPEED_VALUE, ' ')
-    .replace(/\b(?:an)?statt\b|erlaubt\w*|zu ?viel|druber|gemessen/g, ' ');
+    .replace(/\b(?:an)?statt\b|erlaubt\w*|zu ?viel|druber|gemessen|\bzone\b/g, ' ');
   return `${impliedWords.join(' ')} ${remainingText}`;
 }
 
