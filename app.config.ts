@@ -73,6 +73,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/with-data-extraction-rules',
+    ['./plugins/with-notification-icon', './assets/emblem.png'],
     './plugins/without-background-fetch',
     'expo-router',
     ['expo-splash-screen', { image: './assets/adaptive-icon.png', imageWidth: 240, backgroundColor: BRAND_COLOR }],

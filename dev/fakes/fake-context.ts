@@ -1,3 +1,4 @@
+import type { Cryptography } from '@/api/cryptography';
 import type { DatabaseFile } from '@/api/database';
 import type { SharedDependencies } from '@/api/dependencies';
 import type { AppLifecycle, Clipboard, Links, SettingsStorage } from '@/api/device';
@@ -31,6 +32,7 @@ export interface FakeContext extends SharedDependencies {
 
 /** What differs between the browser and Node. */
 export interface FakeHost {
+  cryptography: Cryptography;
   databaseFile: DatabaseFile;
   fileBackend: FileBackend;
   settingsStorage: SettingsStorage;
@@ -74,6 +76,7 @@ export function createFakeContext(host: FakeHost): FakeContext {
       createId: () => crypto.randomUUID(),
       createBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
     },
+    cryptography: host.cryptography,
     databaseFile: applyDatabaseConditions(host.databaseFile, conditions),
     keyStore: {
       getKey: async () => deviceStorage.getItem('database-key'),

@@ -1,6 +1,7 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { del, entries, set } from 'idb-keyval';
 
+import { cryptography } from '@/adapters/cryptography';
 import { filePicker } from '@/adapters/file-exchange';
 import { wrapSqliteDatabase } from '@/adapters/sqlite-connection';
 import type { DatabaseFile } from '@/api/database';
@@ -34,14 +35,13 @@ function downloadFile({ name, mimeType, bytes }: SharedFile): void {
 }
 
 function createPrefixedStorage(prefix: string): SettingsStorage {
+  const getKeys = () => Object.keys(localStorage).filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
   return {
     getItem: (key) => localStorage.getItem(prefix + key),
     setItem: (key, value) => localStorage.setItem(prefix + key, value),
     removeItem: (key) => localStorage.removeItem(prefix + key),
-    clear: () =>
-      Object.keys(localStorage)
-        .filter((key) => key.startsWith(prefix))
-        .forEach((key) => localStorage.removeItem(key)),
+    getKeys,
+    clear: () => getKeys().forEach((key) => localStorage.removeItem(prefix + key)),
   };
 }
 
@@ -63,6 +63,7 @@ function createBrowserDatabaseFile(storage: SettingsStorage): DatabaseFile {
 export async function loadBrowserHost(): Promise<FakeHost> {
   const deviceStorage = createPrefixedStorage('device/');
   return {
+    cryptography,
     databaseFile: createBrowserDatabaseFile(deviceStorage),
     fileBackend: await loadFileBackend(),
     settingsStorage: createPrefixedStorage('settings/'),

@@ -1,12 +1,12 @@
 import { createAddressFakes } from '../fakes/addresses';
-import { createMapFakes } from '../fakes/maps';
-import { createNavigationFakes } from '../fakes/navigation';
-import { createSettingsFakes } from '../fakes/settings';
+import { createPreviewDocumentFakes } from '../fakes/documents/preview';
 import { createFakeContext, type FakeHost } from '../fakes/fake-context';
 import type { Fakes } from '../fakes/fakes';
-import { createPreviewDocumentFakes } from '../fakes/documents/preview';
+import { createMapFakes } from '../fakes/maps';
+import { createNavigationFakes } from '../fakes/navigation';
 import { createPreviewOperationFakes } from '../fakes/operations/preview';
 import { createPreviewRegionFakes } from '../fakes/regions/preview';
+import { createSettingsFakes } from '../fakes/settings';
 
 export function createPreviewFakes(host: FakeHost): Fakes {
   const context = createFakeContext(host);

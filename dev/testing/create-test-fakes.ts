@@ -1,12 +1,12 @@
 import { createAddressFakes } from '../fakes/addresses';
-import { createMapFakes } from '../fakes/maps';
-import { createNavigationFakes } from '../fakes/navigation';
-import { createSettingsFakes } from '../fakes/settings';
+import { createTestDocumentFakes } from '../fakes/documents/test';
 import { createFakeContext, type FakeHost } from '../fakes/fake-context';
 import type { Fakes } from '../fakes/fakes';
-import { createTestDocumentFakes } from '../fakes/documents/test';
+import { createMapFakes } from '../fakes/maps';
+import { createNavigationFakes } from '../fakes/navigation';
 import { createTestOperationFakes } from '../fakes/operations/test';
 import { createTestRegionFakes } from '../fakes/regions/test';
+import { createSettingsFakes } from '../fakes/settings';
 
 export function createTestFakes(host: FakeHost): Fakes {
   const context = createFakeContext(host);

@@ -3,6 +3,7 @@ import type { SettingsStorage } from '@/api/device';
 
 import { type NodeConnection, openNodeConnection } from '../../tools/lib/node-database';
 import type { FakeHost } from '../fakes/fake-context';
+import { nodeCryptography } from './node-cryptography';
 
 export function createMemoryStorage(): SettingsStorage {
   const items = new Map<string, string>();
@@ -10,6 +11,7 @@ export function createMemoryStorage(): SettingsStorage {
     getItem: (key) => items.get(key) ?? null,
     setItem: (key, value) => items.set(key, value),
     removeItem: (key) => items.delete(key),
+    getKeys: () => [...items.keys()],
     clear: () => items.clear(),
   };
 }
@@ -37,6 +39,7 @@ export function createMemoryDatabaseFile(): MemoryDatabaseFile {
 
 export function createNodeHost(): FakeHost {
   return {
+    cryptography: nodeCryptography,
     databaseFile: createMemoryDatabaseFile(),
     fileBackend: {
       initialFiles: [],

@@ -15,6 +15,7 @@ const runningApps = new Set<FakeApp>();
 export function createFakes(host: Partial<FakeHost> = {}): Fakes {
   const fakes = createTestFakes({ ...createNodeHost(), ...host });
   fakes.clock.freezeTime(TEST_START_TIME);
+  fakes.settingsStorage.setItem('first-run', JSON.stringify({ state: { isComplete: true }, version: 0 }));
   return fakes;
 }
 

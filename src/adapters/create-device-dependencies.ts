@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import type { Dependencies, SharedDependencies } from '@/api/dependencies';
 
 import { createAddressAdapters } from './addresses';
+import { cryptography } from './cryptography';
 import { createDatabaseFile } from './database-file';
 import { dateTimePicker } from './date-time-picker';
 import { appLifecycle, clipboard, clock, createSettingsStorage, haptics, links, random } from './device';
@@ -23,6 +24,7 @@ export function createDeviceDependencies(): Dependencies {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
     clock,
     random,
+    cryptography,
     databaseFile: createDatabaseFile(),
     keyStore,
     settingsStorage: createSettingsStorage(),

@@ -20,6 +20,7 @@ export function createSettingsStorage(): SettingsStorage {
     getItem: (key) => storage.getString(key) ?? null,
     setItem: (key, value) => storage.set(key, value),
     removeItem: (key) => storage.remove(key),
+    getKeys: () => storage.getAllKeys(),
     clear: () => storage.clearAll(),
   };
 }

@@ -1,4 +1,5 @@
 import type { AddressDependencies } from './addresses/dependencies';
+import type { Cryptography } from './cryptography';
 import type { DatabaseFile, KeyStore } from './database';
 import type { DateTimePicker } from './date-time-picker';
 import type { AppLifecycle, Clipboard, Clock, Haptics, Links, RandomSource, SettingsStorage } from './device';
@@ -15,6 +16,7 @@ export interface SharedDependencies {
   platform: 'ios' | 'android';
   clock: Clock;
   random: RandomSource;
+  cryptography: Cryptography;
   databaseFile: DatabaseFile;
   keyStore: KeyStore;
   settingsStorage: SettingsStorage;

@@ -17,6 +17,7 @@ export interface SettingsStorage {
   getItem(key: string): string | null;
   setItem(key: string, value: string): void;
   removeItem(key: string): void;
+  getKeys(): string[];
   clear(): void;
 }
 

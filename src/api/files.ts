@@ -1,6 +1,9 @@
 /** Downloads, imports and shared copies. Emptied at every launch. */
 export const TEMPORARY_DIRECTORY = 'temporary';
 
+/** Region packs. They belong to no table row and to no backup. */
+export const REGION_DIRECTORY = 'regions';
+
 export interface StoredFile {
   path: string;
   byteCount: number;

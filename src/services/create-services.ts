@@ -4,15 +4,18 @@ import { createQueuedDatabase } from '@/repositories/database/queued-database';
 
 import { createAddressServices } from './addresses';
 import { createArchiveServices } from './archive';
+import { createBackupServices } from './backup';
 import { createDocumentServices } from './documents';
 import { createMapServices } from './maps';
 import { createNavigationServices } from './navigation';
 import { createOffenceServices } from './offences';
 import { createOperationServices } from './operations';
 import { createRegionServices } from './regions';
+import { createSettingsServices } from './settings';
+import { deleteAllData } from './settings/delete-all-data';
 import { createShiftServices } from './shifts';
-import { createStartupService } from './startup/startup-service';
 import { openEncryptedDatabase } from './startup/open-encrypted-database';
+import { createStartupService } from './startup/startup-service';
 import { createTemplateServices } from './templates';
 
 export type Services = ReturnType<typeof createServices>;
@@ -42,7 +45,9 @@ export function createServices(dependencies: ServiceDependencies) {
   const shifts = createShiftServices(c8);
   const c9 = { ...c8, shifts };
   const offences = createOffenceServices(c9);
-  const startup = createStartupService(context, [regions, operations, navigation, documents, shifts]);
+  const backup = createBackupServices(c9);
+  const settings = createSettingsServices(c9);
+  const startup = createStartupService(context, [settings.appLock, regions, operations, navigation, documents, shifts]);
 
   return {
     database,
@@ -58,5 +63,8 @@ export function createServices(dependencies: ServiceDependencies) {
     documents,
     shifts,
     offences,
+    backup,
+    settings,
+    deleteAllData: () => deleteAllData(context, startup),
   };
 }

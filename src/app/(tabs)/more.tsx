@@ -1,12 +1,7 @@
-import { Screen } from '@/components/common/screen';
-import { t } from '@/lib/i18n';
+import { MoreScreen } from '@/components/settings/more-screen';
 
 export { ErrorBoundary } from '@/components/common/route-error-boundary';
 
 export default function MoreRoute() {
-  return (
-    <Screen isTabRoot title={t('common.tabs.more')}>
-      {null}
-    </Screen>
-  );
+  return <MoreScreen />;
 }

@@ -3,16 +3,26 @@ import { Stack } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { RetentionPrompt } from '@/components/settings/retention-prompt';
+import { useLockStatus } from '@/hooks/settings/use-settings';
 import { useServices } from '@/hooks/use-app';
 import { useThemeColors } from '@/hooks/use-theme-colors';
 
+import { LockScreen } from './lock-screen';
+import { RecoveryScreen } from './recovery-screen';
 import { ToastHost } from './toast-host';
+
+// A class name on a view around the whole app stops native scroll views from panning.
+const styles = StyleSheet.create({ content: { flex: 1, zIndex: 0 } });
 
 export function RootNavigator() {
   const colors = useThemeColors();
   const status = useStore(useServices().startup.store, (state) => state.status);
+  const lockStatus = useLockStatus();
+  const isCovered = status === 'ready' && lockStatus !== 'unlocked';
 
   useEffect(() => {
     if (status !== 'opening') {
@@ -20,15 +30,30 @@ export function RootNavigator() {
     }
   }, [status]);
 
+  if (status === 'opening') {
+    return null;
+  }
+
+  // The screens stay mounted under the lock, so that typed text and a running recording survive it.
   return (
     <>
       <StatusBar style="auto" />
-      <OverlayProvider>
-        {status === 'ready' ? (
-          <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.screen } }} />
-        ) : null}
-      </OverlayProvider>
-      <ToastHost />
+      <View aria-hidden={isCovered} collapsable={false} style={styles.content}>
+        <OverlayProvider>
+          {status === 'ready' ? (
+            <>
+              <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.screen } }} />
+              <RetentionPrompt />
+            </>
+          ) : (
+            <RecoveryScreen failure={status} />
+          )}
+        </OverlayProvider>
+        <ToastHost />
+      </View>
+      {isCovered ? (
+        <View className="absolute top-0 right-0 bottom-0 left-0 bg-screen">{lockStatus === 'locked' ? <LockScreen /> : null}</View>
+      ) : null}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { Redirect } from 'expo-router';
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -6,11 +7,13 @@ import Scale from 'lucide-react-native/icons/scale';
 import Siren from 'lucide-react-native/icons/siren';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { ActiveOperationBar } from '@/components/operations/active-operation-bar';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { useServices } from '@/hooks/use-app';
 
 const TABS = [
   { routeName: 'index', labelKey: 'common.tabs.map', icon: MapIcon },
@@ -59,6 +62,10 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 export function TabNavigator() {
+  const isFirstRunComplete = useStore(useServices().settings.firstRun, (state) => state.isComplete);
+  if (!isFirstRunComplete) {
+    return <Redirect href="/first-run" />;
+  }
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {TABS.map(({ routeName }) => (

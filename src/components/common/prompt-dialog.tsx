@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { Text } from '@/components/ui/text';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 
 import { Dialog, DialogActions } from './dialog';
@@ -8,6 +9,7 @@ interface PromptFormProps {
   field: TextFieldProps;
   initialText?: string;
   confirmLabel: string;
+  isDestructive?: boolean;
   /** Returns the error to show, or null for valid text. */
   findError?(text: string): string | null;
   /** Receives the trimmed text. Close the dialog only once it is saved, so that a failure keeps the input. */
@@ -15,7 +17,7 @@ interface PromptFormProps {
   onCancel(): void;
 }
 
-function PromptForm({ field, initialText = '', confirmLabel, findError, onSubmit, onCancel }: PromptFormProps) {
+function PromptForm({ field, initialText = '', confirmLabel, isDestructive, findError, onSubmit, onCancel }: PromptFormProps) {
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string | null>(null);
 
@@ -37,7 +39,7 @@ function PromptForm({ field, initialText = '', confirmLabel, findError, onSubmit
         onChangeText={setText}
         onSubmitEditing={field.multiline ? undefined : handleSubmit}
       />
-      <DialogActions confirmLabel={confirmLabel} onConfirm={handleSubmit} onCancel={onCancel} />
+      <DialogActions confirmLabel={confirmLabel} isDestructive={isDestructive} onConfirm={handleSubmit} onCancel={onCancel} />
     </>
   );
 }
@@ -45,11 +47,13 @@ function PromptForm({ field, initialText = '', confirmLabel, findError, onSubmit
 interface PromptDialogProps extends PromptFormProps {
   isOpen: boolean;
   title: string;
+  message?: string;
 }
 
-export function PromptDialog({ isOpen, title, ...form }: PromptDialogProps) {
+export function PromptDialog({ isOpen, title, message, ...form }: PromptDialogProps) {
   return (
     <Dialog isOpen={isOpen} title={title} onClose={form.onCancel}>
+      {message ? <Text className="text-muted">{message}</Text> : null}
       <PromptForm {...form} />
     </Dialog>
   );

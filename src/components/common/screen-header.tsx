@@ -21,16 +21,18 @@ export interface ScreenHeaderProps {
   title: string;
   /** A tab's own screen: a large title and no back button. */
   isTabRoot?: boolean;
+  /** The same header on a screen without the tab bar. */
+  hasNoBackButton?: boolean;
   /** IconButtons at the right edge. */
   headerActions?: ReactNode;
   onBack?(): void;
 }
 
-export function ScreenHeader({ title, isTabRoot, headerActions, onBack }: ScreenHeaderProps) {
+export function ScreenHeader({ title, isTabRoot, hasNoBackButton = isTabRoot, headerActions, onBack }: ScreenHeaderProps) {
   return (
-    <View className={`min-h-14 flex-row items-center py-1 pr-1 ${isTabRoot ? 'pl-4' : 'pl-1'}`}>
-      {isTabRoot ? null : <BackButton onPress={onBack} />}
-      <Text variant={isTabRoot ? 'title' : 'heading'} role="heading" numberOfLines={2} className="flex-1 pr-2">
+    <View className={`min-h-14 flex-row items-center py-1 pr-1 ${hasNoBackButton ? 'pl-4' : 'pl-1'}`}>
+      {hasNoBackButton ? null : <BackButton onPress={onBack} />}
+      <Text variant={hasNoBackButton ? 'title' : 'heading'} role="heading" numberOfLines={2} className="flex-1 pr-2">
         {title}
       </Text>
       {headerActions}

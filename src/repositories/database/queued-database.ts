@@ -4,8 +4,8 @@ import { createTaskQueue } from '@/lib/task-queue';
 import { runInTransaction } from './transaction';
 
 export interface QueuedDatabase extends Database {
-  /** Closes the connection after all queued calls. The next call opens it again. */
-  close(): Promise<void>;
+  /** Closes the connection after all queued calls, and runs `whileClosed` before a later call opens it again. */
+  close(whileClosed?: () => Promise<void>): Promise<void>;
 }
 
 /** Opens the connection at the first call, and keeps other calls out of a running transaction. */
@@ -24,10 +24,11 @@ export function createQueuedDatabase(openConnection: () => Promise<SqlConnection
     runQuery: (sql, parameters) => enqueue((connection) => connection.runQuery(sql, parameters)),
     runStatement: (sql, parameters) => enqueue((connection) => connection.runStatement(sql, parameters)),
     runTransaction: (task) => enqueue((connection) => runInTransaction(connection, task)),
-    close: () =>
+    close: (whileClosed) =>
       enqueueTask(async () => {
         await openedConnection?.close();
         openedConnection = undefined;
+        await whileClosed?.();
       }),
   };
 }

@@ -1,13 +1,12 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 
+import { KEY_BYTE_COUNT } from '@/api/cryptography';
 import type { SqlConnection } from '@/api/database';
 import type { SharedDependencies } from '@/api/dependencies';
 import { hasErrorMessage } from '@/lib/errors';
 import { migrateDatabase } from '@/repositories/database/migrate-database';
 
 type DatabaseDependencies = Pick<SharedDependencies, 'databaseFile' | 'keyStore' | 'random'>;
-
-const KEY_BYTE_COUNT = 32;
 
 const CONNECTION_SETTINGS = `
   PRAGMA journal_mode = WAL;

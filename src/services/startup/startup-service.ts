@@ -1,10 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { TEMPORARY_DIRECTORY } from '@/api/files';
+import { type StoredFile, TEMPORARY_DIRECTORY } from '@/api/files';
 import { NewerDatabaseError } from '@/repositories/database/migrate-database';
 import type { BackgroundService, ServiceContext } from '@/services/service-context';
 
 import { DatabaseKeyError } from './open-encrypted-database';
+import { deleteOrphanFiles } from './orphan-files';
 
 export type StartupFailure = 'keyUnavailable' | 'newerDatabase' | 'unreadable';
 export type StartupStatus = 'opening' | 'ready' | StartupFailure;
@@ -26,16 +27,19 @@ export function createStartupService(context: ServiceContext, services: Backgrou
   return {
     store,
     async start() {
+      let filesAtLaunch: StoredFile[];
       try {
         await context.database.runQuery('SELECT 1');
         await context.fileStore.deletePath(TEMPORARY_DIRECTORY);
+        // Listed before any screen can write, so that a file whose row is about to follow is not among them.
+        filesAtLaunch = await context.fileStore.listFiles('');
       } catch (error) {
         store.setState({ status: classifyFailure(error) });
         return;
       }
       const startedServices = Promise.all(services.map((service) => service.start()));
       store.setState({ status: 'ready' });
-      await startedServices;
+      await Promise.all([startedServices, deleteOrphanFiles(context, filesAtLaunch)]);
     },
     stop() {
       services.forEach((service) => service.stop());

@@ -1,0 +1,7 @@
+import { NavigationSettingsScreen } from '@/components/settings/navigation-settings-screen';
+
+export { ErrorBoundary } from '@/components/common/route-error-boundary';
+
+export default function NavigationSettingsRoute() {
+  return <NavigationSettingsScreen />;
+}
