@@ -35,7 +35,10 @@ function downloadFile({ name, mimeType, bytes }: SharedFile): void {
 }
 
 function createPrefixedStorage(prefix: string): SettingsStorage {
-  const getKeys = () => Object.keys(localStorage).filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+  const getKeys = () =>
+    Object.keys(localStorage)
+      .filter((key) => key.startsWith(prefix))
+      .map((key) => key.slice(prefix.length));
   return {
     getItem: (key) => localStorage.getItem(prefix + key),
     setItem: (key, value) => localStorage.setItem(prefix + key, value),

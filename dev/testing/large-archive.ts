@@ -17,7 +17,10 @@ export async function fillArchiveWithMedia({ fakes, services }: FakeApp, size: A
       const operation = buildClosedOperation({ id: `archived-${index}`, notes: `Notiz ${index}: "Київ" \\ 🚓` });
       const audioPath = `${getAudioDirectory(operation.id)}/clip.m4a`;
       await insertOperation(transaction, operation);
-      await fakes.fileStore.writeBytes(audioPath, new Uint8Array(size.audioByteCount).map((_, offset) => offset * 31 + index));
+      await fakes.fileStore.writeBytes(
+        audioPath,
+        new Uint8Array(size.audioByteCount).map((_, offset) => offset * 31 + index),
+      );
       await transaction.runStatement(
         `INSERT INTO description_versions (id, operation_id, subject_kind, subject_number, number, text, attributes_json,
            audio_path, audio_duration_ms, was_audio_interrupted, saved_at)

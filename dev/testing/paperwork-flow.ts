@@ -32,7 +32,11 @@ export function createPaperworkFlow({ fakes, services: { operations, documents }
     if (draft === null) {
       throw new Error(`No operation has operationId "${operationId}"`);
     }
-    await documents.saveStatementDraft(getStatementRef(), { ...draft.content, lastName: WITNESS_NAME, statementText: 'Ich sah zwei Männer.' });
+    await documents.saveStatementDraft(getStatementRef(), {
+      ...draft.content,
+      lastName: WITNESS_NAME,
+      statementText: 'Ich sah zwei Männer.',
+    });
   }
 
   return {

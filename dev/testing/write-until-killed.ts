@@ -40,7 +40,9 @@ async function writeOperations(): Promise<never> {
   const acknowledgeRow = (table: string, { id }: { id: string }) => writeSync(STDOUT, `${table} ${id}\n`);
 
   for (;;) {
-    const operation = (await operations.getActiveOperation()) ?? (await operations.startOperation({ address: DEMO_ADDRESSES.hauptstrasse12 }));
+    const operation =
+      (await operations.getActiveOperation()) ??
+      (await operations.startOperation({ address: DEMO_ADDRESSES.hauptstrasse12 }));
     acknowledgeRow('operations', operation);
     const vehicle = await operations.addVehicle(operation.id, `Peter ${fakes.random.createId().slice(0, 8)}`);
     acknowledgeRow('vehicle_deployments', vehicle);

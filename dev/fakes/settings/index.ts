@@ -1,4 +1,9 @@
-import { type Billing, type Purchase, type SettingsDependencies, SUPPORTER_PRODUCT_ID } from '@/api/settings/dependencies';
+import {
+  type Billing,
+  type Purchase,
+  type SettingsDependencies,
+  SUPPORTER_PRODUCT_ID,
+} from '@/api/settings/dependencies';
 
 import { version } from '../../../package.json';
 import { simulateRequest } from '../conditions';

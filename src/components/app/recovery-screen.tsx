@@ -31,7 +31,11 @@ export function RecoveryScreen({ failure }: RecoveryScreenProps) {
         </>
       }
     >
-      <EmptyState icon={DatabaseZap} title={t(`settings.recovery.${failure}.title`)} message={t(`settings.recovery.${failure}.message`)} />
+      <EmptyState
+        icon={DatabaseZap}
+        title={t(`settings.recovery.${failure}.title`)}
+        message={t(`settings.recovery.${failure}.message`)}
+      />
       <DeleteAllDataDialog isOpen={isDeleting} onClose={() => setIsDeleting(false)} />
     </Screen>
   );

@@ -52,7 +52,9 @@ export function RootNavigator() {
         <ToastHost />
       </View>
       {isCovered ? (
-        <View className="absolute top-0 right-0 bottom-0 left-0 bg-screen">{lockStatus === 'locked' ? <LockScreen /> : null}</View>
+        <View className="absolute top-0 right-0 bottom-0 left-0 bg-screen">
+          {lockStatus === 'locked' ? <LockScreen /> : null}
+        </View>
       ) : null}
     </>
   );

@@ -40,7 +40,9 @@ export function BackupScreen() {
   return (
     <Screen
       title={t('settings.titles.backup')}
-      footer={<Button size="large" icon={Share} label={t('settings.backup.create')} onPress={handleSubmit(creation.run)} />}
+      footer={
+        <Button size="large" icon={Share} label={t('settings.backup.create')} onPress={handleSubmit(creation.run)} />
+      }
     >
       <Text className="text-muted">{t('settings.backup.intro')}</Text>
       <Section title={t('settings.backup.scopeTitle')}>
@@ -63,9 +65,19 @@ export function BackupScreen() {
         hint={t('settings.backup.passwordHint', { count: MIN_PASSWORD_LENGTH })}
         {...passwordFieldProps}
       />
-      <FormTextField control={control} name="repeatedPassword" label={t('settings.backup.repeatPassword')} {...passwordFieldProps} trailing={null} />
+      <FormTextField
+        control={control}
+        name="repeatedPassword"
+        label={t('settings.backup.repeatPassword')}
+        {...passwordFieldProps}
+        trailing={null}
+      />
       <ListGroup>
-        <ListRow icon={ArchiveRestore} title={t('settings.titles.restore')} onPress={() => router.navigate('/settings/restore')} />
+        <ListRow
+          icon={ArchiveRestore}
+          title={t('settings.titles.restore')}
+          onPress={() => router.navigate('/settings/restore')}
+        />
       </ListGroup>
       <ProgressDialog isOpen={creation.isPending} title={t('settings.backup.creating')} fraction={progress} />
     </Screen>

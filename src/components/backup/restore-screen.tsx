@@ -87,7 +87,9 @@ export function RestoreScreen() {
     },
     { onSuccess: setUnlockedBackup, onError: handleError },
   );
-  const continueButton = <Button size="large" label={t('common.actions.continue')} isLoading={unlocking.isPending} onPress={unlocking.run} />;
+  const continueButton = (
+    <Button size="large" label={t('common.actions.continue')} isLoading={unlocking.isPending} onPress={unlocking.run} />
+  );
 
   return (
     <Screen title={t('settings.titles.restore')} footer={fileName ? continueButton : null}>
@@ -95,7 +97,12 @@ export function RestoreScreen() {
       {fileName ? (
         <>
           <ListGroup>
-            <ListRow icon={FileLock} title={fileName} subtitle={t('settings.backup.pickOther')} onPress={selection.run} />
+            <ListRow
+              icon={FileLock}
+              title={fileName}
+              subtitle={t('settings.backup.pickOther')}
+              onPress={selection.run}
+            />
           </ListGroup>
           <TextField
             label={t('settings.backup.password')}
@@ -113,7 +120,9 @@ export function RestoreScreen() {
           action={{ label: t('settings.backup.pick'), onPress: selection.run, isLoading: selection.isPending }}
         />
       )}
-      {unlockedBackup ? <RestoreDialogs backup={unlockedBackup} onCancel={() => setUnlockedBackup(null)} onError={handleError} /> : null}
+      {unlockedBackup ? (
+        <RestoreDialogs backup={unlockedBackup} onCancel={() => setUnlockedBackup(null)} onError={handleError} />
+      ) : null}
     </Screen>
   );
 }

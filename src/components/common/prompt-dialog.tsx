@@ -17,7 +17,15 @@ interface PromptFormProps {
   onCancel(): void;
 }
 
-function PromptForm({ field, initialText = '', confirmLabel, isDestructive, findError, onSubmit, onCancel }: PromptFormProps) {
+function PromptForm({
+  field,
+  initialText = '',
+  confirmLabel,
+  isDestructive,
+  findError,
+  onSubmit,
+  onCancel,
+}: PromptFormProps) {
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string | null>(null);
 
@@ -39,7 +47,12 @@ function PromptForm({ field, initialText = '', confirmLabel, isDestructive, find
         onChangeText={setText}
         onSubmitEditing={field.multiline ? undefined : handleSubmit}
       />
-      <DialogActions confirmLabel={confirmLabel} isDestructive={isDestructive} onConfirm={handleSubmit} onCancel={onCancel} />
+      <DialogActions
+        confirmLabel={confirmLabel}
+        isDestructive={isDestructive}
+        onConfirm={handleSubmit}
+        onCancel={onCancel}
+      />
     </>
   );
 }

@@ -28,7 +28,13 @@ export interface ScreenHeaderProps {
   onBack?(): void;
 }
 
-export function ScreenHeader({ title, isTabRoot, hasNoBackButton = isTabRoot, headerActions, onBack }: ScreenHeaderProps) {
+export function ScreenHeader({
+  title,
+  isTabRoot,
+  hasNoBackButton = isTabRoot,
+  headerActions,
+  onBack,
+}: ScreenHeaderProps) {
   return (
     <View className={`min-h-14 flex-row items-center py-1 pr-1 ${hasNoBackButton ? 'pl-4' : 'pl-1'}`}>
       {hasNoBackButton ? null : <BackButton onPress={onBack} />}

@@ -30,7 +30,11 @@ export function AboutScreen() {
       <Section title={t('settings.about.dataSources')} footnote={t('settings.about.disclaimer')}>
         <ListGroup>
           {CREDIT_KEYS.map((key) => (
-            <ListRow key={key} title={t(`settings.about.credits.${key}.title`)} subtitle={t(`settings.about.credits.${key}.text`)} />
+            <ListRow
+              key={key}
+              title={t(`settings.about.credits.${key}.title`)}
+              subtitle={t(`settings.about.credits.${key}.text`)}
+            />
           ))}
           {packInfos.map((info) => (
             <ListRow

@@ -23,7 +23,9 @@ export function DeleteAllDataDialog({ isOpen, onClose }: DeleteAllDataDialogProp
       message={t('settings.deleteAll.message')}
       field={{ label: t('settings.deleteAll.fieldLabel', { word }), autoCapitalize: 'characters', autoCorrect: false }}
       confirmLabel={t('settings.personalData.confirm')}
-      findError={(text) => (normalizeText(text) === normalizeText(word) ? null : t('settings.deleteAll.mismatch', { word }))}
+      findError={(text) =>
+        normalizeText(text) === normalizeText(word) ? null : t('settings.deleteAll.mismatch', { word })
+      }
       onSubmit={() => deletion.run()}
       onCancel={onClose}
     />

@@ -41,7 +41,12 @@ function WelcomeStep() {
       </View>
       <ListGroup>
         {FEATURES.map(({ key, icon }) => (
-          <ListRow key={key} icon={icon} title={t(`settings.firstRun.features.${key}.title`)} subtitle={t(`settings.firstRun.features.${key}.text`)} />
+          <ListRow
+            key={key}
+            icon={icon}
+            title={t(`settings.firstRun.features.${key}.title`)}
+            subtitle={t(`settings.firstRun.features.${key}.text`)}
+          />
         ))}
       </ListGroup>
       <Banner tone="info" message={t('settings.firstRun.approval')} />
@@ -55,7 +60,12 @@ function SetupStep() {
   const locationStatus = usePermissions().data?.find(({ kind }) => kind === 'location')?.status ?? 'undetermined';
   const accessRequest = useCommand(useServices().operations.position.requestAccess);
   const isUndetermined = locationStatus === 'undetermined';
-  const statusBadge = <Badge label={t(`settings.permissions.statuses.${locationStatus}`)} tone={locationStatus === 'granted' ? 'success' : 'warning'} />;
+  const statusBadge = (
+    <Badge
+      label={t(`settings.permissions.statuses.${locationStatus}`)}
+      tone={locationStatus === 'granted' ? 'success' : 'warning'}
+    />
+  );
 
   return (
     <>
@@ -71,7 +81,11 @@ function SetupStep() {
         <ListRow
           icon={MapIcon}
           title={t('settings.firstRun.chooseRegion')}
-          subtitle={packNames.length > 0 ? t('settings.firstRun.installedRegions', { names: packNames.join(', ') }) : t('settings.firstRun.regionPurpose')}
+          subtitle={
+            packNames.length > 0
+              ? t('settings.firstRun.installedRegions', { names: packNames.join(', ') })
+              : t('settings.firstRun.regionPurpose')
+          }
           onPress={() => router.navigate('/settings/regions')}
         />
       </ListGroup>
@@ -102,7 +116,9 @@ export function FirstRunScreen() {
     <Screen
       hasNoBackButton
       title={t('settings.about.appName')}
-      headerActions={<Button variant="link" label={t('settings.firstRun.skip')} onPress={handleFinish} className="mr-2" />}
+      headerActions={
+        <Button variant="link" label={t('settings.firstRun.skip')} onPress={handleFinish} className="mr-2" />
+      }
       footer={<Button size="large" label={t('common.actions.continue')} onPress={() => setIsSetupStep(true)} />}
     >
       <WelcomeStep />

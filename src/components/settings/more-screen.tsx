@@ -48,7 +48,9 @@ export function MoreScreen() {
   const profile = useProfile().data;
   const profileSummary = profile && joinDetails(formatOfficerName(profile), profile.unit);
   const locationStatus = usePermissions().data?.find(({ kind }) => kind === 'location')?.status;
-  const locationSummary = locationStatus && t('settings.more.locationStatus', { status: t(`settings.permissions.statuses.${locationStatus}`) });
+  const locationSummary =
+    locationStatus &&
+    t('settings.more.locationStatus', { status: t(`settings.permissions.statuses.${locationStatus}`) });
 
   return (
     <Screen isTabRoot title={t('common.tabs.more')}>

@@ -95,10 +95,19 @@ export function PrivacyScreen() {
       <ProtectionSettings />
       <RetentionSetting />
       {(['outgoing', 'stored'] as const).map((group) => (
-        <Section key={group} title={t(`settings.privacy.${group}.title`)} footnote={t(`settings.privacy.${group}.footnote`)}>
+        <Section
+          key={group}
+          title={t(`settings.privacy.${group}.title`)}
+          footnote={t(`settings.privacy.${group}.footnote`)}
+        >
           <ListGroup>
             {DISCLOSURES[group].map(({ key, icon }) => (
-              <ListRow key={key} icon={icon} title={t(`settings.privacy.items.${key}.title`)} subtitle={t(`settings.privacy.items.${key}.text`)} />
+              <ListRow
+                key={key}
+                icon={icon}
+                title={t(`settings.privacy.items.${key}.title`)}
+                subtitle={t(`settings.privacy.items.${key}.text`)}
+              />
             ))}
           </ListGroup>
         </Section>

@@ -29,7 +29,8 @@ function SupporterOffer({ active, isPending, priceText }: Product) {
 
   const purchase = useCommand(purchases.purchaseSupporterProduct, { onSuccess: reportRefusal });
   const restoration = useCommand(purchases.restorePurchases, {
-    onSuccess: (isRestored) => showToast({ message: t(isRestored ? 'settings.purchases.restored' : 'settings.purchases.nothingToRestore') }),
+    onSuccess: (isRestored) =>
+      showToast({ message: t(isRestored ? 'settings.purchases.restored' : 'settings.purchases.nothingToRestore') }),
   });
 
   return (
@@ -49,10 +50,20 @@ function SupporterOffer({ active, isPending, priceText }: Product) {
         </View>
         <Text className="text-muted">{t(active ? 'settings.purchases.thanks' : 'settings.purchases.description')}</Text>
         {active || isPending ? null : (
-          <Button size="large" label={t('settings.purchases.buy', { price: priceText })} isLoading={purchase.isPending} onPress={purchase.run} />
+          <Button
+            size="large"
+            label={t('settings.purchases.buy', { price: priceText })}
+            isLoading={purchase.isPending}
+            onPress={purchase.run}
+          />
         )}
       </Card>
-      <Button variant="secondary" label={t('settings.purchases.restore')} isLoading={restoration.isPending} onPress={restoration.run} />
+      <Button
+        variant="secondary"
+        label={t('settings.purchases.restore')}
+        isLoading={restoration.isPending}
+        onPress={restoration.run}
+      />
     </>
   );
 }
@@ -68,7 +79,11 @@ export function PurchasesScreen() {
           data ? (
             <SupporterOffer {...data} />
           ) : (
-            <EmptyState icon={Palette} title={t('settings.purchases.unavailableTitle')} message={t('settings.purchases.unavailableMessage')} />
+            <EmptyState
+              icon={Palette}
+              title={t('settings.purchases.unavailableTitle')}
+              message={t('settings.purchases.unavailableMessage')}
+            />
           )
         }
       </QueryState>

@@ -11,7 +11,9 @@ export function RetentionPrompt() {
   const showToast = useShowToast();
   const { deletePersonalData, postponeReminder } = useServices().settings.personalData;
   const operationIds = useExpiredOperationIds();
-  const deletion = useCommand(deletePersonalData, { onSuccess: () => showToast({ message: t('settings.personalData.deleted') }) });
+  const deletion = useCommand(deletePersonalData, {
+    onSuccess: () => showToast({ message: t('settings.personalData.deleted') }),
+  });
 
   return (
     <ConfirmDialog

@@ -37,7 +37,10 @@ function StorageCard({ byteCounts, freeByteCount }: StorageUse) {
               {formatByteCount(byteCounts[category])}
             </Text>
           </View>
-          <ProgressBar label={t(`settings.storage.categories.${category}`)} fraction={byteCounts[category] / totalByteCount} />
+          <ProgressBar
+            label={t(`settings.storage.categories.${category}`)}
+            fraction={byteCounts[category] / totalByteCount}
+          />
         </View>
       ))}
     </Card>
@@ -54,7 +57,12 @@ export function StorageScreen() {
       <QueryState query={storageUse}>{(data) => <StorageCard {...data} />}</QueryState>
       <Text variant="secondary">{t('settings.storage.footnote')}</Text>
       <ListGroup>
-        <ListRow icon={Trash} isDestructive title={t('settings.deleteAll.action')} onPress={() => setIsDeleting(true)} />
+        <ListRow
+          icon={Trash}
+          isDestructive
+          title={t('settings.deleteAll.action')}
+          onPress={() => setIsDeleting(true)}
+        />
       </ListGroup>
       <DeleteAllDataDialog isOpen={isDeleting} onClose={() => setIsDeleting(false)} />
     </Screen>

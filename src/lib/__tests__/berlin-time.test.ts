@@ -2,13 +2,20 @@ import fc from 'fast-check';
 
 import { fromBerlinTime, getBerlinDate, getBerlinTime, getIsoWeekday, HOUR_MS } from '../berlin-time';
 
-const intlFormat = new Intl.DateTimeFormat('sv-SE', { timeZone: 'Europe/Berlin', dateStyle: 'short', timeStyle: 'medium' });
+const intlFormat = new Intl.DateTimeFormat('sv-SE', {
+  timeZone: 'Europe/Berlin',
+  dateStyle: 'short',
+  timeStyle: 'medium',
+});
 
 it('agrees with Intl from 1996 to 2060', () => {
   const instants = fc.integer({ min: Date.UTC(1996, 0), max: Date.UTC(2060, 0) });
 
   fc.assert(
-    fc.property(instants, (epochMs) => `${getBerlinDate(epochMs)} ${getBerlinTime(epochMs)}` === intlFormat.format(epochMs)),
+    fc.property(
+      instants,
+      (epochMs) => `${getBerlinDate(epochMs)} ${getBerlinTime(epochMs)}` === intlFormat.format(epochMs),
+    ),
     { seed: 1, numRuns: 2000 },
   );
 });

@@ -14,7 +14,12 @@ export function normalizePassword(password: string): string {
 export const backupFormSchema = z
   .object({
     scope: backupScopeSchema,
-    password: z.string().refine((password) => normalizePassword(password).length >= MIN_PASSWORD_LENGTH, t('settings.backup.passwordTooShort', { count: MIN_PASSWORD_LENGTH })),
+    password: z
+      .string()
+      .refine(
+        (password) => normalizePassword(password).length >= MIN_PASSWORD_LENGTH,
+        t('settings.backup.passwordTooShort', { count: MIN_PASSWORD_LENGTH }),
+      ),
     repeatedPassword: z.string(),
   })
   .refine(({ password, repeatedPassword }) => normalizePassword(password) === normalizePassword(repeatedPassword), {

@@ -22,7 +22,11 @@ export const backupRecordSchema = z.discriminatedUnion('type', [
     // SQLite's STRICT tables check the values.
     rows: z.array(z.custom<(string | number | null)[]>(Array.isArray)),
   }),
-  z.object({ type: z.literal('file'), path: z.string().regex(/^[\w-]+(\/[\w-]+)*(\.\w+)?$/), byteCount: z.int().nonnegative() }),
+  z.object({
+    type: z.literal('file'),
+    path: z.string().regex(/^[\w-]+(\/[\w-]+)*(\.\w+)?$/),
+    byteCount: z.int().nonnegative(),
+  }),
   z.object({ type: z.literal('end') }),
 ]);
 

@@ -16,7 +16,11 @@ function buildPlaceholders(count: number): string {
 }
 
 /** Passes all rows of `table` to `handlePage` in pages, each row with its values in the order of `table.columnNames`. */
-export async function readTablePages(reader: SqlReader, table: TableInfo, handlePage: (rows: CellValue[][]) => Promise<void>): Promise<void> {
+export async function readTablePages(
+  reader: SqlReader,
+  table: TableInfo,
+  handlePage: (rows: CellValue[][]) => Promise<void>,
+): Promise<void> {
   const keys = table.keyNames.join(', ');
   const keyAliases = table.keyNames.map((name, index) => `${name} AS key${index}`).join(', ');
   let lastKey: CellValue[] = [];
@@ -42,14 +46,25 @@ export async function countRows(reader: SqlReader, tables: readonly TableInfo[])
 }
 
 /** `tableName` and `columnNames` must have been checked against the schema. */
-export async function insertRows(executor: SqlExecutor, tableName: string, columnNames: readonly string[], rows: readonly CellValue[][]): Promise<void> {
+export async function insertRows(
+  executor: SqlExecutor,
+  tableName: string,
+  columnNames: readonly string[],
+  rows: readonly CellValue[][],
+): Promise<void> {
   const values = Array(rows.length).fill(buildPlaceholders(columnNames.length)).join(', ');
   await executor.runStatement(`INSERT INTO "${tableName}" (${quoteNames(columnNames)}) VALUES ${values}`, rows.flat());
 }
 
 /** Empties `tables` and runs `fillTables` with triggers off and foreign keys checked at the commit. */
-export async function replaceTables(transaction: SqlExecutor, tables: readonly TableInfo[], fillTables: () => Promise<void>): Promise<void> {
-  const triggers = await transaction.runQuery<{ name: string; sql: string }>("SELECT name, sql FROM sqlite_schema WHERE type = 'trigger'");
+export async function replaceTables(
+  transaction: SqlExecutor,
+  tables: readonly TableInfo[],
+  fillTables: () => Promise<void>,
+): Promise<void> {
+  const triggers = await transaction.runQuery<{ name: string; sql: string }>(
+    "SELECT name, sql FROM sqlite_schema WHERE type = 'trigger'",
+  );
   await transaction.runStatement('PRAGMA defer_foreign_keys = ON');
   for (const { name } of triggers) {
     await transaction.runStatement(`DROP TRIGGER "${name}"`);

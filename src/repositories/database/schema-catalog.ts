@@ -24,7 +24,9 @@ export async function listTables(reader: SqlReader): Promise<TableInfo[]> {
 
   return [...new Set(rows.map((row) => row.tableName))].map((name) => {
     const columns = rows.filter((row) => row.tableName === name);
-    const keyColumns = columns.filter((column) => column.primaryKeyIndex > 0).sort((first, second) => first.primaryKeyIndex - second.primaryKeyIndex);
+    const keyColumns = columns
+      .filter((column) => column.primaryKeyIndex > 0)
+      .sort((first, second) => first.primaryKeyIndex - second.primaryKeyIndex);
     return {
       name,
       columnNames: columns.map((column) => column.columnName),
@@ -36,7 +38,9 @@ export async function listTables(reader: SqlReader): Promise<TableInfo[]> {
 /** Returns the files that rows of `tables` refer to. By convention, their columns' names end in `_path`. */
 export async function listReferencedPaths(reader: SqlReader, tables: readonly TableInfo[]): Promise<string[]> {
   const selects = tables.flatMap(({ name, columnNames }) =>
-    columnNames.filter((column) => column.endsWith('_path')).map((column) => `SELECT "${column}" AS path FROM "${name}" WHERE path IS NOT NULL`),
+    columnNames
+      .filter((column) => column.endsWith('_path'))
+      .map((column) => `SELECT "${column}" AS path FROM "${name}" WHERE path IS NOT NULL`),
   );
   const rows = selects.length > 0 ? await reader.runQuery<{ path: string }>(selects.join(' UNION ')) : [];
   return rows.map((row) => row.path);

@@ -40,7 +40,11 @@ function hasBytesAt(header: Uint8Array, offset: number, expectedBytes: Uint8Arra
   return expectedBytes.every((byte, index) => header[offset + index] === byte);
 }
 
-export async function createHeader(cryptography: Cryptography, password: string, salt: Uint8Array): Promise<{ header: Uint8Array; cipher: FrameCipher }> {
+export async function createHeader(
+  cryptography: Cryptography,
+  password: string,
+  salt: Uint8Array,
+): Promise<{ header: Uint8Array; cipher: FrameCipher }> {
   const cipher = await createFrameCipher(cryptography, password, salt);
   const fields = concatBytes(MAGIC, Uint8Array.of(FORMAT_VERSION), salt, await cipher.encryptFrame(MAGIC));
   return { header: concatBytes(fields, computeChecksum(fields)), cipher };
@@ -62,7 +66,11 @@ export function checkHeader(header: Uint8Array): void {
   }
 }
 
-export async function openHeader(cryptography: Cryptography, header: Uint8Array, password: string): Promise<FrameCipher> {
+export async function openHeader(
+  cryptography: Cryptography,
+  header: Uint8Array,
+  password: string,
+): Promise<FrameCipher> {
   checkHeader(header);
   const cipher = await createFrameCipher(cryptography, password, header.slice(SALT_OFFSET, PASSWORD_CHECK_OFFSET));
   if ((await cipher.decryptFrame(header.slice(PASSWORD_CHECK_OFFSET, CHECKSUM_OFFSET))) === null) {

@@ -23,7 +23,11 @@ export interface BackupReader {
   getProgress(): number;
 }
 
-export async function createBackupWriter({ cryptography, fileStore, random }: SharedDependencies, path: string, password: string): Promise<BackupWriter> {
+export async function createBackupWriter(
+  { cryptography, fileStore, random }: SharedDependencies,
+  path: string,
+  password: string,
+): Promise<BackupWriter> {
   const { header, cipher } = await createHeader(cryptography, password, random.createBytes(SALT_BYTE_COUNT));
   await fileStore.writeBytes(path, header);
 
@@ -45,7 +49,11 @@ export function readBackupHeader(fileStore: FileStore, path: string): Promise<Ui
   return fileStore.readBytes(path, { offset: 0, length: HEADER_BYTE_COUNT });
 }
 
-export async function createBackupReader({ cryptography, fileStore }: SharedDependencies, path: string, password: string): Promise<BackupReader> {
+export async function createBackupReader(
+  { cryptography, fileStore }: SharedDependencies,
+  path: string,
+  password: string,
+): Promise<BackupReader> {
   const cipher = await openHeader(cryptography, await readBackupHeader(fileStore, path), password);
   const byteCount = (await fileStore.getByteCount(path)) ?? 0;
   let offset = HEADER_BYTE_COUNT;

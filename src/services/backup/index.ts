@@ -69,7 +69,10 @@ export function createBackupServices(context: ServiceContext & { operations: Ope
     async unlockPickedBackup(password) {
       const reader = await createBackupReader(context, PICKED_BACKUP_PATH, password);
       const manifest = await readManifest(reader);
-      return { manifest, restore: (onProgress) => restoreBackup(context, reader, manifest, createProgressReporter(onProgress)) };
+      return {
+        manifest,
+        restore: (onProgress) => restoreBackup(context, reader, manifest, createProgressReporter(onProgress)),
+      };
     },
   };
 }

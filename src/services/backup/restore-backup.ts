@@ -24,7 +24,11 @@ export async function readManifest(reader: BackupReader): Promise<BackupManifest
   return record;
 }
 
-async function restoreRows(transaction: SqlExecutor, tables: TableInfo[], record: BackupRecord & { type: 'rows' }): Promise<void> {
+async function restoreRows(
+  transaction: SqlExecutor,
+  tables: TableInfo[],
+  record: BackupRecord & { type: 'rows' },
+): Promise<void> {
   const table = tables.find(({ name }) => name === record.tableName);
   if (!table || record.columnNames.some((name) => !table.columnNames.includes(name))) {
     throw new BackupError('altered', `tableName "${record.tableName}" or one of its columnNames is not in the schema`);
@@ -35,7 +39,7 @@ async function restoreRows(transaction: SqlExecutor, tables: TableInfo[], record
 async function stageFile(reader: BackupReader, fileStore: FileStore, file: StoredFile): Promise<void> {
   const stagedPath = `${STAGING_DIRECTORY}/${file.path}`;
   await fileStore.writeBytes(stagedPath, new Uint8Array());
-  for (let stagedByteCount = 0; stagedByteCount < file.byteCount; ) {
+  for (let stagedByteCount = 0; stagedByteCount < file.byteCount;) {
     const chunk = await reader.readFrame();
     await fileStore.appendBytes(stagedPath, chunk);
     stagedByteCount += chunk.length;
@@ -46,7 +50,12 @@ async function stageFile(reader: BackupReader, fileStore: FileStore, file: Store
  * Replaces the data in the manifest's scope. Rows go into one transaction and files into a staging directory,
  * so nothing changes unless the whole backup is authentic.
  */
-export async function restoreBackup(context: ServiceContext, reader: BackupReader, manifest: BackupManifest, reportProgress: ReportProgress): Promise<void> {
+export async function restoreBackup(
+  context: ServiceContext,
+  reader: BackupReader,
+  manifest: BackupManifest,
+  reportProgress: ReportProgress,
+): Promise<void> {
   const { fileStore } = context;
 
   async function restoreContents(transaction: SqlExecutor, tables: TableInfo[]): Promise<void> {

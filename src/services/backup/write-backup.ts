@@ -23,7 +23,12 @@ export interface BackupRequest {
 
 type AddProgress = (byteCount: number) => Promise<void>;
 
-async function writeFile(writer: BackupWriter, fileStore: FileStore, { path, byteCount }: StoredFile, addProgress: AddProgress): Promise<void> {
+async function writeFile(
+  writer: BackupWriter,
+  fileStore: FileStore,
+  { path, byteCount }: StoredFile,
+  addProgress: AddProgress,
+): Promise<void> {
   await writer.writeRecord({ type: 'file', path, byteCount });
   for (let offset = 0; offset < byteCount; offset += FILE_CHUNK_BYTE_COUNT) {
     const length = Math.min(FILE_CHUNK_BYTE_COUNT, byteCount - offset);
@@ -32,7 +37,12 @@ async function writeFile(writer: BackupWriter, fileStore: FileStore, { path, byt
   }
 }
 
-async function writeContents(writer: BackupWriter, reader: SqlReader, fileStore: FileStore, request: BackupRequest): Promise<void> {
+async function writeContents(
+  writer: BackupWriter,
+  reader: SqlReader,
+  fileStore: FileStore,
+  request: BackupRequest,
+): Promise<void> {
   const tables = (await listTables(reader)).filter(({ name }) => isTableInScope(name, request.scope));
   const referencedPaths = new Set(await listReferencedPaths(reader, tables));
   const files = (await fileStore.listFiles('')).filter(({ path }) => referencedPaths.has(path));

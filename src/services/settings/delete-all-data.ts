@@ -2,7 +2,10 @@ import type { QueuedDatabase } from '@/repositories/database/queued-database';
 import type { BackgroundService, ServiceContext } from '@/services/service-context';
 
 /** Returns the app to the state of a fresh install and restarts it. Works without a readable database. */
-export async function deleteAllData(context: ServiceContext & { database: QueuedDatabase }, startup: BackgroundService): Promise<void> {
+export async function deleteAllData(
+  context: ServiceContext & { database: QueuedDatabase },
+  startup: BackgroundService,
+): Promise<void> {
   startup.stop();
   await context.locationProvider.stopBackgroundUpdates();
   await context.liveDisplay.endDisplay();

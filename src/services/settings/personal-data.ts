@@ -5,7 +5,7 @@ import { TEMPORARY_DIRECTORY } from '@/api/files';
 import { DAY_MS } from '@/lib/berlin-time';
 import { deleteDocuments, findOperationIdsWithPersonalData } from '@/repositories/settings/personal-data';
 import type { OperationServices } from '@/services/operations';
-import { getOperationDirectory } from "@/services/operations/operation-files";
+import { getOperationDirectory } from '@/services/operations/operation-files';
 import type { ServiceContext } from '@/services/service-context';
 import { createPersistedStore } from '@/stores/create-persisted-store';
 
@@ -26,9 +26,14 @@ export interface PersonalDataService {
   postponeReminder(): void;
 }
 
-export function createPersonalDataService(context: ServiceContext & { operations: OperationServices }): PersonalDataService {
+export function createPersonalDataService(
+  context: ServiceContext & { operations: OperationServices },
+): PersonalDataService {
   const { clock, database, fileStore, operations } = context;
-  const preferences = createPersistedStore(context.settingsStorage, 'retention-preferences', { retentionMonths: 0, postponedUntilMs: 0 });
+  const preferences = createPersistedStore(context.settingsStorage, 'retention-preferences', {
+    retentionMonths: 0,
+    postponedUntilMs: 0,
+  });
 
   return {
     preferences,

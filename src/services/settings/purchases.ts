@@ -45,7 +45,9 @@ export function createPurchaseService({ billing, settingsStorage }: ServiceConte
     },
     // No timeout: the store's own dialog waits for the user.
     purchaseSupporterProduct: () =>
-      billing.purchaseProduct(SUPPORTER_PRODUCT_ID).catch((cause: unknown) => Promise.reject(createUnreachableError(cause))),
+      billing
+        .purchaseProduct(SUPPORTER_PRODUCT_ID)
+        .catch((cause: unknown) => Promise.reject(createUnreachableError(cause))),
     async restorePurchases() {
       const purchases = await askStore(() => billing.restorePurchases());
       return purchases.some((purchase) => isSupporterProduct(purchase) && purchase.active);

@@ -3,7 +3,10 @@ import { listReferencedPaths, listTables } from '@/repositories/database/schema-
 import type { ServiceContext } from '@/services/service-context';
 
 /** Deletes those of `files` that no row refers to. A failed save or process death between file and row leaves them. */
-export async function deleteOrphanFiles({ database, fileStore }: ServiceContext, files: readonly StoredFile[]): Promise<void> {
+export async function deleteOrphanFiles(
+  { database, fileStore }: ServiceContext,
+  files: readonly StoredFile[],
+): Promise<void> {
   const referencedPaths = new Set(await listReferencedPaths(database, await listTables(database)));
   const orphans = files.filter(({ path }) => !referencedPaths.has(path) && !path.startsWith(`${REGION_DIRECTORY}/`));
   for (const { path } of orphans) {

@@ -124,7 +124,11 @@ it('shows the recovery screen when the key is missing', async () => {
 it('keeps the other tabs working when a screen throws', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
   const app = await startTestApp();
-  Object.defineProperty(app.services.settings, 'listPermissions', { get: () => { throw new Error('render failure'); } });
+  Object.defineProperty(app.services.settings, 'listPermissions', {
+    get: () => {
+      throw new Error('render failure');
+    },
+  });
   renderApp(app, '/more');
   await screen.findByText('Das hat nicht geklappt');
 

@@ -17,7 +17,9 @@ it('undoes a migration that fails halfway', async () => {
 
   await migrateDatabase(connection, [FIRST_MIGRATION, 'DELETE FROM samples; INVALID']).catch(() => undefined);
 
-  expect(await connection.runQuery('SELECT name, user_version FROM samples, pragma_user_version')).toEqual([{ name: 'kept', user_version: 1 }]);
+  expect(await connection.runQuery('SELECT name, user_version FROM samples, pragma_user_version')).toEqual([
+    { name: 'kept', user_version: 1 },
+  ]);
 });
 
 it('has no BLOB column, which a backup could not carry', async () => {

@@ -37,7 +37,13 @@ async function readStoredData(app) {
 /** Writes an authentic backup with the given records. */
 async function writeRecords(app, { schemaVersion = 1, records = [] }) {
   const writer = await createBackupWriter(app.fakes, 'temporary/custom', PASSWORD);
-  await writer.writeRecord({ type: 'manifest', scope: 'everything', schemaVersion, createdAt: '2027-01-10T09:00:00Z', settings: {} });
+  await writer.writeRecord({
+    type: 'manifest',
+    scope: 'everything',
+    schemaVersion,
+    createdAt: '2027-01-10T09:00:00Z',
+    settings: {},
+  });
   for (const record of [...records, { type: 'end' }]) await writer.writeRecord(record);
   return app.fakes.fileStore.readBytes('temporary/custom');
 }
@@ -77,7 +83,9 @@ describe('round trip', () => {
 
     await restoreBackup(newPhone, await createBackup(oldPhone));
 
-    expect((await restartTestApp(newPhone)).services.operations.preferences.getState().isSpeedLoggingEnabled).toBe(false);
+    expect((await restartTestApp(newPhone)).services.operations.preferences.getState().isSpeedLoggingEnabled).toBe(
+      false,
+    );
   });
 
   it('restores the calendar alone and keeps the operations', async () => {
@@ -110,7 +118,9 @@ describe('creation', () => {
     const app = await startTestApp();
     await app.services.operations.startOperation({ address: DEMO_ADDRESSES.hauptstrasse12 });
 
-    await expect(createBackup(app)).rejects.toMatchObject({ userMessage: expect.stringContaining('laufenden Einsatzes') });
+    await expect(createBackup(app)).rejects.toMatchObject({
+      userMessage: expect.stringContaining('laufenden Einsatzes'),
+    });
   });
 
   it('names full storage', async () => {
@@ -142,7 +152,8 @@ describe('refusal', () => {
   }
 
   const flipBit = (offset) => backup.map((byte, index) => (index === offset ? byte ^ 1 : byte));
-  const sampleOffsets = () => fc.sample(fc.noBias(fc.integer({ min: HEADER_BYTE_COUNT, max: backup.length - 1 })), { seed: 9, numRuns: 12 });
+  const sampleOffsets = () =>
+    fc.sample(fc.noBias(fc.integer({ min: HEADER_BYTE_COUNT, max: backup.length - 1 })), { seed: 9, numRuns: 12 });
 
   it('names a wrong password', async () => {
     expect(await findProblem(backup, 'Grüße vom Alsterufer')).toBe('wrongPassword');

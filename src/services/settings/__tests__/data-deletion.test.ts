@@ -97,7 +97,12 @@ describe('all data', () => {
 
     await app.services.deleteAllData();
 
-    expect([await fileStore.listFiles(''), fileStore.listCacheUris(), settingsStorage.getKeys(), await keyStore.getKey()]).toEqual([[], [], [], null]);
+    expect([
+      await fileStore.listFiles(''),
+      fileStore.listCacheUris(),
+      settingsStorage.getKeys(),
+      await keyStore.getKey(),
+    ]).toEqual([[], [], [], null]);
   });
 
   it('works without the database key', async () => {

@@ -23,7 +23,11 @@ async function startFaultyApp(failingIndex) {
       ...databaseFile,
       async open(key) {
         const connection = await databaseFile.open(key);
-        return { ...connection, runStatement: countWrite(connection.runStatement), runScript: countWrite(connection.runScript) };
+        return {
+          ...connection,
+          runStatement: countWrite(connection.runStatement),
+          runScript: countWrite(connection.runScript),
+        };
       },
     },
   });
@@ -69,7 +73,11 @@ it('reports each failed write, and stores everything once when the user retries'
 
     const failureCount = await runFlow(app, { isRetrying: true });
 
-    expect({ writeIndex, failureCount, rowCounts: await countRowsByTable(app) }).toEqual({ writeIndex, failureCount: 1, rowCounts: expectedRowCounts });
+    expect({ writeIndex, failureCount, rowCounts: await countRowsByTable(app) }).toEqual({
+      writeIndex,
+      failureCount: 1,
+      rowCounts: expectedRowCounts,
+    });
   }
 });
 

@@ -51,7 +51,10 @@ async function findFaults(databasePath, acknowledgedRows) {
 
 async function killRepeatedly(databaseIndex) {
   const databasePath = path.join(directory, `${databaseIndex}.db`);
-  const fatalCallIndexes = fc.sample(fc.noBias(fc.nat(80)), { seed: databaseIndex, numRuns: KILL_COUNT / DATABASE_COUNT });
+  const fatalCallIndexes = fc.sample(fc.noBias(fc.nat(80)), {
+    seed: databaseIndex,
+    numRuns: KILL_COUNT / DATABASE_COUNT,
+  });
   const acknowledgedRows = [];
   const faults = [];
   for (const fatalCallIndex of fatalCallIndexes) {
