@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Path, Rect } from 'react-native-svg';
+import { Rect } from 'react-native-svg';
 
 import { ARROW_TURN_RIGHT, ARROW_UP } from '../pictograms/symbols';
 import { SIGN_COLORS } from '../sign-colors';
