@@ -1,26 +1,39 @@
-import type { BackgroundService, ServiceContext } from '@/services/service-context';
-import type { RegionServices } from '@/services/regions';
-import type { AddressServices } from '@/services/addresses';
-import type { TemplateServices } from '@/services/templates';
-import type { MapServices } from '@/services/maps';
-import type { OperationServices } from '@/services/operations';
-import type { NavigationServices } from '@/services/navigation';
-import type { ArchiveServices } from '@/services/archive';
 import type { DocumentServices } from '@/services/documents';
+import type { NavigationServices } from '@/services/navigation';
+import type { OperationServices } from '@/services/operations';
+import type { BackgroundService, ServiceContext } from '@/services/service-context';
 
-export type ShiftServices = BackgroundService;
+import { type CalendarExports, createCalendarExports } from './calendar-exports';
+import { type CalendarQueries, createCalendarQueries } from './calendar-queries';
+import { createRunningShiftDisplay } from './running-shift-display';
+import { createSettingsCommands, type SettingsCommands } from './settings-commands';
+import { createShiftCommands, type ShiftCommands } from './shift-commands';
+import { loadShiftOperations, type ShiftOperations } from './shift-operations';
+import { createShiftTypeCommands, type ShiftTypeCommands } from './shift-type-commands';
+
+export interface ShiftServices
+  extends BackgroundService, CalendarQueries, ShiftCommands, ShiftTypeCommands, SettingsCommands, CalendarExports {
+  getShiftOperations(shiftId: string): Promise<ShiftOperations>;
+}
 
 export function createShiftServices(
   context: ServiceContext & {
-    regions: RegionServices;
-    addresses: AddressServices;
-    templates: TemplateServices;
-    maps: MapServices;
     operations: OperationServices;
     navigation: NavigationServices;
-    archive: ArchiveServices;
     documents: DocumentServices;
   },
 ): ShiftServices {
-  return { async start() {}, stop() {} };
+  const queries = createCalendarQueries(context);
+  const { refreshDisplay } = createRunningShiftDisplay(context);
+
+  return {
+    ...queries,
+    ...createShiftCommands(context, refreshDisplay),
+    ...createShiftTypeCommands(context),
+    ...createSettingsCommands(context),
+    ...createCalendarExports(context, queries),
+    getShiftOperations: (shiftId) => loadShiftOperations(context, shiftId),
+    start: refreshDisplay,
+    stop() {},
+  };
 }
