@@ -1,12 +1,7 @@
-import { Screen } from '@/components/common/screen';
-import { t } from '@/lib/i18n';
+import { ShiftCalendarScreen } from '@/components/shifts/calendar/shift-calendar-screen';
 
 export { ErrorBoundary } from '@/components/common/route-error-boundary';
 
 export default function ShiftCalendarRoute() {
-  return (
-    <Screen isTabRoot title={t('common.tabs.shifts')}>
-      {null}
-    </Screen>
-  );
+  return <ShiftCalendarScreen />;
 }

@@ -43,7 +43,9 @@ function listLibraryHolidays(year: number, region: Parameters<typeof getHolidays
 function listHolidays(year: number, { state, localHolidays }: HolidayRegionVersion): [IsoDate, HolidayId][] {
   const statewide = listLibraryHolidays(year, state).filter(([, id]) => !LOCAL_HOLIDAYS[state]?.includes(id));
   // The library's region AUGSBURG observes every local holiday.
-  const local = localHolidays.flatMap((localId) => listLibraryHolidays(year, 'AUGSBURG').filter(([, id]) => id === localId));
+  const local = localHolidays.flatMap((localId) =>
+    listLibraryHolidays(year, 'AUGSBURG').filter(([, id]) => id === localId),
+  );
   return [...statewide, ...local, ...(state === 'BE' ? BERLIN_ONE_OFF_HOLIDAYS : [])];
 }
 

@@ -1,0 +1,39 @@
+import { readFileSync } from 'node:fs';
+
+import type { Page } from '@playwright/test';
+
+import { expect, pickDateTime, pressButton } from './app';
+
+/** Finds a day of the month grid by its date, "12.01.2027". Its name describes the day. */
+export function findDay(page: Page, date: string) {
+  return page.getByRole('button', { name: `${date}:` });
+}
+
+/** Finds a line of a calculation by its title, subtitle and value, separated by commas. */
+export function findFigure(page: Page, name: string) {
+  return page.getByRole('group', { name, exact: true });
+}
+
+export async function chooseState(page: Page, state: string) {
+  await page.getByRole('button', { name: 'Bundesland: ' }).click();
+  await page.getByRole('radio', { name: state, exact: true }).click();
+}
+
+/** From the empty calendar, follows the guided steps, with a night shift from 20:00 to 06:00. */
+export async function createPattern(page: Page, cycleStart: string, dayNames: string[]) {
+  await pressButton(page, 'Rhythmus anlegen');
+  await pickDateTime(page, 'Beginn Nachtdienst', '20:00');
+  await pressButton(page, 'Weiter');
+  await pickDateTime(page, 'Erster Tag des Rhythmus', cycleStart);
+  for (const name of dayNames) {
+    await pressButton(page, name);
+  }
+  await pressButton(page, 'Rhythmus speichern');
+  await expect(page.getByRole('button', { name: 'Schnelleingabe' })).toBeVisible();
+}
+
+/** Runs `startExport` and reads the text file that reaches the share sheet, which in the preview is a download. */
+export async function captureTextFile(page: Page, startExport: () => Promise<unknown>) {
+  const [download] = await Promise.all([page.waitForEvent('download'), startExport()]);
+  return readFileSync(await download.path(), 'utf8');
+}

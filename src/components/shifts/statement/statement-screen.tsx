@@ -1,0 +1,118 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Banner } from '@/components/common/banner';
+import { EmptyState } from '@/components/common/empty-state';
+import { QueryState } from '@/components/common/query-state';
+import { Screen } from '@/components/common/screen';
+import { Button } from '@/components/ui/button';
+import { ListGroup, ListRow } from '@/components/ui/list';
+import { Section } from '@/components/ui/section';
+import { useCalendarMonth } from '@/hooks/shifts/use-shift-queries';
+import { useToday } from '@/hooks/shifts/use-today';
+import { useServices } from '@/hooks/use-app';
+import { useCommand } from '@/hooks/use-command';
+import { formatCents, formatDateWithWeekday, joinDetails } from '@/lib/format';
+import { sumAmountCents } from '@/models/shifts/allowances/lines';
+import { addMonths, getMonth, type IsoMonth } from '@/models/shifts/date-range';
+import { describeShift, formatHoursWithUnit, formatMonth, formatOvertime } from '@/models/shifts/labels';
+import { isSplitRow, type MonthSummary, type StatementRow } from '@/models/shifts/summary';
+
+import { openShiftDetail } from '../open-shift-detail';
+import { PeriodStepper } from '../parts/period-stepper';
+import { TotalsSections } from './totals-sections';
+
+function ShiftRow({ row, hasRates }: { row: StatementRow; hasRates: boolean }) {
+  const { t } = useTranslation();
+  const { shift, workedMinutes, overtimeMinutes, allowanceLines } = row;
+  const hours = joinDetails(
+    workedMinutes > 0 && formatHoursWithUnit(workedMinutes),
+    isSplitRow(row) && t('shifts.statement.partial'),
+    overtimeMinutes > 0 && `${t('shifts.totals.overtime')} ${formatOvertime(overtimeMinutes)}`,
+  );
+  return (
+    <ListRow
+      title={formatDateWithWeekday(shift.date)}
+      subtitle={[describeShift(shift), hours].filter(Boolean).join('\n')}
+      value={hasRates && workedMinutes > 0 ? formatCents(sumAmountCents(allowanceLines)) : undefined}
+      onPress={() => openShiftDetail(shift.id)}
+    />
+  );
+}
+
+function Statement({ summary: { rows, totals, isBelowFederalThreshold } }: { summary: MonthSummary }) {
+  const { t } = useTranslation();
+  if (rows.length === 0) {
+    return (
+      <EmptyState
+        icon={CalendarX}
+        title={t('shifts.statement.emptyTitle')}
+        message={t('shifts.statement.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <>
+      {isBelowFederalThreshold ? <Banner message={t('shifts.totals.belowThreshold')} /> : null}
+      <TotalsSections totals={totals} />
+      <Section title={t('shifts.totals.shifts')} footnote={t('shifts.statement.plannedTimesNote')}>
+        <ListGroup>
+          {rows.map((row) => (
+            <ShiftRow key={row.shift.id} row={row} hasRates={totals.allowanceCents !== null} />
+          ))}
+        </ListGroup>
+      </Section>
+    </>
+  );
+}
+
+interface StatementScreenProps {
+  initialMonth?: IsoMonth;
+}
+
+export function StatementScreen({ initialMonth }: StatementScreenProps) {
+  const { t } = useTranslation();
+  const { shifts } = useServices();
+  const today = useToday();
+  const [month, setMonth] = useState(initialMonth ?? getMonth(today));
+  const query = useCalendarMonth(month);
+  const exportPdf = useCommand(shifts.exportStatementPdf);
+  const exportCsv = useCommand(shifts.exportStatementCsv);
+
+  const exportButtons = (
+    <View className="flex-row gap-2">
+      <Button
+        size="large"
+        className="flex-1 px-2"
+        icon={FileText}
+        label={t('shifts.statement.exportPdf')}
+        isLoading={exportPdf.isPending}
+        onPress={() => exportPdf.run(month)}
+      />
+      <Button
+        size="large"
+        variant="secondary"
+        icon={FileSpreadsheet}
+        label={t('shifts.statement.exportCsv')}
+        accessibilityLabel={t('shifts.statement.exportCsvLabel')}
+        isLoading={exportCsv.isPending}
+        onPress={() => exportCsv.run(month)}
+      />
+    </View>
+  );
+
+  return (
+    <Screen title={t('shifts.statement.title')} footer={query.data?.rows.length ? exportButtons : null}>
+      <PeriodStepper
+        unit="month"
+        title={formatMonth(month)}
+        onStep={(stepCount) => setMonth(addMonths(month, stepCount))}
+      />
+      <QueryState query={query}>{(summary) => <Statement summary={summary} />}</QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDependencies, useServices } from '@/hooks/use-app';
+import { useCommand } from '@/hooks/use-command';
+import { startShift } from '@/models/shifts/shift-times';
+
+import { useEditShift } from './use-edit-shift';
+
+export function useStartShift(): (shiftId: string) => void {
+  const { t } = useTranslation();
+  const { clock } = useDependencies();
+  const editShift = useEditShift();
+  const { operations } = useServices();
+  const requestAccess = useCommand(operations.position.requestAccess);
+
+  return (shiftId) => {
+    editShift({
+      shiftId,
+      editKey: 'start',
+      edit: (shift) => startShift(shift, clock.getNow()),
+      undoMessage: t('shifts.actions.started'),
+    });
+    // The lock screen shows the current address during a shift.
+    requestAccess.run();
+  };
+}
