@@ -1,6 +1,9 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { AppMap } from '@/components/maps/app-map';
+import { formatTime } from '@/lib/format';
+import { statusColors } from '@/lib/theme/colors';
 import type { OperationLog } from '@/models/archive/operation-log';
 import { type Coordinates, getEnclosingBounds } from '@/models/maps/coordinates';
 import type { MapPosition } from '@/models/maps/overlays';
@@ -16,8 +19,20 @@ interface OperationMapProps {
 
 /** Fits the scene, the drawings and the track. */
 export function OperationMap({ log, trackSegments, ...mapProps }: OperationMapProps) {
-  const { operation, shapes, secondaryLocations } = log;
-  const pins = useMemo(() => secondaryLocations.map(({ address }) => address), [secondaryLocations]);
+  const { t } = useTranslation();
+  const { operation, shapes, secondaryLocations, search } = log;
+  const pins = useMemo(
+    () => [
+      ...secondaryLocations.map(({ address }) => address),
+      ...search.sightings.map(({ lat, lng, seenAt }) => ({
+        lat,
+        lng,
+        label: t('navigation.sightings.pin', { time: formatTime(seenAt) }),
+        color: statusColors.searchArea,
+      })),
+    ],
+    [secondaryLocations, search.sightings, t],
+  );
   const camera = useMemo(() => {
     const points = [operation.address, ...pins, ...shapes.flatMap((shape) => shape.points), ...trackSegments.flat()];
     return { bounds: getEnclosingBounds(points), maxZoom: MAX_ZOOM };

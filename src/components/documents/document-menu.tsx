@@ -5,27 +5,32 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/common/dialog';
 import { navigateBack } from '@/components/common/navigate-back';
+import { useServices } from '@/hooks/use-app';
 import { useCommand } from '@/hooks/use-command';
 
 import { type MenuItem, OverflowMenu } from './overflow-menu';
 
 interface DocumentMenuProps {
   kind: 'statement' | 'photoFolder';
-  hasPdf: boolean;
-  shareLastPdf(): Promise<void>;
+  pdfPath: string | null;
   deleteDocument(): Promise<void>;
   leadingItems?: MenuItem[];
 }
 
-export function DocumentMenu({ kind, hasPdf, shareLastPdf, deleteDocument, leadingItems = [] }: DocumentMenuProps) {
+export function DocumentMenu({ kind, pdfPath, deleteDocument, leadingItems = [] }: DocumentMenuProps) {
   const { t } = useTranslation();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const shareCommand = useCommand(shareLastPdf);
+  const shareCommand = useCommand(useServices().documents.sharePdf);
   const deleteCommand = useCommand(deleteDocument, { onSuccess: navigateBack });
 
   const items: MenuItem[] = [
     ...leadingItems,
-    { title: t('documents.pdf.shareLast'), icon: Share, isHidden: !hasPdf, onPress: shareCommand.run },
+    {
+      title: t('documents.pdf.shareLast'),
+      icon: Share,
+      isHidden: pdfPath === null,
+      onPress: () => pdfPath && shareCommand.run(pdfPath),
+    },
     {
       title: t(`documents.${kind}.delete`),
       icon: Trash2,

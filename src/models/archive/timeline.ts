@@ -84,10 +84,12 @@ function createGapEvent({ startedAt, endedAt }: TrackGap): TimelineEvent {
   };
 }
 
-function listRecordEvents(record: OperationRecord): TimelineEvent[] {
+/** Events with equal times keep this order. */
+function listEvents(record: OperationRecord, searchEvents: TimelineEvent[]): TimelineEvent[] {
   const { operation } = record;
   return [
     { at: operation.startedAt, kind: 'start', title: t('archive.timeline.start'), text: '' },
+    ...searchEvents,
     ...record.vehicles.flatMap(listVehicleEvents),
     ...record.subjects.flatMap(listDescriptionEvents),
     ...record.shapes.map(({ createdAt, kind, label }): TimelineEvent => ({
@@ -121,9 +123,7 @@ function listRecordEvents(record: OperationRecord): TimelineEvent[] {
 
 /** Returns everything logged for an operation, oldest first. */
 export function buildTimeline(record: OperationRecord, searchEvents: TimelineEvent[]): TimelineEntry[] {
-  const events = [...listRecordEvents(record), ...searchEvents].sort(
-    (first, second) => Date.parse(first.at) - Date.parse(second.at),
-  );
+  const events = listEvents(record, searchEvents).sort((first, second) => Date.parse(first.at) - Date.parse(second.at));
   const dates = events.map(({ at }) => getBerlinDate(at));
   const offsets = events.map(({ at }) => getBerlinOffsetMs(at));
   const spansSeveralDays = dates[0] !== dates.at(-1);

@@ -1,9 +1,12 @@
+import { formatTime } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { statusColors } from '@/lib/theme/colors';
 import type { OperationLog } from '@/models/archive/operation-log';
 import type { Report } from '@/models/archive/report';
 import type { BaseFeature } from '@/models/maps/base-tile';
+import type { Coordinates } from '@/models/maps/coordinates';
 import { type MapShape, type MapShapeKind, SHAPE_GEOMETRIES } from '@/models/maps/map-shape';
+import { getSectorName, type Sector } from '@/models/navigation/search-area/search';
 
 import type { PdfBlock, SketchFeature } from './pdf/blocks';
 
@@ -29,14 +32,38 @@ function toSketchFeature({ kind, label, points, color }: MapShape): SketchFeatur
   };
 }
 
-/** Returns the scene and the drawings, or nothing for an operation without drawings. */
-export function listSketchFeatures({ operation: { address }, shapes }: OperationLog): SketchFeature[] {
-  if (shapes.length === 0) return [];
-  const label = formatLabel(t('archive.fields.location'), address.label);
+function createPointFeature(point: Coordinates, color: string, label: string): SketchFeature {
+  return { geometry: 'point', points: [point], color, label };
+}
+
+/** Draws the outer ring of each part, and numbers the sector once, inside it. */
+function listSectorFeatures(sector: Sector): SketchFeature[] {
+  const color = statusColors.enRoute;
   return [
-    { geometry: 'point', points: [address], color: statusColors.incident, label },
-    ...shapes.map(toSketchFeature),
+    ...sector.polygons.map(([points]): SketchFeature => ({ geometry: 'area', points, color, isDashed: true })),
+    createPointFeature(sector.labelPosition, color, formatLabel(t('archive.report.sector'), getSectorName(sector))),
   ];
+}
+
+/** Returns the scene with everything placed on its map, or nothing if only the scene is known. */
+export function listSketchFeatures({ operation, shapes, secondaryLocations, search }: OperationLog): SketchFeature[] {
+  const features = [
+    ...shapes.map(toSketchFeature),
+    ...secondaryLocations.map(({ address }) =>
+      createPointFeature(address, statusColors.closed, formatLabel(t('archive.timeline.location'), address.label)),
+    ),
+    ...search.sightings.map((sighting) =>
+      createPointFeature(
+        sighting,
+        statusColors.searchArea,
+        formatLabel(t('navigation.sightings.pin', { time: formatTime(sighting.seenAt) }), sighting.label),
+      ),
+    ),
+    ...search.sectors.filter(({ replacedAt }) => replacedAt === null).flatMap(listSectorFeatures),
+  ];
+  if (features.length === 0) return [];
+  const sceneLabel = formatLabel(t('archive.fields.location'), operation.address.label);
+  return [createPointFeature(operation.address, statusColors.incident, sceneLabel), ...features];
 }
 
 function buildSketchBlocks(features: SketchFeature[], baseMap: BaseFeature[]): PdfBlock[] {

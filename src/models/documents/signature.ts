@@ -45,6 +45,15 @@ export function getScaleToFit(strokes: readonly SignatureStroke[], padWidth: num
   return Math.min(1, padWidth / Math.max(1, right), padHeight / Math.max(1, bottom));
 }
 
+/** Cuts each corner (Chaikin), because touch events are too sparse for fast handwriting. Keeps both ends. */
+export function smoothStroke(stroke: SignatureStroke): SignatureStroke {
+  const blend = (near: Point, far: Point) => ({ x: 0.75 * near.x + 0.25 * far.x, y: 0.75 * near.y + 0.25 * far.y });
+  const innerPoints = stroke
+    .slice(1)
+    .flatMap((point, index) => [blend(stroke[index], point), blend(point, stroke[index])]);
+  return [stroke[0], ...innerPoints, stroke[stroke.length - 1]];
+}
+
 /** Scales `strokes` uniformly into the bottom left of the image. */
 function fitStrokes(strokes: readonly SignatureStroke[]): SignatureStroke[] {
   const { left, top, right, bottom } = getStrokeBounds(strokes);
@@ -84,7 +93,7 @@ function drawSegment(pixels: Uint8Array, from: Point, to: Point): void {
 export function renderSignaturePng(strokes: readonly SignatureStroke[]): Uint8Array {
   if (!hasSignatureInk(strokes)) throw new Error(`strokes must be at least ${MIN_INK_LENGTH} units long in total`);
   const pixels = new Uint8Array(SIGNATURE_WIDTH_PX * SIGNATURE_HEIGHT_PX).fill(255);
-  for (const stroke of fitStrokes(strokes)) {
+  for (const stroke of fitStrokes(strokes.map(smoothStroke))) {
     stroke.forEach((point, index) => drawSegment(pixels, stroke[index - 1] ?? point, point));
   }
   return encodeGrayscalePng(pixels, SIGNATURE_WIDTH_PX, SIGNATURE_HEIGHT_PX);

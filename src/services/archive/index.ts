@@ -1,5 +1,6 @@
 import type { ArchiveFilter } from '@/models/archive/archive-filter';
 import type { OperationLog } from '@/models/archive/operation-log';
+import { listSearchEvents } from '@/models/archive/search-events';
 import { buildTimeline } from '@/models/archive/timeline';
 import type { Coordinates } from '@/models/maps/coordinates';
 import type { Operation } from '@/models/operations/operation';
@@ -11,6 +12,7 @@ import {
   selectScenes,
 } from '@/repositories/archive/archive-queries';
 import { updateSearchIndex } from '@/repositories/archive/search-index';
+import type { NavigationServices } from '@/services/navigation';
 import type { OperationServices } from '@/services/operations';
 import type { ServiceContext } from '@/services/service-context';
 
@@ -35,7 +37,9 @@ export interface ArchiveServices {
   getOperationLog(operationId: string): Promise<OperationLog | null>;
 }
 
-export function createArchiveServices(context: ServiceContext & { operations: OperationServices }): ArchiveServices {
+export function createArchiveServices(
+  context: ServiceContext & { operations: OperationServices; navigation: NavigationServices },
+): ArchiveServices {
   const { database } = context;
 
   async function prepareSearch({ text }: ArchiveFilter): Promise<void> {
@@ -60,7 +64,9 @@ export function createArchiveServices(context: ServiceContext & { operations: Op
 
     async getOperationLog(operationId) {
       const record = await context.operations.getOperationRecord(operationId);
-      return record && { ...record, timeline: buildTimeline(record, []) };
+      if (!record) return null;
+      const search = await context.navigation.getSearchLog(operationId);
+      return { ...record, search, timeline: buildTimeline(record, listSearchEvents(search)) };
     },
   };
 }

@@ -1,5 +1,6 @@
 import type { Operation } from '@/models/operations/operation';
 import { findOperationState } from '@/repositories/operations/operations';
+import { getOperationDirectory } from '@/services/operations/operation-files';
 import type { ServiceContext } from '@/services/service-context';
 
 /** Identifies a statement or a photo folder. */
@@ -9,7 +10,7 @@ export interface DocumentRef {
 }
 
 export function getDocumentDirectory({ id, operationId }: DocumentRef): string {
-  return `operations/${operationId}/documents/${id}`;
+  return `${getOperationDirectory(operationId)}/documents/${id}`;
 }
 
 export async function findOperation({ database }: ServiceContext, operationId: string): Promise<Operation | null> {

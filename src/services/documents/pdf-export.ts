@@ -12,11 +12,9 @@ import { renderHtml } from '@/models/documents/pdf/html-rendering';
 import { formatSenderLines, type Profile } from '@/models/documents/profile';
 import { selectProfile } from '@/repositories/documents/profile-repository';
 import type { ServiceContext } from '@/services/service-context';
-import { shareStoredFile } from '@/services/share-file';
 
 /** A web view that the system kills for its memory use never settles its promise. */
 const PRINT_TIMEOUT_MS = 90_000;
-const PDF_MIME_TYPE = 'application/pdf';
 
 export interface PdfRequest {
   title: string;
@@ -28,8 +26,10 @@ export interface PdfRequest {
   references?: { fileRef: string; caseNumber: string };
   /** Replaces the current profile in the header. */
   officer?: Profile;
-  /** Keeps a copy at `path`, then calls `onStored` before the share sheet opens. */
-  copy?: { path: string; onStored(): Promise<void> };
+  /** Where the PDF is kept, so that deleting its operation deletes it too. Defaults to the temporary directory. */
+  outputDirectory?: string;
+  /** Called with the finished file's path, before the share sheet opens. */
+  onStored?(path: string): Promise<void>;
 }
 
 function buildReferences({ references }: PdfRequest): PdfDocument['references'] {
@@ -68,27 +68,24 @@ async function printRequest(context: ServiceContext, request: PdfRequest, path: 
 
   await fileStore.importFile(await applyTimeout(pdfPrinter.printHtml(html), PRINT_TIMEOUT_MS), path);
   if (!(await fileStore.getByteCount(path))) throw new Error(`The printer wrote an empty file to path "${path}"`);
-  if (request.copy) {
-    await fileStore.copyFile(path, request.copy.path);
-    await request.copy.onStored();
-  }
 }
 
 /** Prints `request` in the shared A4 layout and opens the share sheet. A failure leaves no partial file. */
 export async function exportPdf(context: ServiceContext, request: PdfRequest): Promise<void> {
-  const path = `${TEMPORARY_DIRECTORY}/${buildFileName(request.fileName, 'pdf')}`;
+  const partialPath = `${TEMPORARY_DIRECTORY}/${context.random.createId()}`;
+  const path = `${request.outputDirectory ?? TEMPORARY_DIRECTORY}/${buildFileName(request.fileName, 'pdf')}`;
   try {
-    await printRequest(context, request, path);
+    await printRequest(context, request, partialPath);
+    await context.fileStore.moveFile(partialPath, path);
+    await request.onStored?.(path);
   } catch (cause) {
-    await context.fileStore.deletePath(path);
+    await context.fileStore.deletePath(partialPath);
     const userMessage = t(isStorageFullError(cause) ? 'documents.pdf.storageFull' : 'documents.pdf.printFailed');
     throw new UserError('The PDF export failed', userMessage, { cause });
   }
-  await context.sharing.shareFile(path, PDF_MIME_TYPE);
+  await sharePdf(context, path);
 }
 
-/** Shares the copy that an earlier export kept. */
-export async function sharePdfCopy(context: ServiceContext, pdfPath: string | null, fileName: string): Promise<void> {
-  if (pdfPath === null) throw new Error('pdfPath is null: the document was never exported');
-  await shareStoredFile(context, pdfPath, { fileName: buildFileName(fileName, 'pdf'), mimeType: PDF_MIME_TYPE });
+export function sharePdf({ sharing }: ServiceContext, path: string): Promise<void> {
+  return sharing.shareFile(path, 'application/pdf');
 }

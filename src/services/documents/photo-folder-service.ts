@@ -26,7 +26,7 @@ import { selectProfile } from '@/repositories/documents/profile-repository';
 import type { ServiceContext } from '@/services/service-context';
 
 import { type DocumentRef, findOperation, getDocumentDirectory, requireOperation } from './document-ref';
-import { exportPdf, sharePdfCopy } from './pdf-export';
+import { exportPdf } from './pdf-export';
 import { createTooManyPhotosError, importPhotos, type ImportProgress } from './photo-import';
 
 /** Holds the `DocumentRef` of the folder whose camera or picker is open. */
@@ -53,12 +53,7 @@ export interface PhotoFolderService {
   removePhoto(photoId: string): Promise<void>;
   restorePhoto(ref: DocumentRef, photo: Photo, index: number): Promise<void>;
   exportPhotoFolder(ref: DocumentRef): Promise<void>;
-  shareLastPhotoFolderPdf(ref: DocumentRef): Promise<void>;
   deletePhotoFolder(ref: DocumentRef): Promise<void>;
-}
-
-function getFileName(fileRef: string): string {
-  return `${t('documents.photoFolder.title')} ${fileRef}`;
 }
 
 export function createPhotoFolderService(context: ServiceContext): PhotoFolderService {
@@ -155,21 +150,15 @@ export function createPhotoFolderService(context: ServiceContext): PhotoFolderSe
       const dataUris: string[] = [];
       for (const photo of folder.photos)
         dataUris.push(`data:image/jpeg;base64,${await fileStore.readBase64(photo.path)}`);
-      const path = `${getDocumentDirectory(ref)}/photo-folder.pdf`;
       await exportPdf(context, {
         title: t('documents.photoFolder.title'),
         subtitle: folder.subject,
-        fileName: getFileName(fileRef),
+        fileName: `${t('documents.photoFolder.title')} ${fileRef}`,
         references: { fileRef, caseNumber: operation.caseNumber },
         blocks: buildPhotoFolderBlocks(folder, coverFields, dataUris),
-        copy: { path, onStored: () => updatePhotoFolderPdfPath(database, ref.id, path) },
+        outputDirectory: getDocumentDirectory(ref),
+        onStored: (path) => updatePhotoFolderPdfPath(database, ref.id, path),
       });
-    },
-
-    async shareLastPhotoFolderPdf(ref) {
-      const folder = await requireFolder(ref);
-      const fileRef = folder.fileRef ?? (await requireOperation(context, ref.operationId)).fileRef;
-      await sharePdfCopy(context, folder.pdfPath, getFileName(fileRef));
     },
 
     async deletePhotoFolder(ref) {

@@ -16,6 +16,7 @@ import type { OperationServices } from '@/services/operations';
 import type { RegionServices } from '@/services/regions';
 import type { ServiceContext } from '@/services/service-context';
 
+import { getDocumentDirectory } from './document-ref';
 import { exportPdf } from './pdf-export';
 
 /** The least scale, in points per metre, for each of the first `DETAIL_LEVELS`. A smaller sketch has no base map. */
@@ -74,6 +75,7 @@ export function createReportService(context: ReportContext): ReportService {
         subtitle: joinDetails(operation.reason, operation.address.label),
         fileName: `${title} ${getBerlinDate(operation.startedAt)} ${operation.fileRef || operation.address.label}`,
         references: operation,
+        outputDirectory: getDocumentDirectory({ id: 'report', operationId }),
         blocks: buildReportBlocks(await loadReport(log, options), features, await loadBaseMap(regions, features)),
       });
     },

@@ -19,7 +19,6 @@ import {
   statementContentSchema,
 } from '@/models/documents/statement';
 import { buildStatementBlocks } from '@/models/documents/statement-blocks';
-import type { Operation } from '@/models/operations/operation';
 import { selectProfile } from '@/repositories/documents/profile-repository';
 import {
   deleteStatementRow,
@@ -32,7 +31,7 @@ import {
 import type { ServiceContext } from '@/services/service-context';
 
 import { type DocumentRef, findOperation, getDocumentDirectory, requireOperation } from './document-ref';
-import { exportPdf, sharePdfCopy } from './pdf-export';
+import { exportPdf } from './pdf-export';
 
 export interface Signatures {
   /** Null when the witness refused to sign. */
@@ -48,7 +47,6 @@ export interface StatementService {
   signStatement(ref: DocumentRef, signatures: Signatures): Promise<void>;
   addStatementAddendum(ref: DocumentRef, text: string): Promise<void>;
   exportStatement(ref: DocumentRef): Promise<void>;
-  shareLastStatementPdf(ref: DocumentRef): Promise<void>;
   deleteStatement(ref: DocumentRef): Promise<void>;
 }
 
@@ -59,10 +57,6 @@ function createLockedError({ id }: DocumentRef): UserError {
 function assertComplete({ id, content }: Statement): void {
   const [issue] = completeStatementSchema.safeParse(content).error?.issues ?? [];
   if (issue) throw new UserError(`The statement with id "${id}" has an invalid ${issue.path.join('.')}`, issue.message);
-}
-
-function getFileName({ content }: Statement, operation: Operation): string {
-  return `${t('documents.statement.title')} ${content.lastName} ${operation.fileRef}`;
 }
 
 export function createStatementService(context: ServiceContext): StatementService {
@@ -151,25 +145,16 @@ export function createStatementService(context: ServiceContext): StatementServic
         witness: await readSignature(statement.signing?.witnessSignaturePath),
         officer: await readSignature(statement.signing?.officerSignaturePath),
       };
-      const path = `${getDocumentDirectory(ref)}/statement.pdf`;
       await exportPdf(context, {
         title: t('documents.statement.title'),
         subtitle: formatWitnessName(statement.content),
-        fileName: getFileName(statement, operation),
+        fileName: `${t('documents.statement.title')} ${statement.content.lastName} ${operation.fileRef}`,
         references: operation,
         officer,
         blocks: buildStatementBlocks(statement, officer, images),
-        copy: { path, onStored: () => updateStatementPdfPath(database, ref.id, path) },
+        outputDirectory: getDocumentDirectory(ref),
+        onStored: (path) => updateStatementPdfPath(database, ref.id, path),
       });
-    },
-
-    async shareLastStatementPdf(ref) {
-      const statement = await requireStatement(ref);
-      await sharePdfCopy(
-        context,
-        statement.pdfPath,
-        getFileName(statement, await requireOperation(context, ref.operationId)),
-      );
     },
 
     async deleteStatement(ref) {

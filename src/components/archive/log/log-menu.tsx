@@ -4,11 +4,9 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '@/components/common/dialog';
 import { navigateBack } from '@/components/common/navigate-back';
 import { type MenuItem, OverflowMenu } from '@/components/documents/overflow-menu';
-import { useServices } from '@/hooks/use-app';
-import { useCommand } from '@/hooks/use-command';
+import { DeleteOperationDialog } from '@/components/operations/delete-operation-dialog';
 import type { Operation } from '@/models/operations/operation';
 
 interface LogMenuProps {
@@ -17,9 +15,7 @@ interface LogMenuProps {
 
 export function LogMenu({ operation }: LogMenuProps) {
   const { t } = useTranslation();
-  const { operations } = useServices();
   const [openDialog, setOpenDialog] = useState<'deletion' | 'personalData' | null>(null);
-  const deleteCommand = useCommand(() => operations.deleteOperation(operation.id), { onSuccess: navigateBack });
 
   const items: MenuItem[] = [
     {
@@ -33,15 +29,11 @@ export function LogMenu({ operation }: LogMenuProps) {
   return (
     <>
       <OverflowMenu title={operation.address.label} items={items} />
-      <ConfirmDialog
+      <DeleteOperationDialog
+        operationId={operation.id}
         isOpen={openDialog === 'deletion'}
-        isDestructive
-        title={t('archive.log.deleteTitle')}
-        message={t('archive.log.deleteMessage')}
-        confirmLabel={t('common.actions.delete')}
-        isLoading={deleteCommand.isPending}
-        onConfirm={deleteCommand.run}
-        onCancel={() => setOpenDialog(null)}
+        onClose={() => setOpenDialog(null)}
+        onDeleted={navigateBack}
       />
     </>
   );

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import { memo } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +13,8 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { useDependencies } from '@/hooks/use-app';
+import { useDependencies, useServices, useShowToast } from '@/hooks/use-app';
+import { useCommand } from '@/hooks/use-command';
 import { formatDateTime } from '@/lib/format';
 import {
   appendSuggestion,
@@ -20,24 +22,46 @@ import {
   type Photo,
   type PhotoFolderDraft,
 } from '@/models/documents/photo-folder';
+import type { DocumentRef } from '@/services/documents/document-ref';
 
 const styles = StyleSheet.create({ thumbnail: { width: 104, height: 92, borderRadius: 8 } });
 
-interface PhotoCardProps {
-  control: Control<PhotoFolderDraft>;
+export interface IndexedPhoto {
   photo: Photo;
-  number: number;
-  isLast: boolean;
-  onEnlarge(): void;
-  onMove(offset: -1 | 1): void;
-  /** Receives the caption as typed, for an undo. */
-  onRemove(caption: string): void;
+  index: number;
 }
 
-export function PhotoCard({ control, photo, number, isLast, onEnlarge, onMove, onRemove }: PhotoCardProps) {
+interface PhotoCardProps extends IndexedPhoto {
+  control: Control<PhotoFolderDraft>;
+  folderRef: DocumentRef;
+  isLast: boolean;
+  onEnlarge(photo: IndexedPhoto): void;
+}
+
+/** Memoised, because the folder reloads after each imported photo. */
+export const PhotoCard = memo(function PhotoCard({
+  control,
+  folderRef,
+  photo,
+  index,
+  isLast,
+  onEnlarge,
+}: PhotoCardProps) {
   const { t } = useTranslation();
   const { fileStore } = useDependencies();
+  const { documents } = useServices();
+  const showToast = useShowToast();
   const { field } = useController({ control, name: `captionsById.${photo.id}`, defaultValue: photo.caption });
+  const moveCommand = useCommand((targetIndex: number) => documents.movePhoto(folderRef, photo.id, targetIndex));
+  const restoreCommand = useCommand(() => documents.restorePhoto(folderRef, { ...photo, caption: field.value }, index));
+  const removeCommand = useCommand(() => documents.removePhoto(photo.id), {
+    onSuccess: () =>
+      showToast({
+        message: t('documents.photoFolder.removed'),
+        action: { label: t('common.actions.undo'), onPress: restoreCommand.run },
+      }),
+  });
+  const number = index + 1;
   const suggestions = t('documents.photoFolder.suggestions', { returnObjects: true }).filter(
     (suggestion) => !field.value.includes(suggestion),
   );
@@ -45,7 +69,10 @@ export function PhotoCard({ control, photo, number, isLast, onEnlarge, onMove, o
   return (
     <Card className="gap-2 pb-3">
       <View className="flex-row gap-3">
-        <Pressable aria-label={t('documents.photoFolder.enlarge', { number })} onPress={onEnlarge}>
+        <Pressable
+          aria-label={t('documents.photoFolder.enlarge', { number })}
+          onPress={() => onEnlarge({ photo, index })}
+        >
           {/* The disk cache would keep a copy that deleting the photo does not reach. */}
           <Image source={fileStore.getUri(photo.path)} cachePolicy="memory" alt="" style={styles.thumbnail} />
         </Pressable>
@@ -58,21 +85,21 @@ export function PhotoCard({ control, photo, number, isLast, onEnlarge, onMove, o
             <IconButton
               icon={ArrowUp}
               label={t('documents.photoFolder.moveUp', { number })}
-              isDisabled={number === 1}
-              onPress={() => onMove(-1)}
+              isDisabled={index === 0}
+              onPress={() => moveCommand.run(index - 1)}
             />
             <IconButton
               icon={ArrowDown}
               label={t('documents.photoFolder.moveDown', { number })}
               isDisabled={isLast}
-              onPress={() => onMove(1)}
+              onPress={() => moveCommand.run(index + 1)}
             />
             <View className="flex-1" />
             <IconButton
               icon={Trash2}
               color="muted"
               label={t('documents.photoFolder.remove', { number })}
-              onPress={() => onRemove(field.value)}
+              onPress={removeCommand.run}
             />
           </View>
         </View>
@@ -98,4 +125,4 @@ export function PhotoCard({ control, photo, number, isLast, onEnlarge, onMove, o
       </ChipRow>
     </Card>
   );
-}
+});

@@ -109,8 +109,7 @@ export function PhotoFolderBuilder({ folder }: PhotoFolderBuilderProps) {
   const menu = (
     <DocumentMenu
       kind="photoFolder"
-      hasPdf={folder.pdfPath !== null}
-      shareLastPdf={() => documents.shareLastPhotoFolderPdf(folder)}
+      pdfPath={folder.pdfPath}
       deleteDocument={() => documents.deletePhotoFolder(folder)}
     />
   );

@@ -1,4 +1,4 @@
-import { type Dispatch, type SetStateAction, useMemo, useState } from 'react';
+import { type Dispatch, memo, type SetStateAction, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -7,7 +7,7 @@ import Svg, { G, Path } from 'react-native-svg';
 import { Text } from '@/components/ui/text';
 import { useThemeColors } from '@/hooks/use-theme-colors';
 import type { Point } from '@/models/documents/pdf/page';
-import { getScaleToFit, type SignatureStroke } from '@/models/documents/signature';
+import { getScaleToFit, type SignatureStroke, smoothStroke } from '@/models/documents/signature';
 
 const PEN_WIDTH = 2.5;
 
@@ -16,10 +16,10 @@ interface SignaturePadProps {
   onChange: Dispatch<SetStateAction<SignatureStroke[]>>;
 }
 
-/** Repeats the first point, so that a stroke of one point shows as a dot. */
-function formatPath(stroke: SignatureStroke): string {
-  return `M${[stroke[0], ...stroke].map(({ x, y }) => `${x},${y}`).join('L')}`;
-}
+const StrokePath = memo(function StrokePath({ stroke }: { stroke: SignatureStroke }) {
+  const points = smoothStroke(stroke).map(({ x, y }) => `${x},${y}`);
+  return <Path d={`M${points.join('L')}`} />;
+});
 
 /** Fills its parent. Keep it out of scroll views, so that no stroke can scroll. */
 export function SignaturePad({ strokes, onChange }: SignaturePadProps) {
@@ -72,7 +72,7 @@ export function SignaturePad({ strokes, onChange }: SignaturePadProps) {
               strokeLinejoin="round"
             >
               {strokes.map((stroke, index) => (
-                <Path key={index} d={formatPath(stroke)} />
+                <StrokePath key={index} stroke={stroke} />
               ))}
             </G>
           </Svg>

@@ -13,9 +13,8 @@ export function StatementMenu({ statement, leadingItems }: StatementMenuProps) {
   return (
     <DocumentMenu
       kind="statement"
-      hasPdf={statement.pdfPath !== null}
+      pdfPath={statement.pdfPath}
       leadingItems={leadingItems}
-      shareLastPdf={() => documents.shareLastStatementPdf(statement)}
       deleteDocument={() => documents.deleteStatement(statement)}
     />
   );

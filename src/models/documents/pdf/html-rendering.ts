@@ -1,3 +1,5 @@
+import { escapeHtml } from '@/lib/escape-html';
+
 import {
   BODY_LEFT,
   BODY_WIDTH,
@@ -15,10 +17,6 @@ const DRAWN_PAGE_HEIGHT = PAGE_HEIGHT - 6;
 /** Half of Inter's cap height, in em: the distance from the middle of a line to its baseline. */
 const BASELINE_OFFSET = 0.364;
 const CSS_FONT_WEIGHTS: Record<FontWeight, number> = { regular: 400, bold: 600 };
-
-function escapeHtml(text: string): string {
-  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;').replaceAll('"', '&quot;');
-}
 
 function renderAttributes(attributes: Record<string, string | number | undefined>): string {
   return Object.entries(attributes)

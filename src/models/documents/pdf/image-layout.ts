@@ -3,6 +3,7 @@ import {
   BODY_LEFT,
   BODY_RIGHT,
   BODY_WIDTH,
+  createBox,
   createRule,
   createText,
   type LayoutRow,
@@ -39,6 +40,7 @@ export function layOutFigure(figure: FigureBlock, bodyHeight: number, metrics: F
     marginTop: FIGURE_MARGIN,
     elements: [
       { kind: 'image', dataUri: figure.image.dataUri, x: BODY_LEFT + (BODY_WIDTH - size.width) / 2, y: 0, ...size },
+      createBox(size.height, { stroke: PRINT_COLORS.rule, strokeWidth: 0.6 }),
       createText(figure.title, bodyBold, { x: BODY_LEFT, y: titleTop }),
       createText(figure.note, label, { x: BODY_RIGHT, y: titleTop }, 'end'),
       ...stackLines(captionLines, body, { x: BODY_LEFT, y: titleTop + body.lineHeight }),
