@@ -1,0 +1,26 @@
+import type { Page } from '@playwright/test';
+
+import { expect } from './app';
+import { driveAlong } from './operations';
+
+export function getGuidancePanel(page: Page) {
+  return page.getByTestId('guidance-panel');
+}
+
+/** Waits for guidance and returns its route. */
+export async function getRoute(page: Page) {
+  const readRoute = () => page.evaluate(() => window.preview.services.navigation.guidanceStore.getState().guidance?.route);
+  await expect.poll(readRoute).toBeDefined();
+  return (await readRoute())!;
+}
+
+/** Drives along the current route from where the vehicle is to `endMeters` from the route's start. */
+export async function driveRoute(page: Page, endMeters = Infinity) {
+  const { points } = await getRoute(page);
+  const { offsetMeters, position } = await page.evaluate(() => ({
+    offsetMeters: window.preview.services.navigation.guidanceStore.getState().guidance?.progress.offsetMeters ?? 0,
+    position: window.preview.fakes.locationProvider.getPosition(),
+  }));
+  const pointsAhead = points.filter((point) => point.offsetMeters > offsetMeters && point.offsetMeters <= endMeters);
+  await driveAlong(page, [position, ...pointsAhead]);
+}
