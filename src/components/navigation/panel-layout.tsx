@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
-import { useNow } from '@/hooks/use-now';
+import { useLoggedNowMs } from '@/hooks/operations/use-logged-now';
 import { toEpochMs } from '@/lib/berlin-time';
 import { formatStopwatch } from '@/lib/format';
 import type { Operation } from '@/models/operations/operation';
@@ -13,7 +13,7 @@ import type { GuidancePanelProps } from './guidance-panel';
 
 function Stopwatch({ operation }: { operation: Operation }) {
   const { t } = useTranslation();
-  const elapsedMs = Math.max(0, useNow(1000).getTime() - toEpochMs(operation.startedAt));
+  const elapsedMs = Math.max(0, useLoggedNowMs() - toEpochMs(operation.startedAt));
   const isEnRoute = operation.status === 'enRoute';
   const phase = t(isEnRoute ? 'navigation.guidance.enRoute' : 'navigation.guidance.operation');
   return <Badge tone={isEnRoute ? 'accent' : 'success'} label={`${phase} ${formatStopwatch(elapsedMs)}`} />;

@@ -15,9 +15,9 @@ export function buildRoadGraph(osm: OsmData): (RoadGraph & { edges: SourceEdge[]
   if (edges.length === 0) return null;
   const network = buildNetwork(edges, nodeCount);
   const turnLists = buildTurnLists(network, edges, findForbiddenSequences(osm.relations, edges, network));
-  const { connectedStates, ...landmarkCosts } = computeLandmarks(turnLists);
+  const { connectedStates, landmarkPotentials } = computeLandmarks(turnLists);
   for (const state of connectedStates) network.edgeFlags[getEdge(turnLists.stateArcs[state])] |= EdgeFlag.connected;
-  return { network, turns: { ...turnLists, ...landmarkCosts }, edges };
+  return { network, turns: { ...turnLists, landmarkPotentials }, edges };
 }
 
 /** Returns the network for walking and cycling, or null if `osm` has no such way. */

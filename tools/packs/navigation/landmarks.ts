@@ -1,10 +1,13 @@
 import FlatQueue from 'flatqueue';
 
-import { MAX_LANDMARK_COST, type TurnGraph, type TurnLists } from '@/models/navigation/routing/turn-graph';
+import type { TurnGraph, TurnLists } from '@/models/navigation/routing/turn-graph';
 
 import { packTurnLists, type Turn } from './build-turn-lists';
 
 const LANDMARK_COUNT = 8;
+
+/** Capping a cost to 16 bits weakens its bound beyond 109 minutes but keeps it valid. */
+const MAX_LANDMARK_COST = 0xffff;
 
 /** The number of evenly spaced states from which the largest strongly connected component is searched. */
 const COMPONENT_SEED_COUNT = 16;
@@ -49,7 +52,7 @@ function findLargestComponent(forward: TurnLists, backward: TurnLists): number[]
   return largest;
 }
 
-interface Landmarks extends Pick<TurnGraph, 'costsFromLandmarks' | 'costsToLandmarks'> {
+interface Landmarks extends Pick<TurnGraph, 'landmarkPotentials'> {
   connectedStates: number[];
 }
 
@@ -58,17 +61,17 @@ export function computeLandmarks(forward: TurnLists): Landmarks {
   const backward = reverseTurns(forward);
   const connectedStates = findLargestComponent(forward, backward);
   const stateCount = forward.turnOffsets.length - 1;
-  const costsFromLandmarks = new Uint16Array(LANDMARK_COUNT * stateCount);
-  const costsToLandmarks = new Uint16Array(LANDMARK_COUNT * stateCount);
+  const landmarkPotentials = new Uint16Array(2 * LANDMARK_COUNT * stateCount);
   const capCost = (cost: number) => Math.min(cost, MAX_LANDMARK_COST);
 
   let separations = computeCosts(forward, connectedStates[0]);
   for (let index = 0; index < LANDMARK_COUNT; index += 1) {
     const landmark = connectedStates.reduce((best, state) => (separations[state] > separations[best] ? state : best));
     const costsFrom = computeCosts(forward, landmark);
-    costsFromLandmarks.set(costsFrom.map(capCost), index * stateCount);
-    costsToLandmarks.set(computeCosts(backward, landmark).map(capCost), index * stateCount);
+    const negatedCostsFrom = costsFrom.map((cost) => MAX_LANDMARK_COST - capCost(cost));
+    landmarkPotentials.set(computeCosts(backward, landmark).map(capCost), 2 * index * stateCount);
+    landmarkPotentials.set(negatedCostsFrom, (2 * index + 1) * stateCount);
     separations = index === 0 ? costsFrom : separations.map((cost, state) => Math.min(cost, costsFrom[state]));
   }
-  return { costsFromLandmarks, costsToLandmarks, connectedStates };
+  return { landmarkPotentials, connectedStates };
 }

@@ -43,7 +43,6 @@ export function decodeTurnGraph(blobs: ArrayBlobs): TurnGraph {
     turnOffsets: new Uint32Array(readBuffer(blobs, 'turnOffsets')),
     turnTargets: new Uint32Array(readBuffer(blobs, 'turnTargets')),
     turnCosts: new Uint32Array(readBuffer(blobs, 'turnCosts')),
-    costsFromLandmarks: new Uint16Array(readBuffer(blobs, 'costsFromLandmarks')),
-    costsToLandmarks: new Uint16Array(readBuffer(blobs, 'costsToLandmarks')),
+    landmarkPotentials: new Uint16Array(readBuffer(blobs, 'landmarkPotentials')),
   };
 }

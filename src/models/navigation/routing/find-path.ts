@@ -1,6 +1,6 @@
 import FlatQueue from 'flatqueue';
 
-import { createLandmarkHeuristic } from './landmark-bound';
+import { createLandmarkHeuristic, type SearchTarget } from './landmark-bound';
 import type { TurnGraph } from './turn-graph';
 
 /** A point on an arc at which a path may start or end. */
@@ -19,6 +19,9 @@ export interface Path {
   cost: number;
 }
 
+/** The largest value that JavaScript engines hold without allocating a number. */
+const UNREACHED_COST = 2 ** 30 - 1;
+
 function getPartialCost(turns: TurnGraph, { arc, fraction }: PathEndpoint): number {
   return Math.round(turns.arcCosts[arc] * fraction);
 }
@@ -36,24 +39,27 @@ function findPathWithinArc(turns: TurnGraph, origins: PathEndpoint[], destinatio
   return best;
 }
 
-function mapStatesToDestinations(turns: TurnGraph, destinations: PathEndpoint[]): Map<number, PathEndpoint> {
-  const destinationsByState = new Map<number, PathEndpoint>();
-  for (const destination of destinations) {
+/** Returns a target for each state on the arc of a destination, including the copies inside restrictions. */
+function listTargets(turns: TurnGraph, destinations: PathEndpoint[]): (SearchTarget & { destination: PathEndpoint })[] {
+  return destinations.flatMap((destination) => {
+    const finalCost = getPartialCost(turns, destination) + destination.penalty;
+    const targets = [];
     let state = destination.arc;
     while (state !== -1) {
-      destinationsByState.set(state, destination);
+      targets.push({ state, finalCost, destination });
       state = turns.stateArcs.indexOf(destination.arc, Math.max(state + 1, turns.arcCosts.length));
     }
-  }
-  return destinationsByState;
+    return targets;
+  });
 }
 
 /** Returns the cheapest path from any of `origins` to any of `destinations` (A*), or null if there is none. */
 export function findPath(turns: TurnGraph, origins: PathEndpoint[], destinations: PathEndpoint[]): Path | null {
   const { turnOffsets, turnTargets, turnCosts, stateArcs } = turns;
-  const destinationsByState = mapStatesToDestinations(turns, destinations);
-  const estimateCost = createLandmarkHeuristic(turns, origins[0].arc, [...destinationsByState.keys()]);
-  const costs = new Int32Array(stateArcs.length).fill(0x7fffffff);
+  const targets = listTargets(turns, destinations);
+  const targetsByState = new Map(targets.map((target) => [target.state, target]));
+  const estimateCost = createLandmarkHeuristic(turns, origins[0].arc, targets);
+  const costs = new Int32Array(stateArcs.length).fill(UNREACHED_COST);
   // A negative value refers to an origin: -1 is origins[0], -2 is origins[1].
   const predecessors = new Int32Array(stateArcs.length);
   const isSettled = new Uint8Array(stateArcs.length);
@@ -61,12 +67,12 @@ export function findPath(turns: TurnGraph, origins: PathEndpoint[], destinations
 
   function relaxTurns(state: number, cost: number, predecessor: number) {
     for (let turn = turnOffsets[state]; turn < turnOffsets[state + 1]; turn += 1) {
-      const target = turnTargets[turn];
-      const targetCost = cost + turnCosts[turn];
-      if (targetCost >= costs[target]) continue;
-      costs[target] = targetCost;
-      predecessors[target] = predecessor;
-      queue.push(target, targetCost + estimateCost(target));
+      const nextState = turnTargets[turn];
+      const nextCost = cost + turnCosts[turn];
+      if (nextCost >= costs[nextState]) continue;
+      costs[nextState] = nextCost;
+      predecessors[nextState] = predecessor;
+      queue.push(nextState, nextCost + estimateCost(nextState));
     }
   }
 
@@ -88,10 +94,10 @@ export function findPath(turns: TurnGraph, origins: PathEndpoint[], destinations
     const state = queue.pop() as number;
     if (isSettled[state] === 1) continue;
     isSettled[state] = 1;
-    const destination = destinationsByState.get(state);
-    if (destination !== undefined) {
-      const cost = costs[state] + getPartialCost(turns, destination) + destination.penalty;
-      if (best === null || cost < best.cost) best = tracePath(state, destination, cost);
+    const target = targetsByState.get(state);
+    if (target !== undefined) {
+      const cost = costs[state] + target.finalCost;
+      if (best === null || cost < best.cost) best = tracePath(state, target.destination, cost);
     }
     relaxTurns(state, costs[state], state);
   }

@@ -1,50 +1,38 @@
-import { MAX_LANDMARK_COST, type TurnGraph } from './turn-graph';
+import type { TurnGraph } from './turn-graph';
 
-/** Evaluating more landmarks for each state costs more time than the tighter bound saves. */
-const ACTIVE_LANDMARK_COUNT = 3;
-
-interface LandmarkBound {
-  costsFrom: Uint16Array;
-  costsTo: Uint16Array;
-  minCostFromLandmarkToTargets: number;
-  maxCostFromTargetsToLandmark: number;
-}
-
-function getLowerBound(bounds: readonly LandmarkBound[], state: number): number {
-  let lowerBound = 0;
-  for (let index = 0; index < bounds.length; index += 1) {
-    const bound = bounds[index];
-    const costBehind = bound.minCostFromLandmarkToTargets - bound.costsFrom[state];
-    const costAhead = bound.costsTo[state] - bound.maxCostFromTargetsToLandmark;
-    if (costBehind > lowerBound) lowerBound = costBehind;
-    if (costAhead > lowerBound) lowerBound = costAhead;
-  }
-  return lowerBound;
+export interface SearchTarget {
+  state: number;
+  /** The cost from the start of the state's arc to the destination. */
+  finalCost: number;
 }
 
 /**
- * Returns a consistent A* heuristic for the cost from a state to the nearest of `targetStates`. It applies the
- * triangle inequality (ALT) to the landmarks that give the best bounds at `originState`.
+ * Returns a consistent A* heuristic for the cost from a state to the nearest of `targets` (ALT). It uses the six rows
+ * of potentials that give the best bounds at `originState`; further rows cost more time than they save.
  */
 export function createLandmarkHeuristic(
-  turns: TurnGraph,
+  { landmarkPotentials, stateArcs }: TurnGraph,
   originState: number,
-  targetStates: readonly number[],
+  targets: readonly SearchTarget[],
 ): (state: number) => number {
-  const stateCount = turns.stateArcs.length;
-  const bounds: LandmarkBound[] = [];
-  for (let offset = 0; offset < turns.costsFromLandmarks.length; offset += stateCount) {
-    const costsFrom = turns.costsFromLandmarks.subarray(offset, offset + stateCount);
-    const costsTo = turns.costsToLandmarks.subarray(offset, offset + stateCount);
-    bounds.push({
-      costsFrom,
-      costsTo,
-      minCostFromLandmarkToTargets: Math.min(MAX_LANDMARK_COST, ...targetStates.map((state) => costsFrom[state])),
-      maxCostFromTargetsToLandmark: Math.max(0, ...targetStates.map((state) => costsTo[state])),
-    });
+  const bounds: { row: Uint16Array; offset: number; originBound: number }[] = [];
+  for (let start = 0; start < landmarkPotentials.length; start += stateArcs.length) {
+    const row = landmarkPotentials.subarray(start, start + stateArcs.length);
+    const offset = Math.max(...targets.map(({ state, finalCost }) => row[state] - finalCost));
+    bounds.push({ row, offset, originBound: row[originState] - offset });
   }
-  const activeBounds = bounds
-    .sort((first, second) => getLowerBound([second], originState) - getLowerBound([first], originState))
-    .slice(0, ACTIVE_LANDMARK_COUNT);
-  return (state) => getLowerBound(activeBounds, state);
+  bounds.sort((first, second) => second.originBound - first.originBound);
+
+  // Written out, because a loop here doubles the time of a search on an engine without a JIT.
+  const [row0, row1, row2, row3, row4, row5] = bounds.map(({ row }) => row);
+  const [offset0, offset1, offset2, offset3, offset4, offset5] = bounds.map(({ offset }) => offset);
+  return (state) =>
+    Math.max(
+      row0[state] - offset0,
+      row1[state] - offset1,
+      row2[state] - offset2,
+      row3[state] - offset3,
+      row4[state] - offset4,
+      row5[state] - offset5,
+    );
 }

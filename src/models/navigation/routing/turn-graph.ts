@@ -22,9 +22,11 @@ export interface TurnLists {
 export interface TurnGraph extends TurnLists {
   arcCosts: Uint32Array;
   stateArcs: Uint32Array;
-  /** One row of all states for each landmark, capped at `MAX_LANDMARK_COST`. */
-  costsFromLandmarks: Uint16Array;
-  costsToLandmarks: Uint16Array;
+  /**
+   * Rows with one value for each state, such that `row[from] - row[to]` never exceeds the cost between two states.
+   * Each landmark gives two rows: the costs to it, and the negated costs from it.
+   */
+  landmarkPotentials: Uint16Array;
 }
 
 export interface RoadGraph {
@@ -33,7 +35,6 @@ export interface RoadGraph {
 }
 
 export const COST_PER_SECOND = 10;
-export const MAX_LANDMARK_COST = 0xffff;
 export const U_TURN_SECONDS = 45;
 
 export function getTurnSeconds(network: NetworkArrays, fromArc: number, toArc: number): number {

@@ -33,6 +33,10 @@ export interface ReachedSpan {
 const REVERSE_TIME_FACTOR = 2;
 const MAX_SNAP_DISTANCE_METERS = 500;
 
+export function getStraightLineMeters({ mode, elapsedSeconds }: ReachQuery): number {
+  return (ESCAPE_SPEEDS_KMH[mode] / 3.6) * elapsedSeconds;
+}
+
 /** Returns the factor on the travel time of an arc, from the direction of the arc's end as seen from the centre. */
 function createTimeFactor(network: StreetNetwork, { center, headingDegrees }: ReachQuery): (arc: number) => number {
   if (headingDegrees === null) return () => 1;

@@ -36,7 +36,7 @@ export async function computeNetworkArea(sources: AreaSources, query: ReachQuery
   const spans = findReachedSpans(network, query);
   if (spans === null) return null;
 
-  const segments = collectSegments(network, spans, query.center);
+  const segments = collectSegments(network, spans, query);
   const raster = createRaster(getSegmentBounds(segments), OFF_ROAD_METERS);
   const mask = createReachMask(raster, segments, await sources.readWater(getRasterBounds(raster)));
   const polygons = traceOutline(raster, mask);

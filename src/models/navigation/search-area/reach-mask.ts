@@ -1,7 +1,7 @@
 import type { Bounds, Coordinates } from '@/models/maps/coordinates';
 
 import { MICRODEGREES_PER_DEGREE, type StreetNetwork } from '../network/street-network';
-import type { ReachedSpan } from './find-reach';
+import { getStraightLineMeters, type ReachedSpan, type ReachQuery } from './find-reach';
 import { drawSegment, fillRings, type Raster, toRasterPoint } from './raster';
 
 export interface Water {
@@ -14,20 +14,16 @@ export interface Water {
 /** A person may have left the way by this distance, into a yard or a park. */
 export const OFF_ROAD_METERS = 60;
 
+/** An edge shorter than this share of the radius spans about two cells and is drawn as one segment. */
+const STRAIGHT_EDGE_RATIO = 1 / 30;
+
 type SegmentVisitor = (lng0: number, lat0: number, lng1: number, lat1: number) => void;
 
-/** Calls `visit` with each segment of `span`, in microdegrees. */
-function visitSegments(network: StreetNetwork, span: ReachedSpan, lngScale: number, visit: SegmentVisitor) {
+/** Calls `visit` with each segment of `span`, cut to its two fractions, in microdegrees. */
+function visitPartialSegments(network: StreetNetwork, span: ReachedSpan, lngScale: number, visit: SegmentVisitor) {
   const { points, edgePointOffsets } = network;
   const firstIndex = 2 * edgePointOffsets[span.edge];
   const lastIndex = 2 * edgePointOffsets[span.edge + 1] - 2;
-  if (span.startFraction === 0 && span.endFraction === 1) {
-    for (let index = firstIndex; index < lastIndex; index += 2) {
-      visit(points[index], points[index + 1], points[index + 2], points[index + 3]);
-    }
-    return;
-  }
-
   const lengths: number[] = [];
   for (let index = firstIndex; index < lastIndex; index += 2) {
     lengths.push(Math.hypot((points[index + 2] - points[index]) * lngScale, points[index + 3] - points[index + 1]));
@@ -50,13 +46,27 @@ function visitSegments(network: StreetNetwork, span: ReachedSpan, lngScale: numb
 }
 
 /** Returns the segments of `spans` as consecutive groups of `lng0, lat0, lng1, lat1` in microdegrees. */
-export function collectSegments(network: StreetNetwork, spans: readonly ReachedSpan[], center: Coordinates): number[] {
+export function collectSegments(network: StreetNetwork, spans: readonly ReachedSpan[], query: ReachQuery): number[] {
+  const { points, edgePointOffsets, edgeLengthsMeters } = network;
+  const { center } = query;
   const lngScale = Math.cos((center.lat * Math.PI) / 180);
   const [centerLng, centerLat] = [center.lng * MICRODEGREES_PER_DEGREE, center.lat * MICRODEGREES_PER_DEGREE];
   // The centre itself is part of the area, even if it lies beside the network.
   const segments = [centerLng, centerLat, centerLng, centerLat];
   const addSegment: SegmentVisitor = (lng0, lat0, lng1, lat1) => segments.push(lng0, lat0, lng1, lat1);
-  for (const span of spans) visitSegments(network, span, lngScale, addSegment);
+  const straightEdgeMeters = getStraightLineMeters(query) * STRAIGHT_EDGE_RATIO;
+  for (const span of spans) {
+    if (span.startFraction > 0 || span.endFraction < 1) {
+      visitPartialSegments(network, span, lngScale, addSegment);
+      continue;
+    }
+    const firstIndex = 2 * edgePointOffsets[span.edge];
+    const lastIndex = 2 * edgePointOffsets[span.edge + 1] - 2;
+    const step = edgeLengthsMeters[span.edge] < straightEdgeMeters ? lastIndex - firstIndex : 2;
+    for (let index = firstIndex; index < lastIndex; index += step) {
+      segments.push(points[index], points[index + 1], points[index + step], points[index + step + 1]);
+    }
+  }
   return segments;
 }
 

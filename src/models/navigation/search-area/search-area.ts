@@ -1,9 +1,8 @@
 import { type Coordinates, getBoundsAround, offsetCoordinates } from '@/models/maps/coordinates';
 
-import type { ReachQuery } from './find-reach';
+import { getStraightLineMeters, type ReachQuery } from './find-reach';
 import { createRaster, fillRings, type MultiPolygon, type Raster } from './raster';
 import { OFF_ROAD_METERS } from './reach-mask';
-import { ESCAPE_SPEEDS_KMH } from './travel-mode';
 
 /** A named street with a position on it, for naming sectors. */
 export interface StreetSample extends Coordinates {
@@ -30,7 +29,7 @@ export interface SearchArea {
 const CIRCLE_POINT_COUNT = 90;
 
 export function createCircleArea(query: ReachQuery): SearchArea {
-  const radiusMeters = Math.max(OFF_ROAD_METERS, (ESCAPE_SPEEDS_KMH[query.mode] / 3.6) * query.elapsedSeconds);
+  const radiusMeters = Math.max(OFF_ROAD_METERS, getStraightLineMeters(query));
   const ring = Array.from({ length: CIRCLE_POINT_COUNT }, (_, index) => {
     const radians = (2 * Math.PI * index) / CIRCLE_POINT_COUNT;
     return offsetCoordinates(query.center, radiusMeters * Math.cos(radians), radiusMeters * Math.sin(radians));
