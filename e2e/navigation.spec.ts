@@ -19,10 +19,12 @@ test('guides through a wrong turn and a reroute to an automatic arrival', async 
     await expect(panel.getByLabel('80 m: Rechts abbiegen auf Heußweg')).toBeVisible();
     await expect(panel.getByLabel(/^Ankunft ca\. \d\d:\d\d Uhr, noch \d Min\. und 2,4 km$/)).toBeVisible();
     expect(await getSpokenTexts(page)).toEqual(['In 80 Metern: Rechts abbiegen auf Heußweg']);
-    await expect.poll(() => getLiveContent(page)).toMatchObject({
-      title: '80 m · Rechts abbiegen',
-      footer: expect.stringContaining('Steindamm 71'),
-    });
+    await expect
+      .poll(() => getLiveContent(page))
+      .toMatchObject({
+        title: '80 m · Rechts abbiegen',
+        footer: expect.stringContaining('Steindamm 71'),
+      });
   });
 
   await test.step('turning left instead of right leads to a new route', async () => {
@@ -41,7 +43,9 @@ test('guides through a wrong turn and a reroute to an automatic arrival', async 
 
     await expect(panel.getByRole('heading', { name: 'Am Einsatzort' })).toBeVisible();
     await expect.poll(() => getLiveContent(page)).toMatchObject({ title: 'Am Einsatzort', subtitle: 'Steindamm 71' });
-    expect(await page.evaluate(() => window.preview.services.operations.activeStore.getState().operation?.arrivalMode)).toBe('automatic');
+    expect(
+      await page.evaluate(() => window.preview.services.operations.activeStore.getState().operation?.arrivalMode),
+    ).toBe('automatic');
   });
 
   await test.step('ending the operation clears the lock screen', async () => {

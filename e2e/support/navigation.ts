@@ -9,7 +9,8 @@ export function getGuidancePanel(page: Page) {
 
 /** Waits for guidance and returns its route. */
 export async function getRoute(page: Page) {
-  const readRoute = () => page.evaluate(() => window.preview.services.navigation.guidanceStore.getState().guidance?.route);
+  const readRoute = () =>
+    page.evaluate(() => window.preview.services.navigation.guidanceStore.getState().guidance?.route);
   await expect.poll(readRoute).toBeDefined();
   return (await readRoute())!;
 }

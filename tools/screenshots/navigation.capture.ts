@@ -69,7 +69,10 @@ test('roundabout', async ({ page }) => {
 test('motorway', async ({ page }) => {
   const position = DEMO_LANDMARKS.motorwayKilometre150;
   await openApp(page, '/', { frozenTime: NIGHT_TIME });
-  await startOperation(page, createAddressRef({ kind: 'motorway', label: 'A7 km 150 Ri. Flensburg', headingDegrees: 0, ...position }));
+  await startOperation(
+    page,
+    createAddressRef({ kind: 'motorway', label: 'A7 km 150 Ri. Flensburg', headingDegrees: 0, ...position }),
+  );
   await driveUpTo(page, 'rampLeft');
   await captureScreen(page, 'navigation/ramp');
 });
@@ -99,14 +102,20 @@ test('search area', async ({ page }) => {
   await expect(findText(page, 'Vorschlag: Peter 23/2')).toBeVisible();
   await captureScreen(page, 'search-area/sectors-open');
   await pressButton(page, 'Alle zuweisen');
-  await page.getByRole('button', { name: /^Abschnitt .*Besetzt/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Abschnitt .*Besetzt/ })
+    .first()
+    .click();
   await captureScreen(page, 'search-area/sector-sheet');
   await pressButton(page, 'Als abgesucht markieren');
   await captureScreen(page, 'search-area/sectors-assigned', { isMainScreen: true });
 
   await pressButton(page, 'Sichtung erfassen');
   await fillField(page, 'Adresssuche', 'lindenallee 20');
-  await page.getByRole('button', { name: /^Lindenallee 20/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Lindenallee 20/ })
+    .first()
+    .click();
   await page.getByRole('checkbox', { name: 'vor 2 Min.' }).click();
   await page.getByRole('radio', { name: 'Süd', exact: true }).click();
   await captureScreen(page, 'search-area/sighting-sheet', { isMainScreen: true });

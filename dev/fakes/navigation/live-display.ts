@@ -30,6 +30,7 @@ export function createFakeLiveDisplay({ deviceStorage, conditions, appLifecycle 
   return {
     store,
     lifetimeMs: 8 * HOUR_MS,
+    getPermission: async () => conditions.getState().notificationPermission,
     async requestPermission() {
       if (conditions.getState().notificationPermission === 'undetermined') {
         conditions.setState({ notificationPermission: 'granted' });

@@ -1,6 +1,7 @@
 // iOS: a Live Activity, which also appears in the Dynamic Island and on a paired Apple Watch.
 import { createLiveActivity } from 'expo-widgets';
 
+import type { PermissionStatus } from '@/api/device';
 import type { LiveDisplay } from '@/api/navigation/dependencies';
 import { HOUR_MS } from '@/lib/berlin-time';
 import { darkColors, statusColors } from '@/lib/theme/colors';
@@ -49,15 +50,24 @@ function toProps(content: LiveContent): LiveActivityProps {
 
 export function createLiveDisplay(): LiveDisplay {
   const factory = createLiveActivity('LiveDisplay', renderLiveActivity);
+  // expo-widgets cannot read the user's setting, so the last attempt to start an activity stands in for it.
+  let permission: PermissionStatus = 'undetermined';
 
   return {
     lifetimeMs: 8 * HOUR_MS,
+    getPermission: async () => (factory.getInstances().length > 0 ? 'granted' : permission),
     // iOS asks by itself, on the first activity.
     requestPermission: async () => undefined,
     isShowing: async () => factory.getInstances().length > 0,
     async startDisplay(content, staleAt) {
       const earlierActivities = factory.getInstances();
-      factory.start(toProps(content), undefined, staleAt);
+      try {
+        factory.start(toProps(content), undefined, staleAt);
+        permission = 'granted';
+      } catch (error) {
+        permission = 'denied';
+        throw error;
+      }
       await Promise.all(earlierActivities.map((activity) => activity.end('immediate')));
     },
     async updateDisplay(content, staleAt) {

@@ -1,6 +1,7 @@
 // Android: a silent notification. iOS resolves this module to live-display.ios.ts.
 import notifee, { AndroidImportance, AndroidVisibility, AuthorizationStatus } from 'react-native-notify-kit';
 
+import type { PermissionStatus } from '@/api/device';
 import type { LiveDisplay } from '@/api/navigation/dependencies';
 import { escapeHtml } from '@/lib/escape-html';
 import { joinDetails } from '@/lib/format';
@@ -30,21 +31,26 @@ async function displayNotification(content: LiveContent): Promise<void> {
   });
 }
 
+/** Android does not tell a refused permission from one that was never requested. */
+async function getPermission(): Promise<PermissionStatus> {
+  const { authorizationStatus } = await notifee.getNotificationSettings();
+  return authorizationStatus === AuthorizationStatus.AUTHORIZED ? 'granted' : 'denied';
+}
+
 export function createLiveDisplay(): LiveDisplay {
   // A tap opens the app by itself, but the library warns about every event without a handler.
   notifee.onBackgroundEvent(async () => undefined);
 
   return {
     lifetimeMs: null,
+    getPermission,
     async requestPermission() {
       await notifee.requestPermission();
     },
     isShowing: async () => (await notifee.getDisplayedNotifications()).some(({ id }) => id === NOTIFICATION_ID),
     async startDisplay(content) {
-      const { authorizationStatus } = await notifee.getNotificationSettings();
-      if (authorizationStatus !== AuthorizationStatus.AUTHORIZED) {
-        throw new Error(`authorizationStatus must be AUTHORIZED, received ${authorizationStatus}`);
-      }
+      const permission = await getPermission();
+      if (permission !== 'granted') throw new Error(`permission must be "granted", received "${permission}"`);
       // A channel without `sound` is silent. Low importance would hide the notification on some lock screens.
       await notifee.createChannel({
         id: NOTIFICATION_ID,

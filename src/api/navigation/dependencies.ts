@@ -1,3 +1,4 @@
+import type { PermissionStatus } from '@/api/device';
 import type { LiveContent } from '@/models/navigation/guidance/live-content';
 import type { Route, RouteDestination, RouteOrigin } from '@/models/navigation/routing/route';
 
@@ -20,6 +21,8 @@ export interface WakeLock {
 export interface LiveDisplay {
   /** The system ends a display after this time, and starts one only in the foreground. Null without such limits. */
   lifetimeMs: number | null;
+  /** Shows no prompt. */
+  getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<void>;
   isShowing(): Promise<boolean>;
   /** Shows a new display and then removes any earlier one. Rejects if the user has switched displays off. */

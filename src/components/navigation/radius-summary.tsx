@@ -24,7 +24,8 @@ export function RadiusSummary({ origin, mode, action }: RadiusSummaryProps) {
   const title = area
     ? t(`navigation.searchArea.radius.${area.basis}`, { distance: formatDistance(area.radiusMeters) })
     : t(mode === null || error ? 'navigation.searchArea.title' : 'navigation.searchArea.calculating');
-  const elapsedText = area && t('common.units.minutes', { value: Math.max(1, Math.floor(area.query.elapsedSeconds / 60)) });
+  const elapsedText =
+    area && t('common.units.minutes', { value: Math.max(1, Math.floor(area.query.elapsedSeconds / 60)) });
   const hints = [
     area?.basis === 'circle' && t('navigation.searchArea.circleHint'),
     area?.isClipped && t('navigation.searchArea.clippedHint'),
