@@ -58,3 +58,7 @@ export function findLogEntries(page: Page, text: string) {
 export async function setRecentCallSigns(page: Page, recentCallSigns: string[]) {
   await page.evaluate((state) => window.preview.services.operations.preferences.setState(state), { recentCallSigns });
 }
+
+export async function selectChip(page: Page, name: string) {
+  await page.getByRole('checkbox', { name, exact: true }).click();
+}

@@ -14,6 +14,7 @@ import {
   addVehicle,
   driveAlong,
   saveDescription,
+  selectChip,
   setRecentCallSigns,
   startOperation,
   tapMap,
@@ -24,7 +25,6 @@ import { captureScreen } from './capture';
 const scene = DEMO_ADDRESSES.osterstrasse12;
 const RECENT_CALL_SIGNS = ['Peter 23/2', 'Peter 23/3', 'Peter 17/1', 'Peter 24/2', 'Peter 27/1'];
 
-const selectChip = (page, name) => page.getByRole('checkbox', { name, exact: true }).click();
 const advanceTime = (page, durationMs) => page.evaluate((ms) => window.preview.fakes.clock.advanceTime(ms), durationMs);
 
 async function openOperation(page, options = {}) {
