@@ -1,5 +1,13 @@
 import { expect, fillField, findText, freezeTime, openApp, openTab, pressButton, test } from './support/app';
-import { endOperation, findLogEntries, saveDescription, selectChip, setRecentCallSigns, startOperation, tapMap } from './support/operations';
+import {
+  endOperation,
+  findLogEntries,
+  saveDescription,
+  selectChip,
+  setRecentCallSigns,
+  startOperation,
+  tapMap,
+} from './support/operations';
 
 const CALL_SIGNS = ['Peter 23/1', 'Peter 23/2', 'Peter 23/3', 'Peter 17/1', 'Peter 24/2', 'Peter 27/1'];
 const CALL_TIME = '2027-01-10T01:12:00+01:00';
@@ -37,7 +45,10 @@ test('a robbery with two suspects runs from the call to the report', async ({ pa
   await test.step('take the call', async () => {
     await pressButton(page, 'Einsatz starten');
     await fillField(page, 'Adresssuche', 'osterstr 12');
-    await page.getByRole('button', { name: /^Osterstraße 12/ }).first().click();
+    await page
+      .getByRole('button', { name: /^Osterstraße 12/ })
+      .first()
+      .click();
     await pressButton(page, /Anlass und Tatzeit/);
     await selectChip(page, 'Raub');
     await pressButton(page, 'vor 5 Min.');
@@ -56,8 +67,10 @@ test('a robbery with two suspects runs from the call to the report', async ({ pa
     await saveDescription(page, 'Sporttasche');
     await selectChip(page, 'Täter 1');
     await saveDescription(page, 'rote Jacke');
-    await pressButton(page, 'Fahndungsdurchsage');
-    await expect(page.getByRole('dialog')).toContainText(/Täter 1 · Stand 2.*Achtung, bewaffnet: Messer\. Männlich\..*Täter 2 · Stand 1/);
+    await pressButton(page, 'Durchsage');
+    await expect(page.getByRole('dialog')).toContainText(
+      /Täter 1 · Stand 2.*Achtung, bewaffnet: Messer\. Männlich\..*Täter 2 · Stand 1/,
+    );
     await pressButton(page, 'Schließen');
   });
 
@@ -91,7 +104,17 @@ test('a robbery with two suspects runs from the call to the report', async ({ pa
   await pressButton(page, 'Einsatzbericht');
   await pressButton(page, 'Text kopieren');
   const report = await page.evaluate(() => window.preview.fakes.clipboard.copiedTexts.at(-1));
-  for (const expected of ['Raub', '01:07', 'rote Jacke', 'Täter 2', 'Abschnitt', 'Sperrlinie', 'Festnahme', 'entlassen', ...CALL_SIGNS]) {
+  for (const expected of [
+    'Raub',
+    '01:07',
+    'rote Jacke',
+    'Täter 2',
+    'Abschnitt',
+    'Sperrlinie',
+    'Festnahme',
+    'entlassen',
+    ...CALL_SIGNS,
+  ]) {
     expect(report).toContain(expected);
   }
 });

@@ -4,6 +4,7 @@ import { DEMO_ADDRESSES } from '../../dev/demo-region/locations';
 import type { AddressRef } from '../../src/models/addresses/address-ref';
 import type { Coordinates } from '../../src/models/maps/coordinates';
 import { expect, fillField, openRoute, openTab, pressButton } from './app';
+import { getVisibleMap, waitForMap } from './maps';
 
 /** Starts an operation without the search, opens its screen and returns its id. */
 export async function startOperation(page: Page, address: AddressRef = DEMO_ADDRESSES.hauptstrasse12) {
@@ -47,8 +48,8 @@ export async function saveDescription(page: Page, text: string) {
 
 /** Taps the visible map once its camera stands still. */
 export async function tapMap(page: Page, x: number, y: number) {
-  await expect(page.locator('[data-idle="false"]').filter({ visible: true })).toHaveCount(0);
-  await page.getByTestId('map').filter({ visible: true }).last().click({ position: { x, y } });
+  await waitForMap(page);
+  await getVisibleMap(page).click({ position: { x, y } });
 }
 
 export function findLogEntries(page: Page, text: string) {

@@ -109,7 +109,7 @@ test('description and notes', async ({ page }) => {
   await pressButton(page, 'Beschreibung speichern');
   await setConditions(page, { microphonePermission: 'denied' });
   await captureScreen(page, 'operations/microphone-denied');
-  await pressButton(page, 'Fahndungsdurchsage');
+  await pressButton(page, 'Durchsage');
   await captureScreen(page, 'operations/radio-message');
   await pressButton(page, 'Schließen');
   await openTab(page, 'Notizen');

@@ -13,11 +13,14 @@ interface TextDiffProps extends TextProps {
   /** Null for a first version, which is shown without highlights. */
   previous: string | null;
   current: string;
+  /** Leaves out the dropped words, for text that is read aloud. */
+  isRemovedHidden?: boolean;
 }
 
 /** Shows `current` with the words that are new since `previous` highlighted, and the dropped ones struck through. */
-export function TextDiff({ previous, current, ...textProps }: TextDiffProps) {
-  const changes = useMemo(() => diffText(previous ?? current, current), [previous, current]);
+export function TextDiff({ previous, current, isRemovedHidden, ...textProps }: TextDiffProps) {
+  const allChanges = useMemo(() => diffText(previous ?? current, current), [previous, current]);
+  const changes = isRemovedHidden ? allChanges.filter(({ kind }) => kind !== 'removed') : allChanges;
   return (
     <Text {...textProps}>
       {changes.map(({ kind, text }, index) => (

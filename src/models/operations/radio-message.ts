@@ -1,4 +1,5 @@
 import { t } from '@/lib/i18n';
+import { normalizeText } from '@/lib/text/normalize-text';
 import {
   type AttributeKey,
   type DescriptionContent,
@@ -52,4 +53,13 @@ export function buildRadioMessage(kind: SubjectKind, content: DescriptionContent
 export function findPreviousRadioMessage({ kind, versions }: DescriptionSubject): string | null {
   const messages = versions.map((version) => buildRadioMessage(kind, version));
   return messages.findLast((message) => message !== messages.at(-1)) || null;
+}
+
+/** Returns the phrases of `previous`, split at punctuation, that `current` no longer contains. */
+export function findRemovedPhrases(previous: string, current: string): string[] {
+  const splitPhrases = (message: string) => message.split(/[,;:.](?:\s+|$)/).filter(Boolean);
+  const currentPhrases = splitPhrases(current).map(normalizeText);
+  return splitPhrases(previous).filter(
+    (phrase) => !currentPhrases.some((other) => other.includes(normalizeText(phrase))),
+  );
 }

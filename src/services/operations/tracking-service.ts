@@ -85,16 +85,21 @@ export function createTrackingService(
     return { state, hasArrived, hasGap: batch.gaps.length > 0 };
   }
 
-  async function recordFixes(fixes: LocationFix[]): Promise<void> {
-    pendingFixes = [...pendingFixes, ...fixes].slice(-MAX_PENDING_FIX_COUNT);
-    const result = await context.database
-      .runTransaction((transaction) => writeFixes(transaction, pendingFixes))
-      .catch(() => 'failed' as const);
-    if (result === 'failed') {
-      store.setState({ hasWriteFailed: true });
+  // Fixes that arrive during a write share the next one, so a slow database never builds up a queue of writes.
+  async function writePendingFixes(): Promise<void> {
+    const fixes = pendingFixes;
+    if (fixes.length === 0) {
       return;
     }
     pendingFixes = [];
+    const result = await context.database
+      .runTransaction((transaction) => writeFixes(transaction, fixes))
+      .catch(() => 'failed' as const);
+    if (result === 'failed') {
+      pendingFixes = [...fixes, ...pendingFixes].slice(-MAX_PENDING_FIX_COUNT);
+      store.setState({ hasWriteFailed: true });
+      return;
+    }
     store.setState(toStatus(result?.state ?? null));
     if (result?.hasArrived) {
       writer.publishOperation(result.state.operation);
@@ -107,7 +112,10 @@ export function createTrackingService(
 
   return {
     store,
-    recordFixes: (fixes) => enqueueTask(() => recordFixes(fixes)),
+    recordFixes(fixes) {
+      pendingFixes = pendingFixes.concat(fixes);
+      return enqueueTask(writePendingFixes);
+    },
     publishStatus: (state) => store.setState(toStatus(state)),
   };
 }

@@ -49,7 +49,7 @@ function Notice({ tone, icon, message, action }: NoticeProps) {
       style={{ paddingLeft: left + 16 }}
     >
       <Icon as={icon} color={look.color} />
-      <Text variant="secondary" isTabular className={`flex-1 py-1.5 ${look.text}`}>
+      <Text variant="secondary" className={`flex-1 py-1.5 ${look.text}`}>
         {message}
       </Text>
       {action ? (

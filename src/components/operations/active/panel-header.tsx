@@ -36,7 +36,7 @@ export function PanelHeader({ record, canExpand }: PanelHeaderProps) {
   const closeSheet = () => setOpenSheet(null);
 
   return (
-    <View className="flex-row items-center pt-2 pr-1 pl-4">
+    <View className="flex-row items-center pt-2.5 pr-1 pb-1 pl-4">
       <Pressable
         accessibilityHint={t('operations.offence.editHint')}
         onPress={() => setOpenSheet('offence')}

@@ -1,14 +1,14 @@
-import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { PanelScrollView, PanelTextField } from '@/components/operations/active/panel-parts';
 import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
 import { Section } from '@/components/ui/section';
 import { useDraft } from '@/hooks/operations/use-draft';
 import { useOperationCommand } from '@/hooks/operations/use-operation-command';
+import { useServices } from '@/hooks/use-app';
 import {
   type DescriptionContent,
   EMPTY_DESCRIPTION,
@@ -33,6 +33,7 @@ interface DescriptionTabProps {
 export function DescriptionTab({ record: { operation, subjects } }: DescriptionTabProps) {
   const { t } = useTranslation();
   const [isRadioMessageOpen, setIsRadioMessageOpen] = useState(false);
+  const isRecording = useStore(useServices().operations.recorder.store, (state) => state.recording !== null);
   const [subject = FIRST_SUSPECT, setSubject] = useDraft('subject');
   const draftKey = getDescriptionDraftKey(subject);
   const [draft, setDraft] = useDraft(draftKey);
@@ -50,6 +51,11 @@ export function DescriptionTab({ record: { operation, subjects } }: DescriptionT
       <VersionCard key={version.id} kind={subject.kind} version={version} previous={versions[index - 1]} />
     ))
     .reverse();
+
+  function openRadioMessage(): void {
+    Keyboard.dismiss();
+    setIsRadioMessageOpen(true);
+  }
 
   return (
     <>
@@ -83,14 +89,15 @@ export function DescriptionTab({ record: { operation, subjects } }: DescriptionT
           onPress={saveDescription.run}
           className="flex-1 px-2"
         />
-        <IconButton
-          variant="inset"
-          icon={Megaphone}
-          label={t('operations.radioMessage.title')}
-          isDisabled={subjects.length === 0}
-          onPress={() => setIsRadioMessageOpen(true)}
-          className="rounded-xl"
-        />
+        {isRecording ? null : (
+          <Button
+            variant="secondary"
+            label={t('operations.radioMessage.open')}
+            isDisabled={subjects.length === 0}
+            onPress={openRadioMessage}
+            className="flex-1 px-2"
+          />
+        )}
       </View>
       <RadioMessageSheet isOpen={isRadioMessageOpen} subjects={subjects} onClose={() => setIsRadioMessageOpen(false)} />
     </>

@@ -11,7 +11,16 @@ import { useCommand } from '@/hooks/use-command';
 import { getBerlinTime } from '@/lib/berlin-time';
 import { joinDetails } from '@/lib/format';
 import { type DescriptionSubject, getLatestVersion, getWeapons } from '@/models/operations/description';
-import { buildRadioMessage, findPreviousRadioMessage, getSubjectTitle } from '@/models/operations/radio-message';
+import {
+  buildRadioMessage,
+  findPreviousRadioMessage,
+  findRemovedPhrases,
+  getSubjectTitle,
+} from '@/models/operations/radio-message';
+
+function isArmed(subject: DescriptionSubject): boolean {
+  return getWeapons([subject]).length > 0;
+}
 
 interface SubjectMessageProps {
   subject: DescriptionSubject;
@@ -21,9 +30,10 @@ function SubjectMessage({ subject }: SubjectMessageProps) {
   const { t } = useTranslation();
   const version = getLatestVersion(subject);
   const message = buildRadioMessage(subject.kind, version);
-  const isArmed = getWeapons([subject]).length > 0;
+  const previous = findPreviousRadioMessage(subject);
+  const removedPhrases = findRemovedPhrases(previous ?? '', message);
   return (
-    <View className={`gap-1 border-l-4 pl-3 ${isArmed ? 'border-incident' : 'border-line-strong'}`}>
+    <View className={`gap-1 border-l-4 pl-3 ${isArmed(subject) ? 'border-incident' : 'border-line-strong'}`}>
       <Text variant="label" isTabular className="font-semibold text-muted">
         {joinDetails(
           getSubjectTitle(subject),
@@ -31,10 +41,16 @@ function SubjectMessage({ subject }: SubjectMessageProps) {
         )}
       </Text>
       <TextDiff
-        previous={findPreviousRadioMessage(subject)}
+        isRemovedHidden
+        previous={previous}
         current={message || t('operations.radioMessage.audioOnly')}
         className="text-2xl font-medium"
       />
+      {removedPhrases.length > 0 ? (
+        <Text className="text-muted">
+          {t('operations.radioMessage.removed', { phrases: removedPhrases.join(', ') })}
+        </Text>
+      ) : null}
     </View>
   );
 }
@@ -50,7 +66,6 @@ export function RadioMessageSheet({ isOpen, subjects, onClose }: RadioMessageShe
   const { t } = useTranslation();
   const { clipboard } = useDependencies();
   const showToast = useShowToast();
-  const isArmed = (subject: DescriptionSubject) => getWeapons([subject]).length > 0;
   const orderedSubjects = [...subjects.filter(isArmed), ...subjects.filter((subject) => !isArmed(subject))];
   const paragraphs = orderedSubjects.map(
     (subject) => `${getSubjectTitle(subject)}: ${buildRadioMessage(subject.kind, getLatestVersion(subject))}`,

@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/list';
 import { formatTime } from '@/lib/format';
-import type { Coordinates } from '@/models/maps/coordinates';
+import type { AddressRef } from '@/models/addresses/address-ref';
 
 interface DeparturesRowProps {
-  scene: Coordinates;
+  scene: AddressRef;
   /** When set, the departures since this instant are listed: those that a suspect could have reached. */
   since: string | null;
 }
 
-export function DeparturesRow({ scene: { lat, lng }, since }: DeparturesRowProps) {
+export function DeparturesRow({ scene: { lat, lng, label }, since }: DeparturesRowProps) {
   const { t } = useTranslation();
   return (
     <ListRow
@@ -24,7 +24,10 @@ export function DeparturesRow({ scene: { lat, lng }, since }: DeparturesRowProps
           : t('operations.locations.escapeDeparturesHint', { time: formatTime(since) })
       }
       onPress={() =>
-        router.push({ pathname: '/departures', params: since === null ? { lat, lng } : { lat, lng, since } })
+        router.push({
+          pathname: '/departures',
+          params: since === null ? { lat, lng, label } : { lat, lng, label, since },
+        })
       }
     />
   );

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Banner } from '@/components/common/banner';
 import { PanelScrollView, PanelTextField, TimedRow } from '@/components/operations/active/panel-parts';
@@ -22,6 +23,7 @@ interface NotesTabProps {
 export function NotesTab({ record: { operation, events } }: NotesTabProps) {
   const { t } = useTranslation();
   const [draft, setDraft] = useDraft('notes');
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const template = useTemplates().data?.find(({ id }) => id === operation.templateId);
   const saveNotes = useCommand(useServices().operations.saveNoteDraft);
 
@@ -40,7 +42,7 @@ export function NotesTab({ record: { operation, events } }: NotesTabProps) {
 
   return (
     <PanelScrollView>
-      <QuickEventChips operationId={operation.id} />
+      {isKeyboardVisible ? null : <QuickEventChips operationId={operation.id} />}
       <View className="flex-row gap-3">
         {(['fileRef', 'caseNumber'] as const).map((name) => (
           <PanelTextField

@@ -42,7 +42,7 @@ export function QuickEventChips({ operationId }: QuickEventChipsProps) {
   );
 
   return (
-    <ChipRow isScrollable>
+    <ChipRow>
       {QUICK_EVENT_KINDS.map((kind) => (
         <Chip
           key={kind}

@@ -1,4 +1,4 @@
-import { buildRadioMessage, findPreviousRadioMessage } from '../radio-message';
+import { buildRadioMessage, findPreviousRadioMessage, findRemovedPhrases } from '../radio-message';
 
 it('puts the weapon first and the escape last, whatever the order of entry', () => {
   const attributes = {
@@ -41,4 +41,10 @@ it('compares with the last version whose wording differs', () => {
   const versions = ['schwarze Jacke', 'rote Jacke', 'rote Jacke'].map((text) => ({ text, attributes: {} }));
 
   expect(findPreviousRadioMessage({ kind: 'suspect', number: 1, versions })).toBe('schwarze Jacke');
+});
+
+it('lists the phrases that no longer apply', () => {
+  expect(
+    findRemovedPhrases('Schlank. Bekleidung: schwarze Jacke.', 'Männlich, schlank. Bekleidung: rote Jacke.'),
+  ).toEqual(['schwarze Jacke']);
 });

@@ -175,3 +175,15 @@ describe('background updates', () => {
     expect(await operations.getTrack(id)).toHaveLength(1);
   });
 });
+
+it('writes the fixes that arrive during a write in one transaction', async () => {
+  const { operations, fakes, services } = await startTestOperation();
+  fakes.clock.advanceTime(MINUTE_MS);
+  const runTransaction = jest.spyOn(services.database, 'runTransaction');
+
+  await Promise.all(
+    buildStraightDrive({ fixCount: 20, speedKmh: 50 }).map((fix) => operations.tracking.recordFixes([fix])),
+  );
+
+  expect(runTransaction).toHaveBeenCalledTimes(1);
+});
