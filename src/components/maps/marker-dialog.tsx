@@ -2,10 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog, DialogActions } from '@/components/common/dialog';
+import { ColorPicker } from '@/components/settings/color-picker';
 import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/text-field';
 import { useServices, useShowToast } from '@/hooks/use-app';
 import { useCommand } from '@/hooks/use-command';
+import { BASIC_COLORS } from '@/lib/theme/user-colors';
 import { MAX_SHAPE_LABEL_LENGTH } from '@/models/maps/map-shape';
 import type { MarkerInput } from '@/services/maps';
 
@@ -19,9 +21,9 @@ interface MarkerFormProps {
 function MarkerForm({ marker, onSave, onDelete, onCancel }: MarkerFormProps) {
   const { t } = useTranslation();
   const [label, setLabel] = useState(marker.label);
-
+  const [color, setColor] = useState(marker.color ?? BASIC_COLORS.amber);
   const { id } = marker;
-  const handleSave = () => onSave({ ...marker, label });
+  const handleSave = () => onSave({ ...marker, label, color });
 
   return (
     <>
@@ -34,6 +36,7 @@ function MarkerForm({ marker, onSave, onDelete, onCancel }: MarkerFormProps) {
         onChangeText={setLabel}
         onSubmitEditing={handleSave}
       />
+      <ColorPicker value={color} onChange={setColor} />
       <DialogActions confirmLabel={t('common.actions.save')} onConfirm={handleSave} onCancel={onCancel} />
       {id === undefined ? null : (
         <Button variant="destructive" label={t('maps.markers.delete')} onPress={() => onDelete(id)} />

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '@/components/common/banner';
 import { HomeMap } from '@/components/maps/home/home-map';
 import { OwnPositionLine } from '@/components/maps/home/own-position-line';
+import { ShiftBanner } from '@/components/shifts/shift-banner';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
@@ -62,6 +63,7 @@ function TopControls() {
   return (
     <>
       <SearchButton />
+      <ShiftBanner />
       <MissingRegionHint />
     </>
   );

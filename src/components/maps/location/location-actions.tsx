@@ -40,14 +40,14 @@ interface LocationActionsProps {
 export function LocationActions({ address, onAddMarker }: LocationActionsProps) {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
-  const { lat, lng } = address;
+  const { lat, lng, label } = address;
 
   return (
     <View className="flex-row flex-wrap gap-2">
       <ActionTile
         icon={BusFront}
         label={t('maps.location.departures')}
-        onPress={() => router.push({ pathname: '/departures', params: { lat, lng } })}
+        onPress={() => router.push({ pathname: '/departures', params: { lat, lng, label } })}
       />
       <ActionTile
         icon={ScanEye}
