@@ -1,7 +1,4 @@
-import { deserializeDatabaseAsync } from 'expo-sqlite';
-
-import { wrapSqliteDatabase } from '@/adapters/sqlite-connection';
-
+import { openMemoryDatabase } from '../../preview/memory-database';
 import type { FakeContext } from '../fake-context';
 import { createRegionFakes, type RegionFakes } from './fakes';
 
@@ -17,10 +14,7 @@ export async function fetchPreviewPackFile(fileName: string): Promise<Uint8Array
 export function createPreviewRegionFakes(context: FakeContext): RegionFakes {
   return createRegionFakes(context, {
     // The browser's SQLite can keep only a few files, so packs are opened in memory.
-    openPackFile: async (path) =>
-      wrapSqliteDatabase(
-        await deserializeDatabaseAsync(await context.fileStore.readBytes(path), { useNewConnection: true }),
-      ),
+    openPackFile: async (path) => openMemoryDatabase(await context.fileStore.readBytes(path)),
     readHostFile: fetchPreviewPackFile,
     waitForNextChunk: () => new Promise((resolve) => setTimeout(resolve, CHUNK_INTERVAL_MS)),
   });
