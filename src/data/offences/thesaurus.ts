@@ -19,7 +19,7 @@ export const THESAURUS: readonly string[] = [
   'Seitenstreifen, Standstreifen, Standspur, Pannenstreifen, Seitenspur',
   'Fahrstreifen, Spur, Fahrspur',
   'Spurwechsel, Fahrstreifenwechsel, Fahrspurwechsel',
-  'Busspur, Bussonderfahrstreifen, Sonderfahrstreifen, Busfahrstreifen, Busstreifen, Umweltspur',
+  'Busspur, Bussonderfahrstreifen, Sonderfahrstreifen, Busfahrstreifen, Busstreifen, Umweltspur, Taxispur',
   'Haltestelle, Bushaltestelle, Bushalte, Haltestellenschild, Haltestellenbereich, Straßenbahnhaltestelle',
   'Taxistand, Taxenstand, Taxiplatz, Taxistellplatz, Taxihalteplatz, Taxiparkplatz',
   'Kreuzung, Einmündung, Kreuzungsbereich, Einmündungsbereich, Straßenecke, Ecke, Knotenpunkt',
@@ -50,7 +50,7 @@ export const THESAURUS: readonly string[] = [
   'Gelb, Gelblicht, gelbe, gelber, gelben, gelbes, orange',
   'Grünpfeil, grüner Pfeil, Blechpfeil, Grünpfeilschild',
   'Stoppschild, Stopschild, Stopp-Schild, Stop-Schild, Stoppzeichen, Stopzeichen, Stoppstelle, Stoppstraße, Stopp, Stop',
-  'Haltlinie, Haltelinie, Haltebalken, Stopplinie',
+  'Haltlinie, Haltelinie, Haltebalken, Stopplinie, Linie',
   'durchgezogene Linie, durchgezogen, durchgehende Linie, Fahrstreifenbegrenzung, Mittellinie, Sperrlinie, durchgezogener Strich, Doppellinie',
   'Sperrfläche, schraffierte Fläche, schraffiert, Schraffur',
   'Zickzacklinie, Zickzack, Zick-Zack, Grenzmarkierung',
@@ -67,6 +67,7 @@ export const THESAURUS: readonly string[] = [
 
   // Driving and parking
   'zu schnell, schnell, schneller, Geschwindigkeit, Geschw, Tempo, rasen, gerast, rast, Raser, Geschwindigkeitsüberschreitung, Geschwindigkeitsverstoß, Geschwindigkeitsübertretung, Tempoverstoß, Temposünder, überhöht, zu flott, zu zügig',
+  'Beschränkung, Begrenzung',
   'Tempolimit, Limit, Höchstgeschwindigkeit, Geschwindigkeitsbegrenzung, Geschwindigkeitsbeschränkung',
   'Schrittgeschwindigkeit, Schritttempo, Schritt',
   'unangepasst, nicht angepasst, angepasst',
@@ -104,7 +105,7 @@ export const THESAURUS: readonly string[] = [
   'Gefährdung, gefährdet, Gefahr, Beinaheunfall, beinahe Unfall, fast Unfall, fast angefahren, fast umgefahren, fast überfahren, Notbremsung, musste bremsen, musste ausweichen, beinahe, fast',
   'gestreift, streift, streifte, touchiert, berührt, geschrammt, angerempelt',
   'Wiederholungstäter, zweites Mal, 2. Mal, zweiter Verstoß, Zweitverstoß, wiederholt, Wiederholung, Wiederholungsfall, erneut, Voreintrag, Voreintragung, vorbelastet, einschlägig, schon einmal, schon mal',
-  'Mehrfachtäter, drittes Mal, 3. Mal, dritter Verstoß, mehrfach, mehrere Voreintragungen, mehrere Einträge',
+  'Mehrfachtäter, drittes Mal, dritte Alkoholfahrt, dritte Fahrt, dritte Tat, 3. Mal, dritter Verstoß, mehrfach, mehrere Voreintragungen, mehrere Einträge',
 
   // Driver, alcohol and drugs
   'Handy, Handys, Smartphone, Mobiltelefon, Telefon, iPhone, telefonieren, Telefonat, Natel',
@@ -195,6 +196,7 @@ export const THESAURUS: readonly string[] = [
   '6, sechs, sechst',
   '7, sieben, siebt',
   '8, acht',
+  'mehrere, 2, zwei, 3, drei, 4, vier, beide',
 
   // Words that the stemmer would merge with an unrelated one
   'Geschwindigkeitsbegrenzer, Begrenzer, Tempobegrenzer, Limiter',
@@ -217,6 +219,8 @@ export const THESAURUS: readonly string[] = [
   'geändert, ändern, Änderung',
   'Berechtigter, Berechtigten',
   'quer',
+  'außerhalb',
+  'Linie, Strich',
   'Sonntag, sonntags',
   'eingestellt, gestellt, einstellen, verstellt',
   'Stelle, Stellen',
@@ -287,4 +291,4 @@ export const WEAK_THESAURUS: readonly string[] = [
 
 /** Words that the search skips, unless they are part of a phrase in a thesaurus. */
 export const STOP_WORDS =
-  'a ab aber alle allem allen als also am an auch auf aus b bei beim bin bis bitte bzw ca circa da dadurch dafür damit dann darf das dass dem den denn der deren des dessen die dies diese diesem diesen dieser doch dort du durch e eben ein eine einem einen einer eines einfach er es etwa etwas für ganz gar gerade gibt hab habe haben hat hatte hatten heute gestern hier ich ihm ihn ihr ihre ihrem ihren im immer in ins ist ja je jemand jemanden jetzt kann können konnte m mal man mein meine meinem mich mir mit muss müssen nach noch nun nur ob oder schon sehr sein seine seinem seinen seiner seit sich sie sind so soll sowie über um und uns unter viel völlig vom von war waren was wegen weil welche welcher wenn wer werden wie wieder wir wird wo wohl worden wurde wurden während zu zum zur zwar total komplett ziemlich echt mann frau typ herr dame betroffener betroffene betr kostet kosten strafe bußgeld verwarngeld verwarnungsgeld tatbestand tbnr owi ordnungswidrigkeit euro erwischt festgestellt angetroffen beobachtet direkt extrem deutlich dran drin drinnen drauf rum herum aufm vorm ner nem nen ne trotzdem ständig dauernd komplett alles beide beiden eigentlich offenbar anscheinend leider wollte will sollte musste hätte wäre geben gab wars selber einmal daran darauf darin davon dazu weiß sagt meint indem ihnen ihrer ihres dieses wodurch nachdem bevor bereits zwischen infolge insbesondere jedoch daneben';
+  'a ab aber alle allem allen als also am an auch auf aus b bei beim bin bis bitte bzw ca circa da dadurch dafür damit dann darf das dass dem den denn der deren des dessen die dies diese diesem diesen dieser doch dort du durch e eben ein eine einem einen einer eines einfach er es etwa etwas für ganz gar gerade gibt hab habe haben hat hatte hatten heute gestern hier ich ihm ihn ihr ihre ihrem ihren im immer in ins ist ja je jemand jemanden jetzt kann können konnte m mal man mein meine meinem mich mir mit muss müssen nach noch nun nur ob oder schon sehr sein seine seinem seinen seiner seit sich sie sind so soll sowie über um und uns unter viel völlig vom von war waren was wegen weil welche welcher wenn wer werden wie wieder wir wird wo wohl worden wurde wurden während zu zum zur zwar total komplett ziemlich echt mann frau typ herr dame betroffener betroffene betr kostet kosten strafe bußgeld verwarngeld verwarnungsgeld tatbestand tbnr owi ordnungswidrigkeit euro erwischt festgestellt angetroffen beobachtet direkt extrem deutlich dran drin drinnen drauf rum herum aufm vorm ner nem nen ne trotzdem ständig dauernd komplett alles eigentlich offenbar anscheinend leider wollte will sollte musste hätte wäre geben gab wars selber einmal daran darauf darin davon dazu weiß sagt meint indem ihnen ihrer ihres dieses wodurch nachdem bevor bereits zwischen infolge insbesondere jedoch daneben';

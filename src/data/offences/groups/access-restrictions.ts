@@ -31,7 +31,7 @@ export function createAccessRestrictionsGroups(): OffenceGroupDefinition[] {
     {
       title: 'Durchfahrtsverbot missachtet',
       frequency: 'common',
-      synonyms: ['Durchfahrt verboten', 'Anlieger frei', 'Anliegerstraße', 'gesperrte Straße befahren', 'Verbot für Fahrzeuge aller Art', 'Verkehrsverbot', 'Feldweg oder Waldweg befahren', 'landwirtschaftlicher Verkehr frei', 'Schleichweg', 'Straßensperrung'],
+      synonyms: ['Durchfahrt verboten', 'Anlieger frei', 'Anliegerstraße', 'gesperrte Straße befahren', 'Verbot für Fahrzeuge aller Art', 'Verkehrsverbot', 'Feldweg oder Waldweg befahren', 'landwirtschaftlicher Verkehr frei', 'Schleichweg', 'Straßensperrung', 'durch den Wald gefahren', 'Forstweg', 'Wirtschaftsweg', 'kein Anlieger', 'Abkürzung durch gesperrte Straße', 'Lkw-Verbot', 'Motorradverbot', 'Fahrverbot für Lkw', 'Sperrschild', 'Schulstraße'],
       rows: [
         ['141167', { vehicle: 'motorVehicle' }, 5000, 0, 0, null, ['250', '251', '255', '260'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 141.3 BKat'],
         ['141160', { vehicle: 'lightCombinationOrBus' }, 5500, 0, 0, null, ['250', '251', '255', '260'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 141.2 BKat'],
@@ -55,7 +55,7 @@ export function createAccessRestrictionsGroups(): OffenceGroupDefinition[] {
     {
       title: 'Fußgängerzone oder beschilderten Gehweg befahren',
       frequency: 'common',
-      synonyms: ['durch die Fußgängerzone gefahren', 'in der Fußgängerzone gefahren'],
+      synonyms: ['durch die Fußgängerzone gefahren', 'in der Fußgängerzone gefahren', 'mit dem Auto in der Fußgängerzone'],
       rows: [
         ['141163', { vehicle: 'motorVehicle' }, 5000, 0, 0, null, ['239', '240', '241', '242.1'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 141.3 BKat'],
         ['141158', { vehicle: 'lightCombinationOrBus' }, 5500, 0, 0, null, ['239', '240', '241', '242.1'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 141.2 BKat'],
@@ -69,7 +69,7 @@ export function createAccessRestrictionsGroups(): OffenceGroupDefinition[] {
     {
       title: 'Verbot nach Gewicht, Achslast, Breite, Höhe oder Länge missachtet',
       frequency: 'occasional',
-      synonyms: ['Gewichtsbeschränkung', 'Durchfahrtshöhe', 'Höhenbeschränkung', 'Breitenbeschränkung', 'zu breit für die linke Spur in der Baustelle', 'zu schwer für die Brücke', 'Tonnage', 'Unterführung'],
+      synonyms: ['Gewichtsbeschränkung', 'Durchfahrtshöhe', 'Höhenbeschränkung', 'zu hoch für die Brücke', 'Breitenbeschränkung', 'zu breit für die linke Spur in der Baustelle', 'zu schwer für die Brücke', 'Tonnage', 'Unterführung'],
       rows: [
         ['141181', {}, 4000, 0, 0, null, ['262', '263', '264', '265', '266'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 142 BKat'],
       ],
@@ -85,7 +85,7 @@ export function createAccessRestrictionsGroups(): OffenceGroupDefinition[] {
     {
       title: 'Trotz Verkehrsverbot in der Umweltzone gefahren',
       frequency: 'common',
-      synonyms: ['Umweltzone ohne Plakette', 'Umweltplakette fehlt', 'Feinstaubplakette', 'keine grüne Plakette', 'Schadstoffplakette', 'Dieselfahrverbot'],
+      synonyms: ['Umweltzone ohne Plakette', 'Umweltplakette fehlt', 'Feinstaubplakette', 'keine grüne Plakette', 'Schadstoffplakette', 'Dieselfahrverbot', 'rote oder gelbe Plakette in der Umweltzone', 'ohne Umweltplakette'],
       rows: [
         ['141621', {}, 10000, 0, 0, null, ['270.1', '270.2'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 153 BKat'],
       ],
@@ -93,7 +93,7 @@ export function createAccessRestrictionsGroups(): OffenceGroupDefinition[] {
     {
       title: 'Vorgeschriebene Fahrtrichtung missachtet',
       frequency: 'common',
-      synonyms: ['verboten links abgebogen', 'verboten rechts abgebogen', 'Abbiegeverbot', 'blauer Pfeil', 'nur geradeaus', 'falsch abgebogen'],
+      synonyms: ['verboten links abgebogen', 'verboten rechts abgebogen', 'Abbiegeverbot', 'blauer Pfeil', 'nur geradeaus', 'falsch abgebogen', 'Linksabbiegeverbot', 'Rechtsabbiegegebot', 'abgebogen obwohl verboten', 'Gebotspfeil', 'nur rechts erlaubt'],
       rows: [
         ['141142', {}, 1000, 0, 0, null, ['209', '211', '214'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 138 BKat'],
         ['141143', { consequence: 'danger' }, 1500, 0, 0, null, ['209', '211', '214'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 138.1 BKat; § 19 OWiG'],
@@ -113,7 +113,7 @@ export function createAccessRestrictionsGroups(): OffenceGroupDefinition[] {
     {
       title: 'Abgesperrte Straßenfläche befahren',
       frequency: 'occasional',
-      synonyms: ['Absperrung umfahren', 'Absperrung ignoriert', 'Baustellenabsperrung', 'Bake', 'Pylonen', 'Leitkegel'],
+      synonyms: ['Absperrung umfahren', 'Absperrung ignoriert', 'Absperrung weggeräumt', 'Baustellenabsperrung', 'Bake', 'Pylonen', 'Leitkegel'],
       rows: [
         ['143100', {}, 500, 0, 0, null, [], '§ 43 Abs. 3 iVm Anlage 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 163 BKat'],
       ],

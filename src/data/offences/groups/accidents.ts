@@ -6,7 +6,7 @@ export function createAccidentsGroups(): OffenceGroupDefinition[] {
     {
       title: 'Beim Ein- oder Ausparken ein stehendes Fahrzeug beschädigt',
       frequency: 'common',
-      synonyms: ['Parkrempler', 'Parkplatzrempler', 'Parkunfall', 'Parkschaden', 'beim Rangieren angefahren', 'Unfall beim Ausparken', 'Unfall beim Einparken', 'Delle', 'Kratzer'],
+      synonyms: ['Parkrempler', 'Parkplatzrempler', 'Parkunfall', 'Parkschaden', 'beim Rangieren angefahren', 'Unfall beim Ausparken', 'Unfall beim Einparken', 'Delle', 'Kratzer', 'beim Ausparken anderes Auto angefahren', 'auf dem Supermarktparkplatz angestoßen'],
       rows: [
         ['101136', {}, 3000, 0, 0, null, [], '§ 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 1.5 BKat'],
       ],
@@ -23,7 +23,7 @@ export function createAccidentsGroups(): OffenceGroupDefinition[] {
     {
       title: 'Von der Fahrbahn abgekommen, mit Sachschaden',
       frequency: 'occasional',
-      synonyms: ['Alleinunfall', 'in den Graben gefahren', 'gegen Leitplanke', 'gegen Baum', 'Zaun oder Laterne'],
+      synonyms: ['Alleinunfall', 'in den Graben gefahren', 'gegen Leitplanke', 'gegen Baum', 'Zaun oder Laterne', 'von der Straße abgekommen', 'gegen Poller oder Mauer oder Verkehrsschild gefahren', 'im Graben gelandet'],
       rows: [
         ['101000', {}, 3500, 0, 0, null, [], '§ 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
       ],
@@ -64,7 +64,7 @@ export function createAccidentsGroups(): OffenceGroupDefinition[] {
     {
       title: 'Nach Bagatellunfall nicht beiseitegefahren',
       frequency: 'occasional',
-      synonyms: ['Unfallstelle nicht geräumt', 'Fahrbahn nach Blechschaden blockiert', 'nicht zur Seite gefahren'],
+      synonyms: ['Unfallstelle nicht geräumt', 'nach Unfall Kreuzung nicht geräumt', 'Fahrbahn nach Blechschaden blockiert', 'nicht zur Seite gefahren'],
       rows: [
         ['134106', {}, 3000, 0, 0, null, [], '§ 34 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 125 BKat'],
         ['134107', { situation: 'mit Folgeunfall' }, 3500, 0, 0, null, [], '§ 34 Abs. 1, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 125.1 BKat; § 19 OWiG'],

@@ -6,7 +6,7 @@ export function createAlcoholAndDrugsGroups(): OffenceGroupDefinition[] {
     {
       title: 'Kfz mit 0,5 Promille oder mehr geführt',
       frequency: 'common',
-      synonyms: ['Alkohol am Steuer', 'betrunken gefahren', 'Blutalkohol', 'BAK', 'Blutprobe', 'Promillegrenze', 'betrunken auf dem E-Scooter', 'Restalkohol'],
+      synonyms: ['Alkohol am Steuer', 'betrunken gefahren', 'Blutalkohol', 'BAK', 'Blutprobe', 'Promillegrenze', 'betrunken auf dem E-Scooter', 'Restalkohol', 'Alkohol', 'Alkoholverstoß'],
       rows: [
         ['424606', {}, 50000, 2, 1, 'A', [], '§ 24a Abs. 1, § 25 StVG; 241 BKat; § 4 Abs. 3 BKatV'],
         ['424607', { priorEntries: 'one' }, 100000, 2, 3, 'A', [], '§ 24a Abs. 1, § 25 StVG; 241.1 BKat; § 4 Abs. 3 BKatV'],
@@ -56,7 +56,7 @@ export function createAlcoholAndDrugsGroups(): OffenceGroupDefinition[] {
     {
       title: 'Kfz unter Wirkung berauschender Mittel geführt',
       frequency: 'common',
-      synonyms: ['Drogen am Steuer', 'Drogenfahrt', 'Drogentest positiv', 'Kokain', 'Koks', 'Amphetamin', 'Speed', 'Ecstasy', 'MDMA', 'Heroin', 'Morphin', 'Crystal Meth', 'Methamphetamin', 'Opiate', 'Pep', 'Urintest'],
+      synonyms: ['Drogen am Steuer', 'Drogenfahrt', 'Drogentest positiv', 'Kokain', 'Koks', 'Amphetamin', 'Speed', 'Ecstasy', 'MDMA', 'Heroin', 'Morphin', 'Crystal Meth', 'Methamphetamin', 'Opiate', 'Pep', 'Urintest', 'unter Drogen gefahren', 'Drogenvortest', 'Wischtest', 'Pillen', 'Drugwipe'],
       rows: [
         ['424648', {}, 50000, 2, 1, 'A', [], '§ 24a Abs. 2, 3, § 25 StVG; 243 BKat; § 4 Abs. 3 BKatV'],
         ['424649', { priorEntries: 'one' }, 100000, 2, 3, 'A', [], '§ 24a Abs. 2, 3, § 25 StVG; 243.1 BKat; § 4 Abs. 3 BKatV'],

@@ -6,7 +6,7 @@ export function createBicyclesGroups(): OffenceGroupDefinition[] {
     {
       title: 'Fahrradbeleuchtung nicht vorschriftsmäßig',
       frequency: 'common',
-      synonyms: ['Fahrrad ohne Licht', 'Fahrradlicht defekt', 'Fahrrad ohne Reflektoren', 'Fahrrad Rücklicht fehlt', 'Dynamo'],
+      synonyms: ['Fahrrad ohne Licht', 'Fahrradlicht defekt', 'Fahrrad ohne Reflektoren', 'Fahrrad Rücklicht fehlt', 'Dynamo', 'Fahrrad Licht defekt', 'Fahrrad keine Lampe'],
       rows: [
         ['367100', {}, 2000, 0, 0, null, [], '§ 67, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 230 BKat'],
       ],
@@ -110,7 +110,7 @@ export function createBicyclesGroups(): OffenceGroupDefinition[] {
     {
       title: 'An ein fahrendes Fahrzeug angehängt',
       frequency: 'rare',
-      synonyms: ['Radfahrer lässt sich ziehen', 'am Auto festgehalten'],
+      synonyms: ['Radfahrer lässt sich ziehen', 'Radfahrer hängt sich dran', 'am Auto festgehalten'],
       rows: [
         ['123000', {}, 500, 0, 0, null, [], '§ 23 Abs. 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
       ],
@@ -134,7 +134,7 @@ export function createBicyclesGroups(): OffenceGroupDefinition[] {
     {
       title: 'Kind ohne Sicherheitsvorrichtung auf dem Fahrrad befördert',
       frequency: 'rare',
-      synonyms: ['Fahrrad ohne Kindersitz'],
+      synonyms: ['Fahrrad ohne Kindersitz', 'Kind im Lastenrad nicht angeschnallt'],
       rows: [
         ['121166', {}, 500, 0, 0, null, [], '§ 21 Abs. 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 97 BKat'],
       ],

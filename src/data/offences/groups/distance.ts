@@ -6,7 +6,7 @@ export function createDistanceGroups(): OffenceGroupDefinition[] {
     {
       title: 'Abstand zum Vordermann zu gering',
       frequency: 'common',
-      synonyms: ['Sicherheitsabstand nicht eingehalten', 'zu dicht aufgefahren', 'drängeln', 'Drängler', 'Abstandsverstoß', 'Abstandsmessung', 'halber Tacho', 'Abstand auf der Autobahn', 'an der Stoßstange geklebt', 'Mindestabstand unterschritten'],
+      synonyms: ['Sicherheitsabstand nicht eingehalten', 'zu dicht aufgefahren', 'drängeln', 'Drängler', 'Abstandsverstoß', 'Abstandsmessung', 'halber Tacho', 'Abstand auf der Autobahn', 'an der Stoßstange geklebt', 'Mindestabstand unterschritten', 'zu wenig Abstand', 'dicht auffahren', 'Vorausfahrender', 'klebt hinten drauf', 'bedrängt', 'Brückenabstandsmessung'],
       rows: [
         ['104100', { speed: 'upTo80' }, 2500, 0, 0, null, [], '§ 4 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 12.1 BKat'],
         ['104101', { speed: 'upTo80', consequence: 'danger' }, 3000, 0, 0, null, [], '§ 4 Abs. 1, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 12.2 BKat; § 19 OWiG'],

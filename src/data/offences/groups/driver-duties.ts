@@ -6,7 +6,7 @@ export function createDriverDutiesGroups(): OffenceGroupDefinition[] {
     {
       title: 'Handy oder anderes elektronisches Gerät beim Fahren benutzt',
       frequency: 'common',
-      synonyms: ['Handy am Steuer', 'telefoniert', 'Handy am Ohr', 'Handy in der Hand', 'Handyverstoß', 'Nachricht getippt', 'WhatsApp', 'SMS geschrieben', 'Tablet', 'Navi bedient', 'Touchscreen', 'Display', 'Video geschaut', 'gefilmt', 'fotografiert', 'ohne Freisprechanlage', 'Ablenkung', 'Laptop', 'Funkgerät', 'Handy an der Ampel'],
+      synonyms: ['Handy am Steuer', 'telefoniert', 'Handy am Ohr', 'Handy in der Hand', 'Handyverstoß', 'Nachricht getippt', 'WhatsApp', 'SMS geschrieben', 'Tablet', 'Navi bedient', 'Touchscreen', 'Display', 'Video geschaut', 'gefilmt', 'fotografiert', 'ohne Freisprechanlage', 'Ablenkung', 'Laptop', 'Funkgerät', 'Handy an der Ampel', 'Videocall', 'FaceTime', 'Selfie', 'Sprachnachricht', 'Instagram', 'TikTok', 'YouTube', 'Netflix', 'Film geschaut', 'E-Mail gelesen', 'iPad', 'Smartwatch', 'Navigationsgerät', 'Scanner', 'Taschenrechner', 'Handyverbot', 'Handynutzung', 'Anruf angenommen', 'Musik am Handy gewechselt', 'gescrollt', 'Handy zwischen Ohr und Schulter'],
       rows: [
         ['123624', {}, 10000, 1, 0, 'A', [], '§ 23 Abs. 1a, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 246.1 BKat'],
         ['123625', { consequence: 'danger' }, 15000, 2, 1, 'A', [], '§ 23 Abs. 1a, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5, § 25 StVG; 246.2 BKat; § 4 Abs. 1 BKatV; § 19 OWiG'],
@@ -19,7 +19,7 @@ export function createDriverDutiesGroups(): OffenceGroupDefinition[] {
     {
       title: 'Radarwarner oder Störgerät',
       frequency: 'common',
-      synonyms: ['Blitzer-App', 'Blitzerwarner', 'Radarwarngerät', 'Laserstörer', 'Jammer', 'Ooono', 'Blitzer.de', 'Warn-App'],
+      synonyms: ['Blitzer-App', 'Blitzerwarner', 'Radarwarngerät', 'Laserstörer', 'Jammer', 'Ooono', 'Blitzer.de', 'Warn-App', 'Blitzer-App auf dem Handy', 'Radarfallenwarner', 'Saphe', 'Blitzerwarnung im Navi'],
       rows: [
         ['123618', { situation: 'betrieben' }, 7500, 1, 0, 'B', [], '§ 23 Abs. 1c, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 247 BKat'],
         ['123619', { situation: 'betriebsbereit mitgeführt' }, 7500, 1, 0, 'B', [], '§ 23 Abs. 1c, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 247 BKat'],
@@ -29,7 +29,7 @@ export function createDriverDutiesGroups(): OffenceGroupDefinition[] {
     {
       title: 'Mit eingeschränkter Sicht gefahren',
       frequency: 'common',
-      synonyms: ['Scheibe vereist', 'Scheibe nicht freigekratzt', 'Guckloch', 'Scheibe beschlagen', 'Scheibe zugeschneit', 'Scheibe verschmutzt', 'Sicht durch Gepäck versperrt', 'Eis auf der Scheibe', 'zugefroren'],
+      synonyms: ['Scheibe vereist', 'Scheibe nicht freigekratzt', 'Guckloch', 'Scheibe beschlagen', 'Scheibe zugeschneit', 'Scheibe verschmutzt', 'Sicht durch Gepäck versperrt', 'Eis auf der Scheibe', 'zugefroren', 'Scheibe nicht gekratzt', 'Frost auf der Scheibe', 'Schnee auf der Scheibe', 'sieht nichts', 'keine freie Sicht', 'Sehschlitz', 'Scheibe zugeklebt', 'Sichtbehinderung'],
       rows: [
         ['123100', {}, 1000, 0, 0, null, [], '§ 23 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 107.1 BKat'],
       ],
@@ -37,7 +37,7 @@ export function createDriverDutiesGroups(): OffenceGroupDefinition[] {
     {
       title: 'Mit eingeschränktem Gehör gefahren, etwa durch Kopfhörer',
       frequency: 'common',
-      synonyms: ['Gehör beeinträchtigt', 'Kopfhörer', 'laute Musik im Auto', 'Radfahrer mit Kopfhörern', 'Ohrstöpsel', 'AirPods', 'Headset'],
+      synonyms: ['Gehör beeinträchtigt', 'Kopfhörer', 'laute Musik im Auto', 'Radfahrer mit Kopfhörern', 'Ohrstöpsel', 'AirPods', 'Headset', 'Musik zu laut', 'Bass', 'hört nichts', 'Musikanlage aufgedreht'],
       rows: [
         ['123106', {}, 1000, 0, 0, null, [], '§ 23 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 107.1 BKat'],
       ],
@@ -53,7 +53,7 @@ export function createDriverDutiesGroups(): OffenceGroupDefinition[] {
     {
       title: 'Unachtsam ein- oder ausgestiegen',
       frequency: 'common',
-      synonyms: ['Dooring', 'Autotür geöffnet', 'Tür aufgerissen', 'Radfahrer gegen die Tür', 'Tür aufgemacht'],
+      synonyms: ['Dooring', 'Autotür geöffnet', 'Tür aufgerissen', 'Radfahrer gegen die Tür', 'Tür aufgemacht', 'beim Aussteigen Radfahrer übersehen', 'Fahrertür', 'Beifahrertür', 'beim Türöffnen'],
       rows: [
         ['114100', { consequence: 'danger' }, 4000, 0, 0, null, [], '§ 14 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 64 BKat'],
         ['114106', { consequence: 'accident' }, 5000, 0, 0, null, [], '§ 14 Abs. 1, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 64.1 BKat; § 19 OWiG'],
@@ -62,7 +62,7 @@ export function createDriverDutiesGroups(): OffenceGroupDefinition[] {
     {
       title: 'Kfz nicht gegen unbefugte Benutzung gesichert',
       frequency: 'occasional',
-      synonyms: ['nicht abgeschlossen', 'Schlüssel stecken lassen', 'Fenster offen gelassen', 'unverschlossen', 'Zündschlüssel'],
+      synonyms: ['nicht abgeschlossen', 'Schlüssel stecken lassen', 'Fenster offen gelassen', 'unverschlossen', 'Zündschlüssel', 'Auto offen gelassen', 'Schlüssel steckt', 'Cabrio offen', 'Schlüssel im Zündschloss'],
       rows: [
         ['114000', {}, 1500, 0, 0, null, [], '§ 14 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
       ],
@@ -70,7 +70,7 @@ export function createDriverDutiesGroups(): OffenceGroupDefinition[] {
     {
       title: 'Fahrzeug ungesichert verlassen',
       frequency: 'occasional',
-      synonyms: ['weggerollt', 'Handbremse nicht angezogen', 'nicht gegen Wegrollen gesichert', 'selbstständig gemacht'],
+      synonyms: ['weggerollt', 'Handbremse nicht angezogen', 'nicht gegen Wegrollen gesichert', 'selbstständig gemacht', 'Auto rollt weg', 'Gang nicht eingelegt', 'Feststellbremse vergessen', 'Auto am Berg losgerollt'],
       rows: [
         ['114118', { consequence: 'accident' }, 2500, 0, 0, null, [], '§ 14 Abs. 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 65.1 BKat; § 19 OWiG'],
         ['114112', { situation: 'mit Verkehrsstörung' }, 1500, 0, 0, null, [], '§ 14 Abs. 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 65 BKat; § 19 OWiG'],
@@ -79,7 +79,7 @@ export function createDriverDutiesGroups(): OffenceGroupDefinition[] {
     {
       title: 'Unnötigen Lärm verursacht',
       frequency: 'common',
-      synonyms: ['Motor aufheulen lassen', 'Poser', 'quietschende Reifen', 'Kavalierstart', 'Burnout', 'Motor laufen lassen', 'Türen knallen', 'hochtourig', 'driften', 'Lärmbelästigung', 'laute Musik', 'Vollgas'],
+      synonyms: ['Motor aufheulen lassen', 'Subwoofer', 'Poser', 'quietschende Reifen', 'Kavalierstart', 'Burnout', 'Motor laufen lassen', 'Türen knallen', 'hochtourig', 'driften', 'Lärmbelästigung', 'laute Musik', 'Vollgas', 'Donuts', 'durchdrehende Reifen', 'Fehlzündungen', 'Gasstöße', 'Ruhestörung mit dem Auto', 'hochdrehen', 'Autoposer', 'Motor heult auf'],
       rows: [
         ['130612', {}, 8000, 0, 0, null, [], '§ 30 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 117 BKat'],
       ],
@@ -87,7 +87,7 @@ export function createDriverDutiesGroups(): OffenceGroupDefinition[] {
     {
       title: 'Vermeidbare Abgasbelästigung verursacht',
       frequency: 'common',
-      synonyms: ['Motor laufen lassen', 'Motor warmlaufen lassen', 'Motor läuft im Stand', 'Leerlauf'],
+      synonyms: ['Motor laufen lassen', 'Motor warmlaufen lassen', 'Motor läuft im Stand', 'Leerlauf', 'Motor an beim Eiskratzen', 'Motor nicht abgestellt', 'Motor unnötig laufen lassen', 'mit laufendem Motor gewartet', 'Qualm'],
       rows: [
         ['130618', {}, 8000, 0, 0, null, [], '§ 30 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 117 BKat'],
       ],
@@ -103,7 +103,7 @@ export function createDriverDutiesGroups(): OffenceGroupDefinition[] {
     {
       title: 'Hupe missbraucht',
       frequency: 'occasional',
-      synonyms: ['grundlos gehupt', 'unnötig hupen', 'Hupkonzert', 'Dauerhupen'],
+      synonyms: ['grundlos gehupt', 'unnötig hupen', 'Hupkonzert', 'Dauerhupen', 'hupen', 'aus Ärger gehupt', 'zur Begrüßung gehupt', 'Hochzeit hupen'],
       rows: [
         ['116000', {}, 500, 0, 0, null, [], '§ 16 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
         ['116100', { situation: 'mit Belästigung' }, 1000, 0, 0, null, [], '§ 16 Abs. 1, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 70 BKat; § 19 OWiG'],
@@ -121,7 +121,7 @@ export function createDriverDutiesGroups(): OffenceGroupDefinition[] {
     {
       title: 'Warnblinklicht missbraucht',
       frequency: 'occasional',
-      synonyms: ['Warnblinker ohne Grund eingeschaltet'],
+      synonyms: ['Warnblinker ohne Grund eingeschaltet', 'mit Warnblinker geparkt'],
       rows: [
         ['116136', {}, 500, 0, 0, null, [], '§ 16 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 72 BKat'],
       ],

@@ -6,7 +6,7 @@ export function createGrossWeightGroups(): OffenceGroupDefinition[] {
     {
       title: 'Gesamtgewicht des Kfz überschritten',
       frequency: 'common',
-      synonyms: ['überladen', 'Auto überladen', 'Transporter überladen', 'Wohnmobil überladen'],
+      synonyms: ['überladen', 'Auto überladen', 'Transporter überladen', 'Wohnmobil überladen', 'Lkw überladen', 'zulässiges Gesamtgewicht überschritten', 'auf der Waage zu schwer'],
       rows: [
         ['334160', { overload: 'over5', weightClass: 'upTo7500' }, 1000, 0, 0, null, [], '§ 34 Abs. 3, § 31d Abs. 1, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 198.2.1 BKat'],
         ['334161', { overload: 'over10', weightClass: 'upTo7500' }, 3000, 0, 0, null, [], '§ 34 Abs. 3, § 31d Abs. 1, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 198.2.2 BKat'],

@@ -6,7 +6,7 @@ export function createInspectionGroups(): OffenceGroupDefinition[] {
     {
       title: 'Hauptuntersuchung überzogen',
       frequency: 'common',
-      synonyms: ['HU abgelaufen', 'kein TÜV', 'HU fällig', 'Plakette abgelaufen', 'Hauptuntersuchung versäumt'],
+      synonyms: ['HU abgelaufen', 'kein TÜV', 'HU fällig', 'Plakette abgelaufen', 'Hauptuntersuchung versäumt', 'ohne HU gefahren', 'Anhänger ohne HU', 'Motorrad ohne HU', 'Abgasuntersuchung', 'HU verpasst', 'HU vergessen'],
       rows: [
         ['329113', { overdue: '2To4' }, 1500, 0, 0, null, [], '§ 29 Abs. 1, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 186.2.1 BKat'],
         ['329119', { overdue: '4To8' }, 2500, 0, 0, null, [], '§ 29 Abs. 1, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 186.2.2 BKat'],
@@ -70,7 +70,7 @@ export function createInspectionGroups(): OffenceGroupDefinition[] {
     {
       title: 'Festgestellte Mängel nicht binnen eines Monats behoben',
       frequency: 'rare',
-      synonyms: ['HU Mängel nicht beseitigt', 'Mängelbericht'],
+      synonyms: ['HU Mängel nicht beseitigt', 'Mängelbericht', 'Mängelkarte'],
       rows: [
         ['329000', {}, 1000, 0, 0, null, [], '§ 29 Abs. 1, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG'],
       ],
@@ -127,7 +127,7 @@ export function createInspectionGroups(): OffenceGroupDefinition[] {
     {
       title: 'Mit erloschener Betriebserlaubnis gefahren',
       frequency: 'common',
-      synonyms: ['Betriebserlaubnis erloschen', 'Tuning nicht eingetragen', 'Felgen nicht eingetragen', 'tiefergelegt', 'Fahrwerk', 'Spurplatten', 'Sportauspuff ohne ABE', 'Umbau ohne Abnahme', 'Chiptuning', 'frisiert', 'Kat entfernt', 'dB-Killer ausgebaut', 'Spoiler', 'Frontscheibe foliert', 'getönte Scheiben'],
+      synonyms: ['Betriebserlaubnis erloschen', 'Tuning nicht eingetragen', 'Felgen nicht eingetragen', 'tiefergelegt', 'Fahrwerk', 'Spurplatten', 'Sportauspuff ohne ABE', 'Umbau ohne Abnahme', 'Chiptuning', 'frisiert', 'Kat entfernt', 'dB-Killer ausgebaut', 'Spoiler', 'Frontscheibe foliert', 'getönte Scheiben', 'Distanzscheiben', 'Spurverbreiterung', 'Reifengröße nicht eingetragen', 'falsche Rad-Reifen-Kombination', 'Tuning', 'nicht eingetragene Anbauteile', 'Downpipe', 'Luftfilter offen', 'dB-Eater', 'Tönungsfolie vorne', 'Seitenscheiben getönt', 'Auspuff manipuliert', 'bauliche Veränderung', 'Roller frisiert'],
       rows: [
         ['319500', {}, 7000, 0, 0, null, [], '§ 19 Abs. 5, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG'],
         ['319506', { role: 'ownerPermitting' }, 10500, 0, 0, null, [], '§ 19 Abs. 5, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG'],

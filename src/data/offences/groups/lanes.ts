@@ -6,7 +6,7 @@ export function createLanesGroups(): OffenceGroupDefinition[] {
     {
       title: 'Rechtsfahrgebot auf Autobahn oder Kraftfahrstraße missachtet',
       frequency: 'common',
-      synonyms: ['Mittelspurschleicher', 'Linksfahrer', 'dauerhaft linke Spur', 'mittlere Spur blockiert', 'Mittelspur', 'Linksspurblockierer', 'Dauerlinksfahrer', 'Überholspur blockiert'],
+      synonyms: ['Mittelspurschleicher', 'Linksfahrer', 'dauerhaft linke Spur', 'mittlere Spur blockiert', 'Mittelspur', 'Linksspurblockierer', 'Dauerlinksfahrer', 'Überholspur blockiert', 'schleicht auf der linken Spur', 'bleibt auf der mittleren Spur', 'rechte Spur frei', 'Linksschleicher', 'nur links gefahren'],
       rows: [
         ['102672', { consequence: 'obstruction' }, 8000, 1, 0, 'A', ['330.1', '331.1'], '§ 2 Abs. 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 4.2 BKat; § 19 OWiG'],
         ['102673', { consequence: 'accident' }, 10000, 1, 0, 'A', ['330.1', '331.1'], '§ 2 Abs. 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 4.2 BKat; § 3 Abs. 3 BKatV; § 19 OWiG'],
@@ -152,7 +152,7 @@ export function createLanesGroups(): OffenceGroupDefinition[] {
     {
       title: 'Unachtsam den Fahrstreifen gewechselt',
       frequency: 'common',
-      synonyms: ['Spurwechsel', 'abgedrängt', 'toter Winkel', 'rübergezogen', 'beim Spurwechsel geschnitten', 'Spurwechsel ohne Schulterblick'],
+      synonyms: ['Spurwechsel', 'abgedrängt', 'toter Winkel', 'rübergezogen', 'beim Spurwechsel geschnitten', 'Spurwechsel ohne Schulterblick', 'Unfall beim Spurwechsel', 'seitlich kollidiert', 'Fahrzeug auf der Nebenspur übersehen'],
       rows: [
         ['107100', { consequence: 'danger' }, 3000, 0, 0, null, [], '§ 7 Abs. 5, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 31 BKat'],
         ['107101', { consequence: 'accident' }, 3500, 0, 0, null, [], '§ 7 Abs. 5, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 31.1 BKat; § 19 OWiG'],

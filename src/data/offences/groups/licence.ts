@@ -6,7 +6,7 @@ export function createLicenceGroups(): OffenceGroupDefinition[] {
     {
       title: 'Führerschein oder Übersetzung',
       frequency: 'common',
-      synonyms: ['Führerschein vergessen', 'Führerschein zu Hause', 'Papiere nicht dabei', 'ohne Führerschein'],
+      synonyms: ['Führerschein vergessen', 'Führerschein zu Hause', 'Papiere nicht dabei', 'ohne Führerschein', 'Führerschein nicht dabei', 'Führerschein daheim', 'Führerschein zuhause', 'Geldbeutel vergessen', 'Portemonnaie vergessen', 'Führerschein nur als Foto oder Kopie'],
       rows: [
         ['204100', { document: 'notCarried' }, 1000, 0, 0, null, [], '§ 4 Abs. 2, § 75 FeV; § 24 Abs. 1, 3 Nr. 5 StVG; 168 BKat'],
         ['204106', { document: 'notHandedOver' }, 1000, 0, 0, null, [], '§ 4 Abs. 2, § 75 FeV; § 24 Abs. 1, 3 Nr. 5 StVG; 251 BKat'],
@@ -15,7 +15,7 @@ export function createLicenceGroups(): OffenceGroupDefinition[] {
     {
       title: 'Auflage zur Fahrerlaubnis nicht beachtet',
       frequency: 'occasional',
-      synonyms: ['ohne Brille gefahren', 'Sehhilfe nicht getragen', 'Kontaktlinsen', 'Schlüsselzahl', 'Führerschein Auflage'],
+      synonyms: ['ohne Brille gefahren', 'Sehhilfe nicht getragen', 'Kontaktlinsen', 'Schlüsselzahl', 'Führerschein Auflage', 'Brillenpflicht', 'Brillenträger ohne Brille', 'Brille vergessen', 'Hörgerät'],
       rows: [
         ['223100', {}, 2500, 0, 0, null, [], '§ 23 Abs. 2, § 75 FeV; § 24 Abs. 1, 3 Nr. 5 StVG; 169 BKat'],
         ['210012', { situation: 'zum Mindestalter' }, 2500, 0, 0, null, [], '§ 10 Abs. 2, § 75 FeV; § 24 Abs. 1, 3 Nr. 5 StVG; 169 BKat'],

@@ -6,7 +6,7 @@ export function createLightsEquipmentGroups(): OffenceGroupDefinition[] {
     {
       title: 'Beleuchtung an Kfz oder Anhänger fehlt oder ist nicht betriebsbereit',
       frequency: 'common',
-      synonyms: ['Licht defekt', 'Scheinwerfer defekt', 'Rücklicht defekt', 'Birne durchgebrannt', 'einäugig', 'Abblendlicht defekt'],
+      synonyms: ['Licht defekt', 'Scheinwerfer defekt', 'Rücklicht defekt', 'Birne durchgebrannt', 'einäugig', 'Abblendlicht defekt', 'Lampe defekt', 'Glühbirne defekt', 'nur ein Scheinwerfer', 'Licht am Anhänger defekt'],
       rows: [
         ['123136', {}, 2000, 0, 0, null, [], '§ 23 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 107.4 BKat'],
         ['123137', { consequence: 'danger' }, 2500, 0, 0, null, [], '§ 23 Abs. 1, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 107.4.1BKat; § 19 OWiG'],

@@ -6,7 +6,7 @@ export function createLightsUseGroups(): OffenceGroupDefinition[] {
     {
       title: 'Ohne Licht gefahren, obwohl die Sicht es erforderte',
       frequency: 'common',
-      synonyms: ['ohne Licht bei Dunkelheit', 'nachts ohne Licht', 'Licht nicht eingeschaltet', 'Licht aus', 'Licht vergessen', 'Dämmerung', 'nur mit Tagfahrlicht', 'Abblendlicht aus'],
+      synonyms: ['ohne Licht bei Dunkelheit', 'nachts ohne Licht', 'Licht nicht eingeschaltet', 'Licht ausgeschaltet', 'Licht vergessen', 'Dämmerung', 'nur mit Tagfahrlicht', 'Abblendlicht aus', 'im Dunkeln ohne Licht', 'Scheinwerfer nicht eingeschaltet', 'Licht nicht an'],
       rows: [
         ['117100', {}, 2000, 0, 0, null, [], '§ 17 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 73 BKat'],
         ['117101', { consequence: 'danger' }, 2500, 0, 0, null, [], '§ 17 Abs. 1, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 73.1 BKat; § 19 OWiG'],
@@ -27,7 +27,7 @@ export function createLightsUseGroups(): OffenceGroupDefinition[] {
     {
       title: 'Nicht rechtzeitig abgeblendet',
       frequency: 'occasional',
-      synonyms: ['mit Fernlicht geblendet', 'Fernlicht angelassen', 'Gegenverkehr geblendet'],
+      synonyms: ['mit Fernlicht geblendet', 'Fernlicht angelassen', 'Gegenverkehr geblendet', 'Fernlicht nicht ausgemacht', 'mit Fernlicht bei Gegenverkehr', 'Aufblendlicht'],
       rows: [
         ['117112', { situation: 'bei Gegenverkehr' }, 2000, 0, 0, null, [], '§ 17 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 73 BKat'],
         ['117113', { situation: 'bei Gegenverkehr', consequence: 'danger' }, 2500, 0, 0, null, [], '§ 17 Abs. 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 73.1 BKat; § 19 OWiG'],
@@ -50,7 +50,7 @@ export function createLightsUseGroups(): OffenceGroupDefinition[] {
     {
       title: 'Nebelscheinwerfer missbräuchlich benutzt',
       frequency: 'occasional',
-      synonyms: ['Nebelscheinwerfer ohne Nebel', 'Nebelscheinwerfer eingeschaltet bei klarer Sicht'],
+      synonyms: ['Nebelscheinwerfer ohne Nebel', 'Nebelscheinwerfer eingeschaltet bei klarer Sicht', 'Nebelscheinwerfer bei Sonne oder gutem Wetter'],
       rows: [
         ['117142', {}, 2000, 0, 0, null, [], '§ 17 Abs. 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 73 BKat'],
         ['117143', { consequence: 'danger' }, 2500, 0, 0, null, [], '§ 17 Abs. 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 73.1 BKat; § 19 OWiG'],

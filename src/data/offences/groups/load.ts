@@ -6,7 +6,7 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
     {
       title: 'Ladung nicht ausreichend gesichert',
       frequency: 'common',
-      synonyms: ['Ladungssicherung mangelhaft', 'Ladung ungesichert', 'keine Spanngurte', 'nicht verzurrt', 'Ladung verloren', 'Ladung verrutscht', 'Anhänger ohne Netz', 'lose Ladung', 'Zurrgurte', 'Dachlast', 'Paletten'],
+      synonyms: ['Ladungssicherung mangelhaft', 'Ladung ungesichert', 'keine Spanngurte', 'nicht verzurrt', 'Ladung verloren', 'Ladung verrutscht', 'Anhänger ohne Netz', 'lose Ladung', 'Zurrgurte', 'Dachlast', 'Paletten', 'Ladung fällt herunter', 'Ladung nicht festgebunden', 'nicht festgezurrt', 'Kies oder Sand oder Schotter fällt vom Lkw', 'Sofa oder Matratze oder Möbel auf dem Dach', 'Grünschnitt oder Bauschutt ohne Plane', 'Werkzeug lose im Transporter', 'Antirutschmatten', 'Formschluss', 'Ladung fliegt weg', 'Bretter nicht gesichert', 'Kisten ungesichert', 'Weihnachtsbaum auf dem Dach'],
       rows: [
         ['122100', {}, 3500, 0, 0, null, [], '§ 22 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 102.2 BKat'],
         ['122608', { consequence: 'danger' }, 6000, 1, 0, 'B', [], '§ 22 Abs. 1, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 102.2.1 BKat; § 19 OWiG'],
@@ -104,7 +104,7 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
     {
       title: 'Überstehende Ladung ohne Sicherungsmittel',
       frequency: 'occasional',
-      synonyms: ['rote Fahne fehlt', 'Ladung nicht gekennzeichnet', 'Ladung ragt raus ohne Fahne'],
+      synonyms: ['rote Fahne fehlt', 'Ladung nicht gekennzeichnet', 'Ladung ragt raus ohne Fahne', 'Bretter ragen hinten raus ohne Kennzeichnung', 'Warntafel fehlt'],
       rows: [
         ['122154', {}, 2500, 0, 0, null, [], '§ 22 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 106 BKat'],
         ['122160', { situation: 'in vorgeschriebener Höhe bei über 1 m Überstand' }, 2500, 0, 0, null, [], '§ 22 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 106 BKat'],

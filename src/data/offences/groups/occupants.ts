@@ -6,7 +6,7 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
     {
       title: 'Ohne Sicherheitsgurt gefahren',
       frequency: 'common',
-      synonyms: ['Gurt nicht angelegt', 'nicht angeschnallt', 'ohne Gurt', 'Gurtpflicht', 'Gurtmuffel', 'Gurtverstoß', 'Beifahrer nicht angeschnallt', 'Mitfahrer auf der Rückbank ohne Gurt'],
+      synonyms: ['Gurt nicht angelegt', 'nicht angeschnallt', 'ohne Gurt', 'Gurtpflicht', 'Gurtmuffel', 'Gurtverstoß', 'Beifahrer nicht angeschnallt', 'Mitfahrer auf der Rückbank ohne Gurt', 'Gurt vergessen', 'Gurt falsch angelegt', 'Gurt unter dem Arm', 'Gurt hinter dem Rücken', 'Gurtadapter', 'Gurt nicht um'],
       rows: [
         ['121172', {}, 3000, 0, 0, null, [], '§ 21a Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 100 BKat'],
       ],
@@ -14,7 +14,7 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
     {
       title: 'Kind ohne jede Sicherung befördert',
       frequency: 'common',
-      synonyms: ['Kind nicht angeschnallt', 'Kind ungesichert im Auto', 'Kind auf dem Schoß', 'Kind ohne Gurt und Kindersitz'],
+      synonyms: ['Kind nicht angeschnallt', 'Kind ungesichert im Auto', 'Kind auf dem Schoß', 'Kind ohne Gurt und Kindersitz', 'Kind steht im Auto', 'Kind turnt auf der Rückbank', 'Kind auf dem Arm'],
       rows: [
         ['121600', { situation: 'ein Kind' }, 6000, 1, 0, 'B', [], '§ 21 Abs. 1a, § 21a Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 99.1 BKat'],
         ['121606', { situation: 'mehrere Kinder' }, 7000, 1, 0, 'B', [], '§ 21 Abs. 1a, § 21a Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 99.2 BKat'],
@@ -23,7 +23,7 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
     {
       title: 'Kind nicht vorschriftsmäßig gesichert',
       frequency: 'common',
-      synonyms: ['Kind ohne Kindersitz', 'kein Kindersitz', 'falscher Kindersitz', 'Kind nur mit Gurt', 'Sitzerhöhung fehlt', 'Kind falsch angeschnallt'],
+      synonyms: ['Kind ohne Kindersitz', 'kein Kindersitz', 'falscher Kindersitz', 'Kind nur mit Gurt', 'Sitzerhöhung fehlt', 'Kind falsch angeschnallt', 'Kind ohne Sitz', 'Kind zu klein', 'Kindersitz nicht befestigt', 'Kind angeschnallt aber ohne Kindersitz'],
       rows: [
         ['121118', { situation: 'ein Kind' }, 3000, 0, 0, null, [], '§ 21 Abs. 1a, § 21a Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 98.1 BKat'],
         ['121124', { situation: 'mehrere Kinder' }, 3500, 0, 0, null, [], '§ 21 Abs. 1a, § 21a Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 98.2 BKat'],
@@ -32,7 +32,7 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
     {
       title: 'Ohne geeigneten Schutzhelm gefahren',
       frequency: 'common',
-      synonyms: ['ohne Helm', 'Helmpflicht', 'Motorrad ohne Helm', 'Roller oder Mofa ohne Helm', 'Sozius ohne Helm', 'Quad ohne Helm'],
+      synonyms: ['ohne Helm', 'Helmpflicht', 'Motorrad ohne Helm', 'Roller oder Mofa ohne Helm', 'Sozius ohne Helm', 'Quad ohne Helm', 'Helm nicht auf', 'Helm offen', 'Kinnriemen', 'Braincap', 'falscher Helm', 'Fahrradhelm auf dem Roller'],
       rows: [
         ['121178', {}, 1500, 0, 0, null, [], '§ 21a Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 101 BKat'],
       ],
@@ -49,7 +49,7 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
     {
       title: 'Mehr Personen befördert als Sitzplätze mit Gurt',
       frequency: 'occasional',
-      synonyms: ['zu viele Personen im Auto', 'überbesetzt', 'zu viele Mitfahrer', 'zu sechst im Auto'],
+      synonyms: ['zu viele Personen im Auto', 'überbesetzt', 'zu viele Mitfahrer', 'zu sechst im Auto', 'sechs Personen im Auto', 'sieben Personen im Auto', 'vier Personen auf der Rückbank', 'mehr Insassen als Sitze', 'Auto überfüllt', 'Fünfsitzer', 'eine Person zu viel'],
       rows: [
         ['121101', {}, 500, 0, 0, null, [], '§ 21 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 97 BKat'],
       ],

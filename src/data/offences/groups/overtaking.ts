@@ -35,7 +35,7 @@ export function createOvertakingGroups(): OffenceGroupDefinition[] {
     {
       title: 'Zu wenig Seitenabstand beim Überholen',
       frequency: 'common',
-      synonyms: ['Radfahrer zu eng überholt', 'Radfahrer zu dicht überholt', 'Überholabstand', 'Abstand zum Radfahrer', 'knapp überholt', '1,5 m Abstand', 'Fußgänger oder E-Scooter eng überholt'],
+      synonyms: ['Radfahrer zu eng überholt', 'Radfahrer zu dicht überholt', 'Überholabstand', 'Abstand zum Radfahrer', 'knapp überholt', 'Radfahrer mit wenigen cm überholt', '1,5 m Abstand', 'Fußgänger oder E-Scooter eng überholt'],
       rows: [
         ['105112', {}, 3000, 0, 0, null, [], '§ 5 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 23 BKat'],
       ],
@@ -101,7 +101,7 @@ export function createOvertakingGroups(): OffenceGroupDefinition[] {
     {
       title: 'Mit zu geringem Tempounterschied überholt',
       frequency: 'occasional',
-      synonyms: ['Elefantenrennen', 'Lkw überholt Lkw zu langsam', 'Differenzgeschwindigkeit', 'Überholvorgang dauert zu lange'],
+      synonyms: ['Elefantenrennen', 'Lkw überholt Lkw zu langsam', 'Differenzgeschwindigkeit', 'Überholvorgang dauert zu lange', 'Lkw überholt ewig'],
       rows: [
         ['105604', {}, 8000, 1, 0, 'A', [], '§ 5 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 18 BKat'],
         ['105605', { consequence: 'accident' }, 12000, 1, 0, 'A', [], '§ 5 Abs. 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 18 BKat; § 3 Abs. 3 BKatV; § 19 OWiG'],

@@ -6,7 +6,7 @@ export function createParkingPathsGroups(): OffenceGroupDefinition[] {
     {
       title: 'Parken auf dem Gehweg',
       frequency: 'common',
-      synonyms: ['Gehwegparker', 'halb auf dem Gehweg geparkt', 'mit zwei Rädern auf dem Bordstein', 'aufgesetzt geparkt', 'Kinderwagen kommt nicht vorbei', 'Motorrad auf dem Gehweg abgestellt'],
+      synonyms: ['Gehwegparker', 'halb auf dem Gehweg geparkt', 'mit zwei Rädern auf dem Bordstein', 'aufgesetzt geparkt', 'Kinderwagen kommt nicht vorbei', 'Motorrad auf dem Gehweg abgestellt', 'Gehweg zugeparkt', 'Rollstuhl kommt nicht vorbei', 'Fußgänger müssen auf die Straße'],
       rows: [
         ['112454', {}, 5500, 0, 0, null, [], '§ 12 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a BKat'],
         ['112655', { consequence: 'obstruction' }, 7000, 1, 0, 'B', [], '§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52a.1 BKat; § 19 OWiG'],

@@ -6,7 +6,7 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
     {
       title: 'Parken auf der linken Straßenseite',
       frequency: 'common',
-      synonyms: ['entgegen der Fahrtrichtung geparkt', 'in falscher Richtung geparkt', 'links geparkt', 'linker Seitenstreifen'],
+      synonyms: ['entgegen der Fahrtrichtung geparkt', 'in falscher Richtung geparkt', 'links geparkt', 'linker Seitenstreifen', 'gegen die Fahrtrichtung geparkt', 'auf der falschen Seite geparkt', 'Linksparker'],
       rows: [
         ['112042', {}, 1500, 0, 0, null, [], '§ 12 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
         ['112043', { consequence: 'obstruction' }, 2500, 0, 0, null, [], '§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
@@ -239,7 +239,7 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
     {
       title: 'Anhänger ohne Zugfahrzeug länger als zwei Wochen geparkt',
       frequency: 'common',
-      synonyms: ['Anhänger abgestellt', 'Wohnwagen steht seit Wochen', '14 Tage', 'Werbeanhänger', 'abgekoppelt'],
+      synonyms: ['Anhänger abgestellt', 'Wohnwagen steht seit Wochen', '14 Tage', 'Werbeanhänger', 'abgekoppelt', 'Anhänger steht seit Monaten am Straßenrand', 'Wohnwagen abgestellt', 'Dauerparker'],
       rows: [
         ['112398', {}, 2000, 0, 0, null, [], '§ 12 Abs. 3b, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 57 BKat'],
       ],

@@ -19,7 +19,7 @@ export function createParkingRoadGroups(): OffenceGroupDefinition[] {
     {
       title: 'Halten in zweiter Reihe',
       frequency: 'common',
-      synonyms: [],
+      synonyms: ['Lieferwagen hält auf der Fahrbahn neben Parkern', 'Elterntaxi'],
       rows: [
         ['112460', {}, 5500, 0, 0, null, [], '§ 12 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 51a BKat'],
         ['112661', { consequence: 'obstruction' }, 7000, 1, 0, 'B', [], '§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 51a.1 BKat; § 19 OWiG'],
@@ -66,7 +66,7 @@ export function createParkingRoadGroups(): OffenceGroupDefinition[] {
     {
       title: 'Parken vor einer Grundstückszufahrt',
       frequency: 'common',
-      synonyms: ['Einfahrt zugeparkt', 'vor der Ausfahrt geparkt', 'Garage zugeparkt', 'vor dem Hoftor'],
+      synonyms: ['Einfahrt zugeparkt', 'vor der Ausfahrt geparkt', 'Garage zugeparkt', 'vor dem Hoftor', 'Einfahrt blockiert', 'Ausfahrt blockiert', 'kommt nicht aus der Garage', 'Carport'],
       rows: [
         ['112292', {}, 1000, 0, 0, null, [], '§ 12 Abs. 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54 BKat'],
         ['112293', { consequence: 'obstruction' }, 1500, 0, 0, null, [], '§ 12 Abs. 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.1 BKat; § 19 OWiG'],

@@ -6,7 +6,7 @@ export function createParkingSignsGroups(): OffenceGroupDefinition[] {
     {
       title: 'Parken im absoluten Haltverbot',
       frequency: 'common',
-      synonyms: ['Falschparker', 'falsch geparkt', 'im Parkverbot', 'mobiles Haltverbot'],
+      synonyms: ['Falschparker', 'falsch geparkt', 'im Parkverbot', 'mobiles Haltverbot für Umzug oder Baustelle'],
       rows: [
         ['141312', {}, 2500, 0, 0, null, ['283'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52 BKat'],
         ['141313', { consequence: 'obstruction' }, 4000, 0, 0, null, ['283'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52.1 BKat; § 19 OWiG'],
@@ -48,7 +48,7 @@ export function createParkingSignsGroups(): OffenceGroupDefinition[] {
     {
       title: 'Parken auf Schwerbehindertenparkplatz ohne Ausweis',
       frequency: 'common',
-      synonyms: ['Behindertenparkplatz', 'Rollstuhlparkplatz', 'Parkplatz für Behinderte', 'Behindertenausweis fehlt', 'blauer Parkausweis'],
+      synonyms: ['Behindertenparkplatz', 'Rollstuhlparkplatz', 'Parkplatz für Behinderte', 'Behindertenausweis fehlt', 'blauer Parkausweis', 'Rollstuhlfahrerparkplatz', 'Parkplatz für Rollstuhlfahrer belegt', 'Behindertenstellplatz', 'auf dem Behindertenparkplatz geparkt'],
       rows: [
         ['142278', {}, 5500, 0, 0, null, ['314', '315'], '§ 42 Abs. 2 iVm Anlage 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 55 BKat'],
       ],
@@ -94,7 +94,7 @@ export function createParkingSignsGroups(): OffenceGroupDefinition[] {
     {
       title: 'Parken auf Parkplatz entgegen dem Zusatzzeichen',
       frequency: 'occasional',
-      synonyms: ['nur für Pkw', 'Wohnmobil auf Pkw-Parkplatz', 'Busparkplatz', 'Motorradparkplatz', 'Lkw-Parkplatz', 'reservierter Parkplatz'],
+      synonyms: ['Parkplatz nur für Pkw', 'Wohnmobil auf Pkw-Parkplatz', 'Busparkplatz', 'Motorradparkplatz', 'Lkw-Parkplatz', 'reservierter Parkplatz'],
       rows: [
         ['142262', {}, 1000, 0, 0, null, ['314'], '§ 42 Abs. 2 iVm Anlage 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54 BKat'],
         ['142263', { consequence: 'obstruction' }, 1500, 0, 0, null, ['314'], '§ 42 Abs. 2 iVm Anlage 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.1 BKat; § 19 OWiG'],
@@ -105,7 +105,7 @@ export function createParkingSignsGroups(): OffenceGroupDefinition[] {
     {
       title: 'Parken im verkehrsberuhigten Bereich außerhalb markierter Flächen',
       frequency: 'common',
-      synonyms: ['in der Spielstraße geparkt'],
+      synonyms: ['in der Spielstraße geparkt', 'in der Spielstraße außerhalb der Markierung'],
       rows: [
         ['142103', {}, 1000, 0, 0, null, ['325.1', '325.2'], '§ 42 Abs. 2 iVm Anlage 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 159 BKat'],
         ['142104', { consequence: 'obstruction' }, 1500, 0, 0, null, ['325.1', '325.2'], '§ 42 Abs. 2 iVm Anlage 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 159.1 BKat; § 19 OWiG'],

@@ -6,7 +6,7 @@ export function createParkingTimeGroups(): OffenceGroupDefinition[] {
     {
       title: 'Parken ohne gültigen Parkschein',
       frequency: 'common',
-      synonyms: ['kein Parkschein', 'Parkgebühr nicht bezahlt', 'kein Ticket gezogen', 'Parkautomat'],
+      synonyms: ['kein Parkschein', 'Parkgebühr nicht bezahlt', 'kein Ticket gezogen', 'Parkautomat', 'ohne Parkschein', 'nicht bezahlt', 'gebührenpflichtiger Parkplatz', 'schwarz geparkt'],
       rows: [
         ['113140', {}, 2000, 0, 0, null, [], '§ 13 Abs. 1, 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 63.1 BKat'],
         ['113141', { duration: 'over30' }, 2500, 0, 0, null, [], '§ 13 Abs. 1, 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 63.2 BKat'],

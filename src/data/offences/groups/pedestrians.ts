@@ -6,7 +6,7 @@ export function createPedestriansGroups(): OffenceGroupDefinition[] {
     {
       title: 'Fahrbahn zu Fuß unachtsam, auf Umweg oder an falscher Stelle überquert',
       frequency: 'occasional',
-      synonyms: ['Fußgänger läuft über die Straße', 'ohne zu schauen auf die Straße gelaufen'],
+      synonyms: ['Fußgänger läuft über die Straße', 'ohne zu schauen auf die Straße gelaufen', 'über die Straße gerannt', 'zwischen Autos auf die Fahrbahn getreten', 'neben der Ampel überquert'],
       rows: [
         ['125112', { consequence: 'danger' }, 500, 0, 0, null, [], '§ 25 Abs. 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 112.1 BKat; § 19 OWiG'],
         ['125113', { consequence: 'accident' }, 1000, 0, 0, null, [], '§ 25 Abs. 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 112.2 BKat; § 19 OWiG'],

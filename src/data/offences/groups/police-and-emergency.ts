@@ -6,7 +6,7 @@ export function createPoliceAndEmergencyGroups(): OffenceGroupDefinition[] {
     {
       title: 'Anhaltezeichen zur Verkehrskontrolle missachtet',
       frequency: 'common',
-      synonyms: ['Polizeikontrolle nicht angehalten', 'Anhaltesignal ignoriert', 'Kelle missachtet', 'Stopp Polizei', 'Kontrolle entzogen', 'vor der Polizei geflüchtet', 'Anhaltesignalgeber', 'Bitte folgen'],
+      synonyms: ['Polizeikontrolle nicht angehalten', 'Anhaltesignal ignoriert', 'Kelle missachtet', 'Stopp Polizei', 'Kontrolle entzogen', 'vor der Polizei geflüchtet', 'Anhaltesignalgeber', 'Bitte folgen', 'hält bei der Kontrolle nicht an', 'an der Kontrollstelle weitergefahren', 'der Polizei davongefahren', 'vor der Kontrolle abgehauen'],
       rows: [
         ['136624', {}, 7000, 1, 0, 'A', [], '§ 36 Abs. 5, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 129 BKat'],
       ],
@@ -54,7 +54,7 @@ export function createPoliceAndEmergencyGroups(): OffenceGroupDefinition[] {
     {
       title: 'Keine Rettungsgasse gebildet',
       frequency: 'common',
-      synonyms: ['Rettungsgasse blockiert', 'Rettungsgasse im Stau nicht freigemacht', 'Rettungsgasse auf der Autobahn'],
+      synonyms: ['Rettungsgasse blockiert', 'Rettungsgasse im Stau nicht freigemacht', 'Rettungsgasse auf der Autobahn', 'in der Rettungsgasse gestanden', 'im Stau keinen Platz gelassen'],
       rows: [
         ['111600', {}, 20000, 2, 1, 'A', ['330.1'], '§ 11 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5, § 25 StVG; 50 BKat; § 4 Abs. 1 BKatV'],
         ['111601', { consequence: 'obstruction' }, 24000, 2, 1, 'A', ['330.1'], '§ 11 Abs. 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5, § 25 StVG; 50.1 BKat; § 4 Abs. 1 BKatV; § 19 OWiG'],

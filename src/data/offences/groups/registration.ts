@@ -6,7 +6,7 @@ export function createRegistrationGroups(): OffenceGroupDefinition[] {
     {
       title: 'Zulassungsbescheinigung Teil I',
       frequency: 'common',
-      synonyms: ['Fahrzeugschein vergessen', 'Fahrzeugpapiere nicht dabei', 'Papiere nicht dabei', 'ohne Fahrzeugschein', 'Zulassung nicht dabei', 'nur Kopie'],
+      synonyms: ['Fahrzeugschein vergessen', 'Fahrzeugpapiere nicht dabei', 'Papiere nicht dabei', 'ohne Fahrzeugschein', 'Zulassung nicht dabei', 'nur Kopie', 'Fahrzeugschein nicht dabei', 'Fahrzeugschein zu Hause', 'Fahrzeugschein daheim'],
       rows: [
         ['813124', { document: 'notCarried' }, 1000, 0, 0, null, [], '§ 13 Abs. 6, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG; 174 BKat'],
         ['813130', { document: 'notHandedOver' }, 1000, 0, 0, null, [], '§ 13 Abs. 6, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG; 252 BKat'],
@@ -24,7 +24,7 @@ export function createRegistrationGroups(): OffenceGroupDefinition[] {
     {
       title: 'Ohne amtliches Kennzeichen gefahren',
       frequency: 'common',
-      synonyms: ['Kennzeichen fehlt', 'ohne Kennzeichen gefahren', 'vorderes Kennzeichen fehlt', 'hinteres Kennzeichen fehlt', 'Kennzeichen verloren'],
+      synonyms: ['Kennzeichen fehlt', 'ohne Kennzeichen gefahren', 'vorderes Kennzeichen fehlt', 'hinteres Kennzeichen fehlt', 'Kennzeichen verloren', 'vorne kein Kennzeichen', 'hinten kein Kennzeichen', 'Kennzeichen abgefallen', 'Kennzeichen abmontiert'],
       rows: [
         ['812600', {}, 6000, 0, 0, null, [], '§ 12 Abs. 5, 13, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG; 179a BKat'],
       ],

@@ -6,7 +6,7 @@ export function createRightOfWayGroups(): OffenceGroupDefinition[] {
     {
       title: 'Rechts vor links missachtet',
       frequency: 'common',
-      synonyms: ['Vorfahrt genommen', 'Vorfahrt missachtet', 'von rechts kommendes Fahrzeug übersehen'],
+      synonyms: ['Vorfahrt genommen', 'Vorfahrt missachtet', 'von rechts kommendes Fahrzeug übersehen', 'Vorfahrt', 'Wartepflicht an der Kreuzung verletzt', 'Vorfahrt geschnitten', 'Vorfahrtsverletzung', 'gleichrangige Kreuzung'],
       rows: [
         ['108106', { consequence: 'obstruction' }, 2500, 0, 0, null, [], '§ 8 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 33 BKat'],
         ['108600', { consequence: 'danger' }, 10000, 1, 0, 'A', [], '§ 8 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 34 BKat'],
@@ -16,7 +16,7 @@ export function createRightOfWayGroups(): OffenceGroupDefinition[] {
     {
       title: 'Beschilderte Vorfahrt missachtet',
       frequency: 'common',
-      synonyms: ['Vorfahrt genommen', 'Vorfahrt gewähren', 'Vorfahrt achten', 'Vorfahrtsverstoß', 'Vorfahrtsschild', 'Vorfahrt im Kreisverkehr', 'Vorfahrtstraße', 'Vorfahrt am Stoppschild'],
+      synonyms: ['Vorfahrt genommen', 'Vorfahrt gewähren', 'Vorfahrt achten', 'Vorfahrtsverstoß', 'Vorfahrtsschild', 'Vorfahrt im Kreisverkehr', 'Vorfahrtstraße', 'Vorfahrt am Stoppschild', 'Vorfahrt missachtet', 'Wartepflicht an der Kreuzung verletzt', 'Vorfahrt geschnitten', 'Vorfahrtsverletzung', 'aus der Nebenstraße auf die Hauptstraße', 'Kreuzungsunfall'],
       rows: [
         ['108112', { consequence: 'obstruction' }, 2500, 0, 0, null, ['205', '206'], '§ 8 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 33 BKat'],
         ['108606', { consequence: 'danger' }, 10000, 1, 0, 'A', ['205', '206'], '§ 8 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 34 BKat'],
@@ -44,7 +44,7 @@ export function createRightOfWayGroups(): OffenceGroupDefinition[] {
     {
       title: 'Am Stoppschild nicht angehalten',
       frequency: 'common',
-      synonyms: ['Stoppschild überfahren', 'Stoppschild missachtet', 'Stoppschild durchgerollt', 'Haltgebot'],
+      synonyms: ['Stoppschild überfahren', 'Stoppschild missachtet', 'Stoppschild durchgerollt', 'Haltgebot', 'Stoppschild ohne zu halten', 'Stoppschild nur gerollt', 'Rollstopp'],
       rows: [
         ['141136', {}, 1000, 0, 0, null, ['206'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 136.1 BKat'],
         ['141600', { consequence: 'danger' }, 7000, 1, 0, 'A', ['206'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 150 BKat; § 19 OWiG'],
@@ -98,7 +98,7 @@ export function createRightOfWayGroups(): OffenceGroupDefinition[] {
     {
       title: 'Am Zebrastreifen das Überqueren nicht ermöglicht',
       frequency: 'common',
-      synonyms: ['am Zebrastreifen nicht angehalten', 'Fußgänger am Zebrastreifen nicht rübergelassen', 'Zebrastreifen missachtet', 'Vorrang Fußgänger', 'Fußgänger auf dem Zebrastreifen angefahren'],
+      synonyms: ['am Zebrastreifen nicht angehalten', 'Fußgänger am Zebrastreifen nicht rübergelassen', 'Zebrastreifen missachtet', 'Vorrang Fußgänger', 'Fußgänger auf dem Zebrastreifen angefahren', 'über den Zebrastreifen gefahren obwohl Fußgänger wartet', 'Kind oder Senior am Zebrastreifen', 'Zebrastreifen ohne zu halten'],
       rows: [
         ['126606', {}, 8000, 1, 0, 'A', ['293', '350'], '§ 26 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 113 BKat'],
         ['126607', { consequence: 'danger' }, 10000, 1, 0, 'A', ['293', '350'], '§ 26 Abs. 1, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 113 BKat; § 3 Abs. 3 BKatV; § 19 OWiG'],

@@ -14,7 +14,7 @@ export function createRoadUseGroups(): OffenceGroupDefinition[] {
     {
       title: 'Gegenstand auf die Straße gebracht oder liegen lassen',
       frequency: 'occasional',
-      synonyms: ['Hindernis auf der Fahrbahn', 'Müll aus dem Fenster geworfen', 'Container oder Sperrmüll auf der Straße', 'Parkplatz mit Stühlen freigehalten'],
+      synonyms: ['Hindernis auf der Fahrbahn', 'Müll aus dem Fenster geworfen', 'Container oder Sperrmüll auf der Straße', 'Parkplatz mit Stühlen freigehalten', 'Zigarettenkippe oder Dose aus dem Fenster', 'Abfall rausgeworfen', 'Äste auf der Straße'],
       rows: [
         ['132600', {}, 6000, 1, 0, 'B', [], '§ 32 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 123 BKat'],
       ],

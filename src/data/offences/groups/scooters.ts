@@ -6,7 +6,7 @@ export function createScootersGroups(): OffenceGroupDefinition[] {
     {
       title: 'Mit dem E-Scooter auf unzulässiger Verkehrsfläche gefahren',
       frequency: 'common',
-      synonyms: ['E-Scooter auf dem Gehweg', 'E-Scooter in der Fußgängerzone'],
+      synonyms: ['E-Scooter auf dem Gehweg', 'E-Scooter in der Fußgängerzone', 'E-Scooter im Park', 'E-Scooter auf der Straße trotz Radweg'],
       rows: [
         ['610100', { area: 'urban' }, 1500, 0, 0, null, [], '§ 10 Abs. 1, § 14 eKFV; § 24 Abs. 1, 3 Nr. 5 StVG; 238 BKat'],
         ['610101', { area: 'urban', consequence: 'obstruction' }, 2000, 0, 0, null, [], '§ 10 Abs. 1, § 14 eKFV; § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 238.1 BKat; § 19 OWiG'],
@@ -21,7 +21,7 @@ export function createScootersGroups(): OffenceGroupDefinition[] {
     {
       title: 'Person auf dem E-Scooter mitgenommen',
       frequency: 'common',
-      synonyms: ['zu zweit auf dem E-Scooter', 'zwei Personen auf dem E-Scooter', 'E-Scooter mit Kind'],
+      synonyms: ['zu zweit auf dem E-Scooter', 'zwei Personen auf dem E-Scooter', 'E-Scooter mit Kind', 'E-Scooter mit Beifahrer', 'Tandem'],
       rows: [
         ['608000', {}, 1000, 0, 0, null, [], '§ 8, § 14 eKFV; § 24 Abs. 1, 3 Nr. 5 StVG'],
       ],
@@ -56,7 +56,7 @@ export function createScootersGroups(): OffenceGroupDefinition[] {
     {
       title: 'E-Scooter störend abgestellt',
       frequency: 'occasional',
-      synonyms: ['E-Scooter auf dem Gehweg geparkt', 'E-Scooter liegt im Weg'],
+      synonyms: ['E-Scooter auf dem Gehweg geparkt', 'E-Scooter liegt im Weg', 'E-Scooter blockiert den Gehweg'],
       rows: [
         ['101133', { consequence: 'obstruction' }, 2000, 0, 0, null, [], '§ 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 1.2 BKat'],
         ['101134', { consequence: 'danger' }, 3000, 0, 0, null, [], '§ 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 1.3 BKat'],

@@ -214,7 +214,7 @@ export function createSpeedLimitsGroups(): OffenceGroupDefinition[] {
     {
       title: 'Ohne Grund zu langsam, Verkehrsfluss behindert',
       frequency: 'occasional',
-      synonyms: ['zu langsam gefahren', 'Schleicher', 'schleichen', 'trödeln', 'bummeln', 'Kriechtempo', 'Verkehr aufgehalten'],
+      synonyms: ['zu langsam gefahren', 'Schleicher', 'schleichen', 'trödeln', 'bummeln', 'Kriechtempo', 'Verkehr aufgehalten', 'geschlichen', 'Sonntagsfahrer'],
       rows: [
         ['103000', {}, 2000, 0, 0, null, [], '§ 3 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
       ],

@@ -6,7 +6,7 @@ export function createTrafficLightsGroups(): OffenceGroupDefinition[] {
     {
       title: 'Bei Rot über die Ampel gefahren',
       frequency: 'common',
-      synonyms: ['Rotlichtverstoß', 'rote Ampel überfahren', 'Rotlicht missachtet', 'Rotfahrt', 'Rotlichtsünder', 'Ampelblitzer', 'einfacher Rotlichtverstoß', 'Rotphase'],
+      synonyms: ['Rotlichtverstoß', 'rote Ampel überfahren', 'Rotlicht missachtet', 'Rotfahrt', 'Rotlichtsünder', 'Ampelblitzer', 'einfacher Rotlichtverstoß', 'Rotphase', 'bei Rot gefahren', 'bei Rot durchgefahren', 'bei Rot geblitzt', 'bei Rot abgebogen', 'bei Rot in die Kreuzung', 'Baustellenampel bei Rot', 'Ampel missachtet'],
       rows: [
         ['137600', { redPhase: 'upTo1' }, 9000, 1, 0, 'A', [], '§ 37 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 132 BKat'],
         ['137601', { redPhase: 'upTo1', consequence: 'danger' }, 20000, 2, 1, 'A', [], '§ 37 Abs. 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5, § 25 StVG; 132.1 BKat; § 4 Abs. 1 BKatV; § 19 OWiG'],

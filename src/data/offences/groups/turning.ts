@@ -6,7 +6,7 @@ export function createTurningGroups(): OffenceGroupDefinition[] {
     {
       title: 'Ohne Blinker abgebogen',
       frequency: 'common',
-      synonyms: ['nicht geblinkt', 'Blinker vergessen', 'Blinker nicht gesetzt', 'Blinkmuffel', 'Kreisverkehr ohne Blinker verlassen', 'Radfahrer ohne Handzeichen abgebogen'],
+      synonyms: ['nicht geblinkt', 'Blinker vergessen', 'Blinker nicht gesetzt', 'Blinkmuffel', 'Kreisverkehr ohne Blinker verlassen', 'Radfahrer ohne Handzeichen abgebogen', 'ohne zu blinken', 'Abbiegen nicht angezeigt', 'Arm nicht rausgehalten'],
       rows: [
         ['109100', {}, 1000, 0, 0, null, [], '§ 9 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 29 BKat'],
         ['109101', { consequence: 'danger' }, 3000, 0, 0, null, [], '§ 9 Abs. 1, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 29 BKat; § 19 OWiG'],
@@ -177,7 +177,7 @@ export function createTurningGroups(): OffenceGroupDefinition[] {
     {
       title: 'Unachtsam in die Straße eingefahren',
       frequency: 'occasional',
-      synonyms: ['aus der Ausfahrt gefahren', 'vom Parkplatz oder von der Tankstelle auf die Straße', 'in den fließenden Verkehr eingefahren', 'rausgefahren'],
+      synonyms: ['aus der Ausfahrt gefahren', 'vom Parkplatz oder von der Tankstelle auf die Straße', 'in den fließenden Verkehr eingefahren', 'rausgefahren', 'aus der Einfahrt herausgefahren', 'aus dem Hof oder der Tiefgarage gefahren', 'beim Herausfahren Radfahrer übersehen'],
       rows: [
         ['110100', { situation: 'aus einem Grundstück', consequence: 'danger' }, 3000, 0, 0, null, [], '§ 10, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 47 BKat'],
         ['110101', { situation: 'aus einem Grundstück', consequence: 'accident' }, 3500, 0, 0, null, [], '§ 10, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 47.1 BKat; § 19 OWiG'],

@@ -6,7 +6,7 @@ export function createTyresAndEquipmentGroups(): OffenceGroupDefinition[] {
     {
       title: 'Reifen ohne ausreichendes Profil',
       frequency: 'common',
-      synonyms: ['Reifen abgefahren', 'Profiltiefe zu gering', 'glatte Reifen', 'Mindestprofil 1,6 mm', 'Reifen blank', 'Reifen runter', 'Slicks', 'abgenutzte Reifen'],
+      synonyms: ['Reifen abgefahren', 'Profiltiefe zu gering', 'glatte Reifen', 'Mindestprofil 1,6 mm', 'Reifen blank', 'Reifen runter', 'Slicks', 'abgenutzte Reifen', 'Reifen ohne Profil', 'Glatze', 'Reifen unter 1,6 mm'],
       rows: [
         ['336606', {}, 6000, 1, 0, 'B', [], '§ 36 Abs. 3, § 31d Abs. 4, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 212 BKat'],
         ['336607', { consequence: 'danger' }, 7500, 1, 0, 'B', [], '§ 36 Abs. 3, § 31d Abs. 4, § 69a StVZO; § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 212 BKat; § 3 Abs. 3 BKatV; § 19 OWiG'],
@@ -29,7 +29,7 @@ export function createTyresAndEquipmentGroups(): OffenceGroupDefinition[] {
     {
       title: 'Bei Glätte oder Schnee ohne Winterreifen',
       frequency: 'common',
-      synonyms: ['Sommerreifen im Winter', 'Sommerreifen bei Schnee', 'Winterreifenpflicht', 'keine Winterreifen', 'Alpine-Symbol fehlt'],
+      synonyms: ['Sommerreifen im Winter', 'Sommerreifen bei Schnee', 'Winterreifenpflicht', 'keine Winterreifen', 'Alpine-Symbol fehlt', 'M+S fehlt', 'mit Sommerreifen liegen geblieben', 'falsche Reifen im Winter', 'Schneeflocke'],
       rows: [
         ['102706', {}, 6000, 1, 0, 'B', [], '§ 2 Abs. 3a, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 5a BKat'],
         ['102707', { consequence: 'obstruction' }, 8000, 1, 0, 'B', [], '§ 2 Abs. 3a, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 5a.1 BKat; § 19 OWiG'],
@@ -171,7 +171,7 @@ export function createTyresAndEquipmentGroups(): OffenceGroupDefinition[] {
     {
       title: 'Kein ausreichendes Sichtfeld',
       frequency: 'occasional',
-      synonyms: ['Riss in der Scheibe', 'Steinschlag', 'Scheibe gesprungen', 'Aufkleber', 'Wimpel oder Gardinen im Sichtfeld'],
+      synonyms: ['Riss in der Scheibe', 'Steinschlag', 'Scheibe gesprungen', 'Aufkleber', 'Wimpel oder Gardinen im Sichtfeld', 'Sprung in der Scheibe', 'Scheibe defekt'],
       rows: [
         ['335018', {}, 500, 0, 0, null, [], '§ 35b Abs. 2, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG'],
       ],
@@ -187,7 +187,7 @@ export function createTyresAndEquipmentGroups(): OffenceGroupDefinition[] {
     {
       title: 'Übermäßige Geräuschentwicklung',
       frequency: 'common',
-      synonyms: ['Auspuff zu laut', 'Auto zu laut', 'Motorrad zu laut', 'Standgeräusch', 'Klappenauspuff', 'Dezibel'],
+      synonyms: ['Auspuff zu laut', 'Auto zu laut', 'Motorrad zu laut', 'Standgeräusch', 'Klappenauspuff', 'Dezibel', 'lauter Auspuff', 'Auspuff röhrt', 'Auspuff knattert'],
       rows: [
         ['349000', {}, 2000, 0, 0, null, [], '§ 49 Abs. 1, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG'],
         ['331042', { situation: 'oder übermäßige Abgase', role: 'ownerPermitting' }, 3000, 0, 0, null, [], '§ 31 Abs. 2, § 47, § 49 Abs. 1, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG'],

@@ -21,6 +21,7 @@ export interface Token {
 }
 
 const MIN_COMPOUND_PART_LENGTH = 3;
+const MIN_NEW_HEAD_LENGTH = 4;
 const LINKING_ELEMENTS = ['', 's', 'n', 'en'];
 
 function addTerm(termsByKey: Map<string, Term[]>, key: string, term: Term): void {
@@ -116,6 +117,19 @@ export class Lexicon {
       }
     }
     return [];
+  }
+
+  /** Makes the first part of a catalogue compound searchable when only its last part is known: "Wald" in "Waldweg". */
+  addCompoundHead(word: string): void {
+    if (this.splitCompound(word).length > 0) {
+      return;
+    }
+    for (let index = MIN_NEW_HEAD_LENGTH; index <= word.length - MIN_COMPOUND_PART_LENGTH; index += 1) {
+      if (this.termsByWord.has(word.slice(index))) {
+        this.addText(word.slice(0, index));
+        return;
+      }
+    }
   }
 
   private getStem(word: string): string {

@@ -1,4 +1,5 @@
 import type { VariantDimension } from '../variants';
+import { replaceNumberWords } from './number-words';
 
 /** The values in a query, in the units of the dimensions. `bloodAlcohol` is in per mille. */
 export type Measures = Partial<Record<VariantDimension | 'bloodAlcohol', number>>;
@@ -18,39 +19,6 @@ const MIN_PER_MILLE_FOR_ALL_DRIVERS = 0.5;
 const MIN_DRIVER_AGE = 14;
 const MAX_YOUNG_DRIVER_AGE = 20;
 const GENERAL_LIMITS = { urban: 50, rural: 100 };
-
-const NUMBER_WORDS: Record<string, number> = {
-  halbe: 0.5,
-  halbes: 0.5,
-  halben: 0.5,
-  ein: 1,
-  eine: 1,
-  einem: 1,
-  einen: 1,
-  einer: 1,
-  anderthalb: 1.5,
-  eineinhalb: 1.5,
-  zwei: 2,
-  drei: 3,
-  vier: 4,
-  funf: 5,
-  sechs: 6,
-  sieben: 7,
-  acht: 8,
-  neun: 9,
-  zehn: 10,
-  elf: 11,
-  zwolf: 12,
-  funfzehn: 15,
-  zwanzig: 20,
-  dreissig: 30,
-  vierzig: 40,
-  funfzig: 50,
-};
-const SPELLED_NUMBER = new RegExp(
-  String.raw`\b(?:ein\w* (?=halb))?(${Object.keys(NUMBER_WORDS).join('|')}) (?=sek|min|stunde|woche|monat|jahr|prozent|promille|km|zu schnell|zehntel)`,
-  'g',
-);
 
 interface Unit {
   pattern: string;
@@ -114,9 +82,9 @@ const UNIT_PATTERNS = UNITS.map(
 
 const SPEED_UNIT = String.raw`(?: ?(?:km ?/ ?h|kmh|km|stundenkilometer|sachen)\b)`;
 const SPEED_CONTEXT =
-  /schnell|geschw|tempo|\bras|gerast|geblitzt|gelasert|gemessen|km ?\/?h|statt|erlaubt|zu ?viel|druber|orts\b|\b[ia]go\b|\d ?er\b|\d\d zone/;
+  /schnell|geschw|tempo|\bras|gerast|geblitzt|gelasert|gemessen|km ?\/?h|statt|erlaubt|zu ?viel|druber|orts\b|\b[ia]go\b|0 ?er\b|\d\d zone|\bmit (?:[4-9]\d|[12]\d\d)\b(?! ?(?:cm|m|kg|ps|ccm)\b)|\b\d\d+ gefahren|^\+\d/;
 const SPEED_LIMIT =
-  /(?:statt|anstatt|erlaubt\w*|zulassig\w*|limit|zone) (\d{1,2}0)\b|\b(\d{1,2}0)(?:[ -]?er\b|[ -]zone| erlaubt)|tempo[ -]?(\d{1,2}0)(?=[ -]?zone)/;
+  /(?:statt|anstatt|erlaubt\w*|zulassig\w*|limit|zone) (\d{1,2}0)\b|\b(\d{1,2}0)(?:[ -]?er\b|[ -]zone| erlaubt)|tempo[ -]?(\d{1,2}0)\b(?! gefahren)/;
 const EXPLICIT_EXCESS = new RegExp(
   String.raw`(?:\+|um )(\d{1,3})\b|\b(\d{1,3})${SPEED_UNIT}? ?(?:zu ?schn|zu ?viel|druber|mehr)`,
 );
@@ -156,13 +124,14 @@ function readDistance(text: string, measures: Measures): string {
 }
 
 /** Reads "27 zu schnell", "77 statt 50", "55 in der 30er-Zone" and "mit 90 innerorts". */
-function readExcess(text: string, measures: Measures): string {
+function readExcess(queryText: string, measures: Measures): string {
+  const text = queryText.replace(/\b(inner|ausser)halb\b(?: (?:der |einer )?(?:geschl\S* )?ortschaft\w*)?/, '$1orts');
   const speeds = findSpeeds(text);
   const explicitExcess = findFirstCapture(text.match(EXPLICIT_EXCESS));
   const otherSpeeds = speeds.filter((speed) => speed !== explicitExcess);
   const limit = findFirstCapture(text.match(SPEED_LIMIT)) ?? (speeds.length > 1 ? Math.min(...otherSpeeds) : undefined);
   const drivenSpeed = otherSpeeds.find((speed) => speed !== limit);
-  const isUrban = /innerorts|\bigo\b|stadt|\bort\b|ortschaft/.test(text) && !text.includes('ausserhalb');
+  const isUrban = /innerorts|\bigo\b|stadt|\bort\b|ortschaft/.test(text);
   const assumedLimit = limit ?? (isUrban ? GENERAL_LIMITS.urban : GENERAL_LIMITS.rural);
 
   if (explicitExcess !== undefined) {
@@ -185,6 +154,13 @@ function readExcess(text: string, measures: Measures): string {
   return `${impliedWords.join(' ')} ${remainingText}`;
 }
 
+/** "A7" and "B 75" name the kind of road; their numbers are no values. "B17" is accompanied driving. */
+function replaceRoadNumbers(text: string): string {
+  return text
+    .replace(/\b(?:a|bab(?= ?\d+ \d)) ?\d{1,3}\b/g, 'autobahn')
+    .replace(/\b(?!b ?17\b)[blk] ?\d{1,4}\b/g, 'landstrasse');
+}
+
 function readUnits(text: string, measures: Measures): string {
   return UNITS.reduce(
     (remainingText, unit, unitIndex) =>
@@ -199,9 +175,7 @@ function readUnits(text: string, measures: Measures): string {
 /** Takes the measured values out of a normalised query. */
 export function parseMeasures(normalizedText: string): ParsedMeasures {
   const measures: Measures = {};
-  let text = normalizedText
-    .replace(/(\d)\.(\d)/g, '$1,$2')
-    .replace(SPELLED_NUMBER, (_match, word: string) => `${String(NUMBER_WORDS[word]).replace('.', ',')} `);
+  let text = replaceRoadNumbers(replaceNumberWords(normalizedText)).replace(/(\d)\.(\d)/g, '$1,$2');
   text = readUnits(text, measures);
 
   if (measures.bloodAlcohol === undefined && (BREATH_CONTEXT.test(text) || ALCOHOL_CONTEXT.test(text))) {

@@ -20,7 +20,7 @@ export interface OffenceSearchResult {
 export type OffenceSearch = (query: string, filter?: OffenceFilter) => OffenceSearchResult;
 
 /** Lower the second, third and all later offences of a group, so that its variants do not crowd out other groups. */
-const SIBLING_FACTORS = [1, 0.88, 0.78, 0.7, 0.6, 0.5];
+const SIBLING_FACTORS = [1, 0.82, 0.68, 0.6, 0.55, 0.5];
 /** Applies where a provision is cited, but not as the first one, which names the rule that was broken. */
 const SECONDARY_CITATION_FACTOR = 0.2;
 

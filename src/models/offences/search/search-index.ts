@@ -5,7 +5,7 @@ import type { Lexicon, Term, Token } from './lexicon';
 
 const TITLE_WEIGHT = 1;
 const SYNONYM_WEIGHT = 0.9;
-const COMPOUND_PART_WEIGHT = 0.6;
+const COMPOUND_PART_WEIGHT = 0.7;
 const ROAD_USER_TERM_WEIGHT = 0.8;
 const WEAK_TERM_WEIGHT = 0.35;
 
@@ -49,6 +49,15 @@ function appendValue<Value>(valuesByKey: Map<string, Value[]>, key: string, valu
   }
 }
 
+/** Returns the terms of a text, and for a text with compounds also the terms with these split up. */
+function getPhrases(tokens: Token[], findCompoundTerms: (word: string) => Term[]): Term[][] {
+  const splitTerms = tokens.flatMap(({ terms, plainWord }) => {
+    const partTerms = plainWord === null ? [] : findCompoundTerms(plainWord);
+    return partTerms.length > 0 ? partTerms : terms[0];
+  });
+  return splitTerms.length > tokens.length ? [getPrimaryTerms(tokens), splitTerms] : [getPrimaryTerms(tokens)];
+}
+
 function weighTerms(phraseTokens: Token[][], findCompoundTerms: (word: string) => Term[]): Map<Term, number> {
   const termWeights = new Map<Term, number>();
   const raiseWeight = (term: Term, weight: number) =>
@@ -79,6 +88,9 @@ export function buildSearchIndex(catalogue: OffenceCatalogue, lexicon: Lexicon):
     );
   }
 
+  new Set(tokensByGroup.flat(2).flatMap((token) => token.plainWord ?? [])).forEach((word) =>
+    lexicon.addCompoundHead(word),
+  );
   const compoundTermsByWord = new Map<string, Term[]>();
   function findCompoundTerms(word: string): Term[] {
     const terms =
@@ -93,7 +105,7 @@ export function buildSearchIndex(catalogue: OffenceCatalogue, lexicon: Lexicon):
     const signIds = new Set(group.offences.flatMap((offence) => offence.signIds));
     const indexedGroup: IndexedGroup = {
       group,
-      phrases: tokensByGroup[groupIndex].map(getPrimaryTerms),
+      phrases: tokensByGroup[groupIndex].flatMap((tokens) => getPhrases(tokens, findCompoundTerms)),
       termWeights: weighTerms(tokensByGroup[groupIndex], findCompoundTerms),
       variantTerms: new Set([
         ...[...options].flatMap((option) => termsByOption.get(option) ?? []),
