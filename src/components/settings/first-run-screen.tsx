@@ -11,6 +11,7 @@ import { View } from 'react-native';
 
 import { Banner } from '@/components/common/banner';
 import { Screen } from '@/components/common/screen';
+import { FederalStateField } from '@/components/shifts/federal-state-field';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { ListGroup, ListRow } from '@/components/ui/list';
@@ -89,6 +90,7 @@ function SetupStep() {
           onPress={() => router.navigate('/settings/regions')}
         />
       </ListGroup>
+      <FederalStateField />
       <Text variant="secondary">{t('settings.firstRun.laterPermissions')}</Text>
     </>
   );

@@ -34,6 +34,5 @@ export type BackupRecord = z.infer<typeof backupRecordSchema>;
 export type BackupManifest = z.infer<typeof manifestSchema>;
 
 export function isTableInScope(tableName: string, scope: BackupScope): boolean {
-  // Region packs are downloaded again on the new phone.
-  return scope === 'calendar' ? /^(shift|allowance)/.test(tableName) : !tableName.startsWith('region');
+  return scope === 'everything' || /^(shift|allowance)/.test(tableName);
 }

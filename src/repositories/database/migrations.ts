@@ -4,14 +4,12 @@ import { DOCUMENT_SCHEMA } from '@/repositories/documents/schema';
 import { MAP_SCHEMA } from '@/repositories/maps/schema';
 import { NAVIGATION_SCHEMA } from '@/repositories/navigation/schema';
 import { OPERATION_SCHEMA } from '@/repositories/operations/schema';
-import { REGION_SCHEMA } from '@/repositories/regions/schema';
 import { SHIFT_SCHEMA } from '@/repositories/shifts/schema';
 import { TEMPLATE_SCHEMA } from '@/repositories/templates/schema';
 
 /** The script at index n takes a database from `user_version` n to n + 1. A released script never changes. */
 export const MIGRATIONS: readonly string[] = [
   [
-    REGION_SCHEMA,
     ADDRESS_SCHEMA,
     TEMPLATE_SCHEMA,
     OPERATION_SCHEMA,

@@ -14,5 +14,6 @@ export async function listPermissions(context: ServiceContext): Promise<Permissi
     { kind: 'location', status: await context.locationProvider.getAccess() },
     { kind: 'microphone', status: await context.audioRecorder.getPermission() },
     { kind: 'camera', status: await context.photoPicker.getCameraPermission() },
+    { kind: 'liveDisplay', status: await context.liveDisplay.getPermission() },
   ];
 }
