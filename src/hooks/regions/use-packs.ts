@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -30,6 +31,12 @@ export function usePackOffers(): UseQueryResult<OnlineResult<PackIndexEntry[]> |
 
 export function usePackTask(key: string): PackTask | undefined {
   return useStore(useServices().regions.taskStore, (tasks) => tasks[key]);
+}
+
+/** A failure stays until the user has seen it and leaves the screen. */
+export function useClearFailuresOnUnmount(): void {
+  const { clearFailedTasks } = useServices().regions;
+  useEffect(() => clearFailedTasks, [clearFailedTasks]);
 }
 
 function usePackCommand<Input>(

@@ -31,6 +31,7 @@ export interface PackManager {
   /** Verifies and installs a file of the file store, which is then gone. Rejects with a PackError. */
   installPackFile(path: string): Promise<PackInfo>;
   deletePack(id: string): Promise<void>;
+  clearFailedTasks(): void;
 }
 
 type ReportProgress = (phase: 'downloading' | 'verifying', fraction: number) => void;
@@ -131,6 +132,10 @@ export function createPackManager(context: ServiceContext, registry: PackRegistr
         async () => undefined,
         () => undefined,
       ),
+    clearFailedTasks() {
+      const runningTasks = Object.entries(taskStore.getState()).filter(([, task]) => task?.phase !== 'failed');
+      taskStore.setState(Object.fromEntries(runningTasks), true);
+    },
     async deletePack(id) {
       await registry.deletePack(id);
       taskStore.setState({ [id]: undefined });

@@ -47,22 +47,22 @@ export function DepartureRow({ departure, status, tone, countdown, isCancelled, 
     >
       <LineBadge line={line} mode={mode} />
       <View className="flex-1">
-        <Text className={isCancelled ? 'font-medium text-muted' : 'font-medium'}>{direction}</Text>
-        {status ? (
-          <Text variant="secondary" isTabular className={STATUS_CLASS_NAMES[tone]}>
+        <View className="flex-row gap-3">
+          <Text className={isCancelled ? 'flex-1 font-medium text-muted' : 'flex-1 font-medium'}>{direction}</Text>
+          <Text variant="strong" isTabular className={isCancelled ? 'text-muted line-through' : undefined}>
+            {time}
+          </Text>
+        </View>
+        <View className="flex-row gap-3">
+          <Text variant="secondary" isTabular className={`flex-1 ${STATUS_CLASS_NAMES[tone]}`}>
             {status}
           </Text>
-        ) : null}
-      </View>
-      <View className="items-end">
-        <Text variant="strong" isTabular className={isCancelled ? 'text-muted line-through' : undefined}>
-          {time}
-        </Text>
-        {countdown ? (
-          <Text variant="secondary" isTabular>
-            {countdown}
-          </Text>
-        ) : null}
+          {countdown ? (
+            <Text variant="secondary" isTabular>
+              {countdown}
+            </Text>
+          ) : null}
+        </View>
       </View>
     </Pressable>
   );

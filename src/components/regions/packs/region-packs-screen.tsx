@@ -8,7 +8,7 @@ import { Screen } from '@/components/common/screen';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
-import { useImportPack, useInstalledPacks, usePackOffers } from '@/hooks/regions/use-packs';
+import { useClearFailuresOnUnmount, useImportPack, useInstalledPacks, usePackOffers } from '@/hooks/regions/use-packs';
 import { formatByteCount } from '@/lib/format';
 import { isUpdateFor } from '@/models/regions/installed-pack';
 import { IMPORT_TASK_KEY } from '@/services/regions/pack-manager';
@@ -22,6 +22,7 @@ export function RegionPacksScreen() {
   const installedQuery = useInstalledPacks();
   const offersQuery = usePackOffers();
   const importPack = useImportPack();
+  useClearFailuresOnUnmount();
   const offers = offersQuery.data?.isOffline === false ? offersQuery.data.value : [];
 
   const footer = (

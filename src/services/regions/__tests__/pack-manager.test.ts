@@ -195,6 +195,15 @@ describe('import', () => {
     expect(getTask(IMPORT_TASK_KEY)).toMatchObject({ message: expect.stringContaining('keine Offline-Region') });
   });
 
+  it('forgets a failure on request', async () => {
+    app.fakes.filePicker.setNextFile('empty.sqlite', new Uint8Array());
+    await app.services.regions.importPack();
+
+    app.services.regions.clearFailedTasks();
+
+    expect(getTask(IMPORT_TASK_KEY)).toBeUndefined();
+  });
+
   it('reports nothing when the picker is cancelled', async () => {
     expect([await app.services.regions.importPack(), getTask(IMPORT_TASK_KEY)]).toEqual([null, undefined]);
   });
