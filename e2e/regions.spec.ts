@@ -12,7 +12,9 @@ async function importFile(page, buffer: Buffer) {
   await (await fileChooser).setFiles({ name: 'region.sqlite', mimeType: 'application/octet-stream', buffer });
 }
 
-test('a region is downloaded after a cancelled attempt, survives a restart, is verified and deleted', async ({ page }) => {
+test('a region is downloaded after a cancelled attempt, survives a restart, is verified and deleted', async ({
+  page,
+}) => {
   await openApp(page, '/settings/regions');
   await expect(findText(page, 'München (Demo)')).toBeVisible();
   await setConditions(page, { network: 'hanging' });
@@ -48,7 +50,9 @@ test('departures open in one tap, and an escape ride leads to the location of it
   await openApp(page, getLocationPath(DEMO_ADDRESSES.osterstrasse40), { frozenTime: '2027-01-10T17:12:00Z' });
 
   await pressButton(page, 'Abfahrten');
-  await expect(page.getByRole('button', { name: 'U-Bahn U3 Richtung U Nordring, 18:14 Uhr, +2 Min., in 4 Min.' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'U-Bahn U3 Richtung U Nordring, 18:14 Uhr, +2 Min., in 4 Min.' }),
+  ).toBeVisible();
 
   await page.getByRole('radio', { name: 'Seit Tatzeit' }).click();
   await pressButton(page, /^Bus 181 Richtung Friedhof Nordfeld, 18:10 Uhr, Nächster Halt 18:12: Schmidtstraße/);

@@ -44,7 +44,9 @@ describe('departures at Schulweg in Eimsbüttel', () => {
       trips: indexTable('trips', 'trip_id'),
       routes: indexTable('routes', 'route_id'),
       calendars: indexTable('calendar', 'service_id'),
-      exceptions: new Map(readTable('calendar_dates').map((row) => [`${row.service_id} ${row.date}`, row.exception_type])),
+      exceptions: new Map(
+        readTable('calendar_dates').map((row) => [`${row.service_id} ${row.date}`, row.exception_type]),
+      ),
     };
   }
 
@@ -80,14 +82,18 @@ describe('departures at Schulweg in Eimsbüttel', () => {
     ['the end of summer time', '2020-10-25'],
   ])('match an independent computation at every hour of %s', async (_, date) => {
     const noonMs = Date.parse(`${date}T12:00:00Z`);
-    const allDepartures = [-1, 0, 1].flatMap((day) => listDeparturesOfServiceDay(new Date(noonMs + day * 86_400_000))).sort();
+    const allDepartures = [-1, 0, 1]
+      .flatMap((day) => listDeparturesOfServiceDay(new Date(noonMs + day * 86_400_000)))
+      .sort();
 
     for (let hour = -14; hour < 12; hour += 1) {
       const now = new Date(noonMs + hour * 3_600_000);
       const service = createDepartureService({ clock: { getNow: () => now }, getPacks: async () => [pack] });
       const { departures } = (await service.findDepartures(SCHULWEG)).stops.find(({ name }) => name === 'Schulweg');
 
-      const actual = departures.map(({ scheduledAt, line, gtfsTripId }) => `${scheduledAt} ${line} ${gtfsTripId}`).sort();
+      const actual = departures
+        .map(({ scheduledAt, line, gtfsTripId }) => `${scheduledAt} ${line} ${gtfsTripId}`)
+        .sort();
       // The limit can fall between two departures of the same minute, so the last minute is not compared.
       const isCompared = (text: string) => text >= now.toISOString() && text < departures.at(-1).scheduledAt;
       expect(departures.length).toBeGreaterThanOrEqual(6);
@@ -107,14 +113,21 @@ describe('motorway positions', () => {
   it('lie on the real carriageways of the A5 near Heidelberg', async () => {
     const sources = await readSourceFiles({ kilometrePoints, osm: getReferencePath('osm/heidelberg-2020.osm.pbf') });
     const { osm } = sources;
-    const motorways = { ...osm, nodes: [], relations: [], ways: osm.ways.filter(({ tags }) => tags.highway === 'motorway') };
+    const motorways = {
+      ...osm,
+      nodes: [],
+      relations: [],
+      ways: osm.ways.filter(({ tags }) => tags.highway === 'motorway'),
+    };
     const lookup = await createLookup({ ...sources, osm: motorways });
 
     for (let tenths = 5700; tenths <= 5820; tenths += 1) {
       for (const direction of ['Karlsruhe', 'Frankfurt']) {
         const positions = await lookup.findMotorwayPositions({ road: 'A5', kilometre: tenths / 10, direction });
 
-        expect(positions.map(({ headingDegrees }) => Math.abs(headingDegrees - 180) < 90)).toEqual([direction === 'Karlsruhe']);
+        expect(positions.map(({ headingDegrees }) => Math.abs(headingDegrees - 180) < 90)).toEqual([
+          direction === 'Karlsruhe',
+        ]);
         expect((await lookup.findMotorwayPositionAt(positions[0], null))?.label).toBe(positions[0].label);
       }
     }
@@ -122,7 +135,9 @@ describe('motorway positions', () => {
 
   it('are about as near to the OSM milestones between the official points as at them, from markers only', async () => {
     const lookup = await createLookup(await readSourceFiles({ kilometrePoints }));
-    const milestones = parse(readFileSync(getReferencePath('motorway/osm-milestones-southwest.csv')), { columns: true });
+    const milestones = parse(readFileSync(getReferencePath('motorway/osm-milestones-southwest.csv')), {
+      columns: true,
+    });
 
     async function measureErrorsMeters(valuePattern: RegExp) {
       const errorsMeters = [];
@@ -146,7 +161,9 @@ describe('motorway positions', () => {
 
 it("reads a real GML response of Hamburg's WFS, with boroughs in place of precincts", () => {
   const gml = gunzipSync(readFileSync(getReferencePath('hamburg/bezirke-wfs-2022.gml.gz'))).toString();
-  const { records } = parsePrecinctGml(gml.replaceAll(/app:bezirke\b/g, 'app:pk_grenzen').replaceAll(/app:bezirk\b/g, 'app:polizeirev'));
+  const { records } = parsePrecinctGml(
+    gml.replaceAll(/app:bezirke\b/g, 'app:pk_grenzen').replaceAll(/app:bezirk\b/g, 'app:polizeirev'),
+  );
   const findBorough = (lat: number, lng: number) => records.find((area) => isInsidePrecinct({ lat, lng }, area))?.id;
 
   expect({
@@ -162,7 +179,9 @@ it('decodes a real GTFS-Realtime feed', () => {
 
   const { createdMs, tripUpdates } = decodeRealtimeFeed(bytes, { has: () => true });
 
-  const delays = tripUpdates.flatMap(({ stopUpdates }) => stopUpdates.flatMap(({ delaySeconds }) => delaySeconds ?? []));
+  const delays = tripUpdates.flatMap(({ stopUpdates }) =>
+    stopUpdates.flatMap(({ delaySeconds }) => delaySeconds ?? []),
+  );
   expect(new Date(createdMs).toISOString().slice(0, 13)).toBe('2020-03-18T06');
   expect(tripUpdates.length).toBeGreaterThan(500);
   expect(delays.filter((seconds) => Math.abs(seconds) < 3 * 3600).length / delays.length).toBeGreaterThan(0.99);

@@ -81,8 +81,8 @@ describe('kilometre points', () => {
     expect(() => parseKilometreGeoJson(text)).toThrow('outside Germany');
   });
 
-  it('reads a CSV as a German spreadsheet saves it', () => {
-    const text = 'Autobahnen;;;\r\nRef;Kilometre;Lon;Lat\r\n;;;\r\n a 5 ;570,5;8,64;49,45\r\n';
+  it('reads a CSV with a title, semicolons, decimal commas and mixed line ends', () => {
+    const text = 'Autobahnen;;;\r\nRef;Kilometre;Lon;Lat\r\n;;;\n a 5 ;570,5;8,64;49,45\r\n';
 
     expect(parseKilometreCsv(text).records).toEqual([marker]);
   });

@@ -44,7 +44,7 @@ export function readCsvRows(text: string, requiredColumns: string[], handleRow: 
     },
   };
 
-  Papa.parse<string[]>(text, {
+  Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), {
     delimiter,
     step({ data }) {
       cells = data;
