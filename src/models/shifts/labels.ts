@@ -1,5 +1,5 @@
 import type { Instant } from '@/lib/berlin-time';
-import { formatCents, formatMonthName, formatTime, joinDetails } from '@/lib/format';
+import { formatCents, formatDate, formatMonthName, formatTime, joinDetails } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { de } from '@/translations/de';
 
@@ -10,6 +10,7 @@ import type { ShiftPattern } from './pattern';
 import { getWorkedRange, type Shift } from './shift';
 import { isShiftOverdue } from './shift-times';
 import type { ShiftType, ShiftTypeVersion } from './shift-type';
+import type { MonthSummary } from './summary';
 import type { TimeRange } from './time-range';
 
 function hasKey<Table extends object>(table: Table, key: string): key is keyof Table & string {
@@ -101,4 +102,14 @@ export function describeSchedule({ scheme }: AllowanceSchedule): string {
       `${getCategoryLabel({ schemeKind: scheme.kind, ruleName: name })}: ${formatCents(centsPerHour)}`,
   );
   return [t(`shifts.allowances.schemes.${scheme.kind}.name`), ...rateTexts].join('\n');
+}
+
+/** Returns what the user must know before relying on the month's totals. */
+export function listMonthWarnings({ isBelowFederalThreshold, overlapDates }: MonthSummary): string[] {
+  return [
+    ...(isBelowFederalThreshold ? [t('shifts.totals.belowThreshold')] : []),
+    ...(overlapDates.length > 0
+      ? [t('shifts.totals.overlap', { dates: overlapDates.map(formatDate).join(', ') })]
+      : []),
+  ];
 }

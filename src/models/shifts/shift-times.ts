@@ -85,6 +85,11 @@ export function isShiftOverdue(shift: Shift, now: Instant): boolean {
   return isRunning(shift) && toEpochMs(now) > Date.parse(requirePlan(shift).end) + OVERDUE_AFTER_MS;
 }
 
+/** The shift has been running for longer than any shift can last. */
+export function isShiftAbandoned({ actualStart, actualEnd }: Shift, now: Instant): boolean {
+  return actualStart !== null && !actualEnd && toEpochMs(now) - Date.parse(actualStart) > MAX_SHIFT_HOURS * HOUR_MS;
+}
+
 export function startShift(shift: Shift, now: Instant): Partial<ShiftRecord> {
   if (!canStartShift(shift, now)) {
     throw new UserError(`shift "${shift.id}" cannot start at ${truncateToMinute(now)}`, t('shifts.errors.cannotStart'));

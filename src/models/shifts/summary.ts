@@ -1,4 +1,4 @@
-import { addCalendarDays } from '@/lib/berlin-time';
+import { addCalendarDays, type IsoDate } from '@/lib/berlin-time';
 
 import { type AllowanceContext, calculateAllowance } from './allowances/engine';
 import { type AllowanceLine, mergeLinesByCategory, sumAmountCents } from './allowances/lines';
@@ -54,6 +54,8 @@ export interface MonthSummary {
   totals: Totals;
   /** The month has some federal allowance time, but not more than five hours. */
   isBelowFederalThreshold: boolean;
+  /** The dates of shifts that start before another one has ended. The shared time counts twice. */
+  overlapDates: IsoDate[];
 }
 
 /** Returns the dates whose shifts can reach into `range`, given the limits on actual times. */
@@ -94,6 +96,17 @@ function listStatementRows(month: IsoMonth, shifts: readonly Shift[], context: A
     const allowanceLines = calculateShiftAllowance(shift, context).filter((line) => line.month === month);
     return [{ shift, workedMinutes, overtimeMinutes, allowanceLines }];
   });
+}
+
+function listOverlapDates(rows: readonly StatementRow[]): IsoDate[] {
+  const ranges = rows.flatMap(({ shift }) => {
+    const range = getWorkedRange(shift);
+    return range ? [{ ...range, date: shift.date }] : [];
+  });
+  const overlappingRanges = ranges.filter((range) =>
+    ranges.some((other) => other !== range && other.start <= range.start && range.start < other.end),
+  );
+  return [...new Set(overlappingRanges.map(({ date }) => date))];
 }
 
 function sumBy<T>(items: readonly T[], getValue: (item: T) => number): number {
@@ -138,6 +151,7 @@ export function summarizeMonth(month: IsoMonth, days: readonly CalendarDay[], co
     rows,
     totals,
     isBelowFederalThreshold: federalMinutes > 0 && federalMinutes <= FEDERAL_THRESHOLD_MINUTES,
+    overlapDates: listOverlapDates(rows),
   };
 }
 

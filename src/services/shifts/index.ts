@@ -24,16 +24,16 @@ export function createShiftServices(
   },
 ): ShiftServices {
   const queries = createCalendarQueries(context);
-  const { refreshDisplay } = createRunningShiftDisplay(context);
+  const display = createRunningShiftDisplay(context);
 
   return {
     ...queries,
-    ...createShiftCommands(context, refreshDisplay),
+    ...createShiftCommands(context, display.reloadShift),
     ...createShiftTypeCommands(context),
     ...createSettingsCommands(context),
     ...createCalendarExports(context, queries),
     getShiftOperations: (shiftId) => loadShiftOperations(context, shiftId),
-    start: refreshDisplay,
-    stop() {},
+    start: display.start,
+    stop: display.stop,
   };
 }

@@ -1,35 +1,61 @@
+import type { Unsubscribe } from '@/lib/emitter';
 import { createTaskQueue } from '@/lib/task-queue';
 import { describeRunningShift } from '@/models/shifts/labels';
+import type { Shift } from '@/models/shifts/shift';
+import { isShiftAbandoned, isShiftOverdue } from '@/models/shifts/shift-times';
 import type { NavigationServices } from '@/services/navigation';
 import type { OperationServices } from '@/services/operations';
-import type { ServiceContext } from '@/services/service-context';
+import type { BackgroundService, ServiceContext } from '@/services/service-context';
 
 import { loadRunningShift } from './load-calendar';
 
-export interface RunningShiftDisplay {
-  /** Shows the running shift on the lock screen and keeps the position current for it, or ends both. */
-  refreshDisplay(): Promise<void>;
+export interface RunningShiftDisplay extends BackgroundService {
+  reloadShift(): Promise<void>;
 }
 
+/** Shows the running shift on the lock screen and keeps the position current for it. */
 export function createRunningShiftDisplay(
   context: ServiceContext & { operations: OperationServices; navigation: NavigationServices },
 ): RunningShiftDisplay {
-  const { database, clock, operations, navigation } = context;
+  const { database, clock, navigation } = context;
+  const { position } = context.operations;
   const enqueueTask = createTaskQueue();
+  let runningShift: Shift | null = null;
   // Null at launch, because a background request can have outlived the previous process.
   let isPositionRequested: boolean | null = null;
+  let unsubscribeFromFixes: Unsubscribe | undefined;
+
+  async function updateDisplay(): Promise<void> {
+    const now = clock.getNow();
+    // A forgotten shift must not drain the battery for days.
+    const shift = runningShift && !isShiftAbandoned(runningShift, now) ? runningShift : null;
+    navigation.setShiftDisplay(shift && { title: describeRunningShift(shift, now) });
+    if (isPositionRequested !== (shift !== null)) {
+      await (shift ? position.requestBackgroundUpdates('shift') : position.releaseBackgroundUpdates('shift'));
+      isPositionRequested = shift !== null;
+    }
+  }
+
+  function reloadShift(): Promise<void> {
+    return enqueueTask(async () => {
+      runningShift = await loadRunningShift(database);
+      await updateDisplay();
+    });
+  }
+
+  // Timers pause in the background, so fixes tell the passing of time.
+  function handleFix(): void {
+    if (runningShift && isShiftOverdue(runningShift, clock.getNow())) {
+      void enqueueTask(updateDisplay);
+    }
+  }
 
   return {
-    refreshDisplay: () =>
-      enqueueTask(async () => {
-        const shift = await loadRunningShift(database);
-        navigation.setShiftDisplay(shift && { title: describeRunningShift(shift, clock.getNow()) });
-        if (isPositionRequested !== (shift !== null)) {
-          await (shift
-            ? operations.position.requestBackgroundUpdates('shift')
-            : operations.position.releaseBackgroundUpdates('shift'));
-          isPositionRequested = shift !== null;
-        }
-      }),
+    reloadShift,
+    start() {
+      unsubscribeFromFixes = position.subscribe(handleFix);
+      return reloadShift();
+    },
+    stop: () => unsubscribeFromFixes?.(),
   };
 }

@@ -2,7 +2,7 @@ import { formatCents, formatDate, formatTime } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { type AllowanceLine, getCategoryKey, sumAmountCents } from '@/models/shifts/allowances/lines';
 import { formatCsv, formatCsvNumber } from '@/models/shifts/csv';
-import { getCategoryLabel, getDeviationLabel, getShiftName } from '@/models/shifts/labels';
+import { getCategoryLabel, getDeviationLabel, getShiftName, listMonthWarnings } from '@/models/shifts/labels';
 import { getWorkedRange } from '@/models/shifts/shift';
 import type { MonthSummary, StatementRow, Totals } from '@/models/shifts/summary';
 
@@ -41,7 +41,8 @@ function listRowCells(row: StatementRow, totals: Totals): string[] {
 }
 
 /** One row per shift and a row of totals. Hours are decimal, so that a spreadsheet can calculate with them. */
-export function buildStatementCsv({ rows, totals, isBelowFederalThreshold }: MonthSummary): string {
+export function buildStatementCsv(summary: MonthSummary): string {
+  const { rows, totals } = summary;
   const columns = t('shifts.statement.columns', { returnObjects: true });
   const header = [
     columns.date,
@@ -56,7 +57,7 @@ export function buildStatementCsv({ rows, totals, isBelowFederalThreshold }: Mon
     columns.partner,
     columns.notes,
   ];
-  const totalsNote = isBelowFederalThreshold ? t('shifts.totals.belowThreshold') : '';
+  const totalsNote = listMonthWarnings(summary).join(' ');
   const totalsRow = [t('shifts.totals.sum'), '', '', '', '', ...listFigureCells(totals, totals), '', totalsNote];
   return formatCsv([header, ...rows.map((row) => listRowCells(row, totals)), totalsRow]);
 }

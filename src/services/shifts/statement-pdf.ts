@@ -8,6 +8,7 @@ import {
   getCategoryLabel,
   getDeviationLabel,
   getShiftName,
+  listMonthWarnings,
 } from '@/models/shifts/labels';
 import { getWorkedRange } from '@/models/shifts/shift';
 import { isSplitRow, type MonthSummary, type StatementRow, type Totals } from '@/models/shifts/summary';
@@ -90,7 +91,7 @@ export function buildStatementBlocks(summary: MonthSummary): PdfBlock[] {
     ...listNotes(summary.rows.some(isSplitRow), `* ${t('shifts.statement.splitNote')}`),
     ...listNotes(hasPlannedTimes, t('shifts.statement.plannedTimesNote')),
     ...listAllowanceBlocks(summary.totals),
-    ...listNotes(summary.isBelowFederalThreshold, t('shifts.totals.belowThreshold')),
+    ...listMonthWarnings(summary).map((text) => ({ kind: 'note' as const, text })),
     { kind: 'signatures', signatures: [{ image: null, label: t('shifts.statement.signature') }] },
   ];
 }

@@ -7,7 +7,7 @@ import { Banner } from '@/components/common/banner';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { formatCents } from '@/lib/format';
-import { formatHours, formatOvertime } from '@/models/shifts/labels';
+import { formatHours, formatOvertime, listMonthWarnings } from '@/models/shifts/labels';
 import type { MonthSummary } from '@/models/shifts/summary';
 
 import { KeyFigures } from '../parts/key-figures';
@@ -16,8 +16,9 @@ interface MonthTotalsCardProps {
   summary: MonthSummary;
 }
 
-export function MonthTotalsCard({ summary: { month, totals, isBelowFederalThreshold } }: MonthTotalsCardProps) {
+export function MonthTotalsCard({ summary }: MonthTotalsCardProps) {
   const { t } = useTranslation();
+  const { month, totals } = summary;
   const figures = [
     { label: t('shifts.totals.hours'), value: formatHours(totals.workedMinutes) },
     { label: t('shifts.totals.overtime'), value: formatOvertime(totals.overtimeMinutes) },
@@ -38,7 +39,9 @@ export function MonthTotalsCard({ summary: { month, totals, isBelowFederalThresh
         </View>
         <Icon as={ChevronRight} size={18} color="muted" />
       </Card>
-      {isBelowFederalThreshold ? <Banner message={t('shifts.totals.belowThreshold')} /> : null}
+      {listMonthWarnings(summary).map((message) => (
+        <Banner key={message} message={message} />
+      ))}
     </>
   );
 }

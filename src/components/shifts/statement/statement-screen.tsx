@@ -19,7 +19,13 @@ import { useCommand } from '@/hooks/use-command';
 import { formatCents, formatDateWithWeekday, joinDetails } from '@/lib/format';
 import { sumAmountCents } from '@/models/shifts/allowances/lines';
 import { addMonths, getMonth, type IsoMonth } from '@/models/shifts/date-range';
-import { describeShift, formatHoursWithUnit, formatMonth, formatOvertime } from '@/models/shifts/labels';
+import {
+  describeShift,
+  formatHoursWithUnit,
+  formatMonth,
+  formatOvertime,
+  listMonthWarnings,
+} from '@/models/shifts/labels';
 import { isSplitRow, type MonthSummary, type StatementRow } from '@/models/shifts/summary';
 
 import { openShiftDetail } from '../open-shift-detail';
@@ -44,8 +50,9 @@ function ShiftRow({ row, hasRates }: { row: StatementRow; hasRates: boolean }) {
   );
 }
 
-function Statement({ summary: { rows, totals, isBelowFederalThreshold } }: { summary: MonthSummary }) {
+function Statement({ summary }: { summary: MonthSummary }) {
   const { t } = useTranslation();
+  const { rows, totals } = summary;
   if (rows.length === 0) {
     return (
       <EmptyState
@@ -57,7 +64,9 @@ function Statement({ summary: { rows, totals, isBelowFederalThreshold } }: { sum
   }
   return (
     <>
-      {isBelowFederalThreshold ? <Banner message={t('shifts.totals.belowThreshold')} /> : null}
+      {listMonthWarnings(summary).map((message) => (
+        <Banner key={message} message={message} />
+      ))}
       <TotalsSections totals={totals} />
       <Section title={t('shifts.totals.shifts')} footnote={t('shifts.statement.plannedTimesNote')}>
         <ListGroup>

@@ -90,3 +90,12 @@ it('counts manual overtime on a day off', () => {
 
   expect(summarize('2027-01', buildCalendarSettings(), entries).totals.overtimeMinutes).toBe(90);
 });
+
+it.each([
+  ['late', ['2027-01-12']],
+  ['night', []],
+])('reports whether an extra %s shift overlaps the early shift', (typeId, expectedDates) => {
+  const entries = buildEntries([buildShiftRecord('2027-01-12_id', { kind: 'extra', typeId })]);
+
+  expect(summarize('2027-01', buildCalendarSettings(), entries).overlapDates).toEqual(expectedDates);
+});

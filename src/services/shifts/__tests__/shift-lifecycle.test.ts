@@ -149,6 +149,15 @@ describe('lock screen', () => {
     expect(await getLockScreenText()).toContain('Nachtdienst · bis 06:00');
   });
 
+  it('is cleared at the first fix after a shift has been forgotten for 36 hours', async () => {
+    await startShiftAt(FRIDAY, '2026-12-04 20:00');
+    setTime('2026-12-06 08:01');
+
+    await app.fakes.locationProvider.emitFix({ lat: 53.5, lng: 9.9 });
+
+    expect(await getLockScreenText()).toBe('null');
+  });
+
   it('is cleared when the shift ends', async () => {
     await startShiftAt(FRIDAY, '2026-12-04 20:00');
     await endShiftAt(FRIDAY, '2026-12-05 06:00');
