@@ -20,6 +20,7 @@ async function zoomOut(page: Page, stepCount: number) {
     await getVisibleMap(page).locator('canvas').press('-');
     await page.waitForTimeout(600);
   }
+  await getVisibleMap(page).locator('canvas').blur();
 }
 
 test('home', async ({ page }) => {

@@ -87,6 +87,8 @@ export function MapLibreView(props: MapViewProps) {
       dragRotate: false,
       touchPitch: false,
       attributionControl: false,
+      // Tests render in software, where each frame of a label's fade is slow.
+      fadeDuration: 0,
     });
     createdMap.touchZoomRotate.disableRotation();
     createdMap.setPadding({ ...getProps().insets, left: 0, right: 0 });
@@ -126,7 +128,10 @@ export function MapLibreView(props: MapViewProps) {
 
   useEffect(() => {
     if (camera) {
-      map?.easeTo({ ...camera, padding: { ...insets, left: 0, right: 0 }, duration: CAMERA_ANIMATION_MS });
+      const isSmallMove =
+        map?.getZoom() === camera.zoom && map.getBounds().contains(camera.center) && map.areTilesLoaded();
+      const duration = isSmallMove ? CAMERA_ANIMATION_MS : 0;
+      map?.easeTo({ ...camera, padding: { ...insets, left: 0, right: 0 }, duration });
     }
   }, [map, camera, insets]);
 

@@ -31,6 +31,9 @@ import { type Coordinates, doBoundsOverlap } from '@/models/maps/coordinates';
 import { type MapShape, SHAPE_GEOMETRIES } from '@/models/maps/map-shape';
 import { chooseMapNotice } from '@/models/maps/tile-status';
 
+/** With the camera's own margin, keeps fitted bounds out from under the buttons. */
+const CONTROL_CLEARANCE = 40;
+
 const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' }, inert: { pointerEvents: 'none' } });
 
 export interface AppMapProps extends MapOverlays {
@@ -67,7 +70,10 @@ export function AppMap(props: AppMapProps) {
 
   const [size, setSize] = useState<Size>(useSafeAreaFrame());
   const target = props.camera ?? (packs?.[0] ? { bounds: packs[0].bounds } : GERMANY_CAMERA);
-  const { center, zoom } = resolveCamera(target, { width: size.width, height: size.height - top - bottom });
+  const { center, zoom } = resolveCamera(target, {
+    width: size.width - (isInteractive ? 2 * CONTROL_CLEARANCE : 0),
+    height: size.height - top - bottom,
+  });
   const camera = useMemo(
     () => ({ center: { lat: center.lat, lng: center.lng }, zoom }),
     [center.lat, center.lng, zoom],

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import type { MapViewProps } from '@/api/maps/map-view';
-import { createCollection, createPoint } from '@/lib/map-style/features';
+import { createCollection, createPoint, EMPTY_COLLECTION } from '@/lib/map-style/features';
 import {
   createPositionSource,
   createRouteSource,
@@ -22,6 +22,18 @@ export interface MapOverlays extends ShapeOverlays {
 
 type OverlaySources = Pick<MapViewProps['sources'], 'shapes' | 'shape-labels' | 'route' | 'position' | 'heatmap'>;
 
+/** Compares by value, so that the fixes of a parked car do not redraw the map. */
+function usePositionSource(position: MapOverlays['position']): OverlaySources['position'] {
+  const { lat, lng, headingDegrees, isStale } = position ?? {};
+  return useMemo(
+    () =>
+      lat === undefined || lng === undefined
+        ? EMPTY_COLLECTION
+        : createPositionSource({ lat, lng, headingDegrees, isStale }),
+    [lat, lng, headingDegrees, isStale],
+  );
+}
+
 /** Each source keeps its identity until its own overlays change, so a new position does not resend a long track. */
 export function useOverlaySources(overlays: MapOverlays): OverlaySources {
   const { incident, pins, shapes, draft, areas, position, route, trackSegments, heatmapPoints } = overlays;
@@ -32,7 +44,7 @@ export function useOverlaySources(overlays: MapOverlays): OverlaySources {
     ),
     'shape-labels': useMemo(() => createShapeLabelSource({ pins, shapes, areas }), [pins, shapes, areas]),
     route: useMemo(() => createRouteSource(route ?? [], trackSegments ?? []), [route, trackSegments]),
-    position: useMemo(() => createPositionSource(position), [position]),
+    position: usePositionSource(position),
     heatmap: useMemo(
       () => createCollection((heatmapPoints ?? []).map((point) => createPoint(point, {}))),
       [heatmapPoints],

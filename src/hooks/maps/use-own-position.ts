@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { usePosition } from '@/hooks/operations/use-position';
@@ -11,10 +12,20 @@ export interface OwnPosition extends LocationFix {
   isStale: boolean;
 }
 
+/** Holds the last fix while another screen covers this one, so that a hidden map does not follow the drive. */
+function useFocusedFix(): LocationFix | null {
+  const latestFix = usePosition();
+  const [fix, setFix] = useState(latestFix);
+  if (useIsFocused() && fix !== latestFix) {
+    setFix(latestFix);
+  }
+  return fix;
+}
+
 /** Re-renders with every fix, and once more when the latest one becomes stale. */
 export function useOwnPosition(): OwnPosition | null {
   const { clock } = useDependencies();
-  const fix = usePosition();
+  const fix = useFocusedFix();
   const [staleFix, setStaleFix] = useState<LocationFix | null>(null);
 
   useEffect(() => {

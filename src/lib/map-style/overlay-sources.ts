@@ -1,13 +1,6 @@
 import type { Feature, FeatureCollection } from 'geojson';
 
-import {
-  createCollection,
-  createLines,
-  createPoint,
-  createPolygon,
-  EMPTY_COLLECTION,
-  getPathMiddle,
-} from '@/lib/map-style/features';
+import { createCollection, createLines, createPoint, createPolygon, getPathMiddle } from '@/lib/map-style/features';
 import { OVERLAY_COLORS } from '@/lib/theme/map-palette';
 import type { Coordinates } from '@/models/maps/coordinates';
 import { type MapShape, SHAPE_GEOMETRIES } from '@/models/maps/map-shape';
@@ -94,10 +87,7 @@ export function createRouteSource(
   ]);
 }
 
-export function createPositionSource(position: MapPosition | null | undefined): FeatureCollection {
-  if (!position) {
-    return EMPTY_COLLECTION;
-  }
+export function createPositionSource(position: MapPosition): FeatureCollection {
   const { isStale = false, headingDegrees = null } = position;
   const heading = isStale || headingDegrees === null ? {} : { heading: headingDegrees };
   return createCollection([

@@ -9,7 +9,7 @@ const LIGHT_PALETTE = {
   building: '#E1DFD8',
   buildingOutline: '#D2CFC6',
   street: '#FFFFFF',
-  streetCasing: '#D9D6CD',
+  streetCasing: '#D3CFC4',
   secondary: '#FFFFFF',
   secondaryCasing: '#C9C5BA',
   primary: '#FFF3CF',
