@@ -1,4 +1,4 @@
-import { Image } from 'expo-image';
+import { Image } from 'react-native';
 
 const SIZE = 80;
 
@@ -6,7 +6,7 @@ export function Emblem() {
   return (
     <Image
       source={require('../../../assets/icon.png')}
-      alt=""
+      aria-hidden
       style={{ width: SIZE, height: SIZE, borderRadius: 18 }}
     />
   );

@@ -50,13 +50,20 @@ function ProtectionSettings() {
 
   return (
     <ListGroup>
-      <SwitchRow
-        title={t('settings.lock.setting')}
-        subtitle={t(isLockAvailable ? 'settings.lock.settingHint' : 'settings.lock.unavailable')}
-        value={isLockAvailable && isLockEnabled}
-        isDisabled={!isLockAvailable}
-        onChange={lockChange.run}
-      />
+      {isLockAvailable ? (
+        <SwitchRow
+          title={t('settings.lock.setting')}
+          subtitle={t('settings.lock.settingHint')}
+          value={isLockEnabled}
+          onChange={lockChange.run}
+        />
+      ) : (
+        <ListRow
+          title={t('settings.lock.setting')}
+          subtitle={t('settings.lock.unavailable')}
+          value={t('settings.retention.off')}
+        />
+      )}
       <SwitchRow
         title={t('settings.privacy.logSpeed')}
         subtitle={t('settings.privacy.logSpeedHint')}
