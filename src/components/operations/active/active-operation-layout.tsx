@@ -23,7 +23,7 @@ const MAX_PANEL_HEIGHT = 460;
 const PANEL_WIDTH_FRACTION = 0.5;
 const MAX_PANEL_WIDTH = 460;
 /** The map continues under the panel's rounded corners. */
-const PANEL_OVERLAP = 20;
+const PANEL_OVERLAP = 24;
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });
 

@@ -10,6 +10,7 @@ import { useDraft } from '@/hooks/operations/use-draft';
 import { usePosition } from '@/hooks/operations/use-position';
 import { useDependencies } from '@/hooks/use-app';
 import { type Bounds, type Coordinates, getEnclosingBounds } from '@/models/maps/coordinates';
+import type { MapPosition } from '@/models/maps/overlays';
 import { addDraftPoint } from '@/models/operations/drafts';
 import type { OperationRecord } from '@/models/operations/operation-record';
 
@@ -50,6 +51,15 @@ function chooseCamera(
   return { key: 'scene', bounds: getEnclosingBounds([scene]) };
 }
 
+/** Keeps its identity while the phone stands still, so that the map does not redraw with every fix. */
+function useMapPosition(): MapPosition | null {
+  const { lat, lng, headingDegrees } = usePosition() ?? {};
+  return useMemo(
+    () => (lat === undefined || lng === undefined ? null : { lat, lng, headingDegrees }),
+    [lat, lng, headingDegrees],
+  );
+}
+
 interface OperationMapProps {
   record: OperationRecord;
   bottomInset: number;
@@ -60,7 +70,7 @@ export function OperationMap({ record, bottomInset }: OperationMapProps) {
   const { haptics } = useDependencies();
   const { operation, shapes, secondaryLocations } = record;
   const view = useOperationView();
-  const position = usePosition();
+  const position = useMapPosition();
   const route = useRouteCoordinates();
   const search = useSearchAreaOverlay(operation);
   const [shapeDraft, setShapeDraft] = useDraft('shape');
