@@ -71,7 +71,7 @@ export const THESAURUS: readonly string[] = [
   'Tempolimit, Limit, Höchstgeschwindigkeit, Geschwindigkeitsbegrenzung, Geschwindigkeitsbeschränkung',
   'Schrittgeschwindigkeit, Schritttempo, Schritt',
   'unangepasst, nicht angepasst, angepasst',
-  'parken, Parker, geparkt, parkt, abstellen, abgestellt, steht, stehen, stand, gestanden, Parkverstoß, hingestellt, zugeparkt, zuparken, zugestellt',
+  'parken, Parker, geparkt, parkt, abstellen, abgestellt, steht, stehen, stand, gestanden, Parkverstoß, hingestellt, stellt, zugeparkt, zuparken, zugestellt',
   'halten, hält, hielt, gehalten, kurz gehalten, kurz angehalten, anhalten, angehalten',
   'anhalten, gestoppt, stoppt, stehen geblieben, stehen bleiben, hält, hielt, gehalten, durchgefahren',
   'abbiegen, abgebogen, biegt, bog, Abbieger, einbiegen, eingebogen, Abbiegevorgang',

@@ -83,8 +83,9 @@ export interface Offence {
 /** The highest amount that can be settled as a Verwarnungsgeld (§ 56 Abs. 1 OWiG). */
 export const MAX_WARNING_FINE_CENTS = 5500;
 
+/** A few halved fines for cyclists are this low but carry a point, which takes a Bußgeldbescheid. */
 export function isWarningFine(offence: Offence): boolean {
-  return offence.fineCents <= MAX_WARNING_FINE_CENTS;
+  return offence.fineCents <= MAX_WARNING_FINE_CENTS && offence.points === 0;
 }
 
 /** Returns the labels of the offence's options, or an empty string for an offence without any. */

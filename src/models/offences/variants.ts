@@ -99,7 +99,7 @@ const VARIANT_DEFINITIONS = {
     bicycleOrScooter: { label: 'Fahrrad/E-Scooter', keywords: 'Fahrrad E-Scooter', rarity: 6 },
     moped: { label: 'Mofa', keywords: 'Mofa', rarity: 6 },
     pedestrian: { label: 'zu Fuß', keywords: 'Fußgänger', rarity: 6 },
-    nonMotorised: { label: 'ohne Motor', keywords: 'Fahrrad Fußgänger', rarity: 6 },
+    nonMotorised: { label: 'nichtmotorisiert', keywords: 'Fahrrad Fußgänger', rarity: 6 },
     hazmatOrCoach: { label: 'Gefahrgut/Bus mit Fahrgästen', keywords: 'Gefahrgut Fahrgäste', rarity: 10 },
     hazmat: { label: 'Gefahrgut', keywords: 'Gefahrgut', rarity: 10 },
     hazmatTractor: { label: 'Zugmaschine mit Gefahrgut', keywords: 'Gefahrgut Sattelzug Traktor', rarity: 11 },
@@ -120,7 +120,7 @@ const VARIANT_DEFINITIONS = {
   },
   role: {
     owner: { label: 'als Halter', keywords: 'Halter', rarity: 6 },
-    ownerPermitting: { label: 'angeordnet oder zugelassen', keywords: 'Halter angeordnet', rarity: 6 },
+    ownerPermitting: { label: 'Fahrt angeordnet oder zugelassen', keywords: 'Halter angeordnet', rarity: 6 },
     ownerDriving: { label: 'Halter fährt selbst', keywords: 'Halter selbst', rarity: 7 },
   },
   consequence: {
@@ -148,7 +148,7 @@ export interface VariantOption extends OptionDefinition {
 
 export const VARIANT_DIMENSIONS = ['situation', ...Object.keys(VARIANT_DEFINITIONS)] as VariantDimension[];
 
-const SITUATION_RARITY = 2;
+const SITUATION_RARITY = 0.9;
 
 export function createVariantOption(dimension: VariantDimension, optionId: string): VariantOption {
   if (dimension === 'situation') {

@@ -46,7 +46,7 @@ export function createAlcoholAndDrugsGroups(): OffenceGroupDefinition[] {
     {
       title: 'Kfz mit 3,5 ng/ml THC oder mehr geführt',
       frequency: 'common',
-      synonyms: ['bekifft gefahren', 'Cannabis am Steuer', 'THC-Grenzwert', 'Drogen', 'bekifft auf dem E-Scooter'],
+      synonyms: ['bekifft gefahren', 'Cannabis am Steuer', 'THC-Grenzwert', 'Drogenvortest positiv auf THC', 'Drogen', 'bekifft auf dem E-Scooter'],
       rows: [
         ['424630', {}, 50000, 2, 1, 'A', [], '§ 24a Abs. 1a, § 25 StVG; 242 BKat; § 4 Abs. 3 BKatV'],
         ['424631', { priorEntries: 'one' }, 100000, 2, 3, 'A', [], '§ 24a Abs. 1a, § 25 StVG; 242.1 BKat; § 4 Abs. 3 BKatV'],

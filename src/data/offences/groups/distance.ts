@@ -53,7 +53,7 @@ export function createDistanceGroups(): OffenceGroupDefinition[] {
       ],
     },
     {
-      title: 'Lkw über 3,5 t oder Bus unter 50 m Abstand auf der Autobahn',
+      title: 'Lkw über 3,5 t oder Bus unter 50 m Abstand auf der Autobahn (über 50 km/h)',
       frequency: 'occasional',
       synonyms: ['Lkw Abstand', 'Lkw Mindestabstand', 'Lkw zu dicht aufgefahren', 'Windschatten fahren'],
       rows: [

@@ -64,6 +64,13 @@ export function createSpeedLimitsGroups(): OffenceGroupDefinition[] {
         ['103756', { area: 'rural', excess: '41To50', vehicle: 'hazmatOrCoach' }, 70000, 2, 2, 'A', [], '§ 3 Abs. 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5, § 25 StVG; 11.2.8 BKat; § 4 Abs. 1 BKatV'],
         ['103757', { area: 'rural', excess: '51To60', vehicle: 'hazmatOrCoach' }, 80000, 2, 3, 'A', [], '§ 3 Abs. 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5, § 25 StVG; 11.2.9 BKat; § 4 Abs. 1 BKatV'],
         ['103758', { area: 'rural', excess: 'over60', vehicle: 'hazmatOrCoach' }, 90000, 2, 3, 'A', [], '§ 3 Abs. 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5, § 25 StVG; 11.2.10 BKat; § 4 Abs. 1 BKatV'],
+      ],
+    },
+    {
+      title: 'Anhaltend oder wiederholt zu schnell gefahren',
+      frequency: 'rare',
+      synonyms: ['Auswertung des Fahrtschreibers', 'Tachoscheibe'],
+      rows: [
         ['103726', { situation: 'länger als 5 Minuten', excess: 'upTo15', vehicle: 'heavy' }, 14000, 1, 0, 'A', [], '§ 3 Abs. 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 11.1.3 BKat'],
         ['103750', { situation: 'länger als 5 Minuten', excess: 'upTo15', vehicle: 'hazmatOrCoach' }, 24000, 1, 0, 'A', [], '§ 3 Abs. 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 11.2.3 BKat'],
         ['103727', { situation: 'mehr als zweimal auf der Fahrt', excess: 'upTo15', vehicle: 'heavy' }, 14000, 1, 0, 'A', [], '§ 3 Abs. 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 11.1.3 BKat'],
@@ -156,6 +163,13 @@ export function createSpeedLimitsGroups(): OffenceGroupDefinition[] {
         ['118648', { area: 'rural', excess: '41To50', vehicle: 'hazmatOrCoach' }, 70000, 2, 2, 'A', [], '§ 18 Abs. 5, § 49 StVO; § 24 Abs. 1, 3 Nr. 5, § 25 StVG; 11.2.8 BKat; § 4 Abs. 1 BKatV'],
         ['118649', { area: 'rural', excess: '51To60', vehicle: 'hazmatOrCoach' }, 80000, 2, 3, 'A', [], '§ 18 Abs. 5, § 49 StVO; § 24 Abs. 1, 3 Nr. 5, § 25 StVG; 11.2.9 BKat; § 4 Abs. 1 BKatV'],
         ['118650', { area: 'rural', excess: 'over60', vehicle: 'hazmatOrCoach' }, 90000, 2, 3, 'A', [], '§ 18 Abs. 5, § 49 StVO; § 24 Abs. 1, 3 Nr. 5, § 25 StVG; 11.2.10 BKat; § 4 Abs. 1 BKatV'],
+      ],
+    },
+    {
+      title: 'Fahrzeugbezogenes Autobahnlimit anhaltend oder wiederholt überschritten',
+      frequency: 'rare',
+      synonyms: ['Auswertung des Fahrtschreibers', 'Tachoscheibe'],
+      rows: [
         ['118630', { situation: 'länger als 5 Minuten', area: 'rural', excess: 'upTo15', vehicle: 'heavy' }, 14000, 1, 0, 'A', [], '§ 18 Abs. 5, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 11.1.3 BKat'],
         ['118642', { situation: 'länger als 5 Minuten', area: 'rural', excess: 'upTo15', vehicle: 'hazmatOrCoach' }, 24000, 1, 0, 'A', [], '§ 18 Abs. 5, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 11.2.3 BKat'],
         ['118631', { situation: 'mehr als zweimal auf der Fahrt', area: 'rural', excess: 'upTo15', vehicle: 'heavy' }, 14000, 1, 0, 'A', [], '§ 18 Abs. 5, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 11.1.3 BKat'],

@@ -57,6 +57,13 @@ export function createSpeedWeatherGroups(): OffenceGroupDefinition[] {
         ['103677', { area: 'rural', excess: '41To50', vehicle: 'hazmatOrCoach' }, 70000, 2, 2, 'A', [], '§ 3 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5, § 25 StVG; 9.2 BKat; § 4 Abs. 1 BKatV'],
         ['103678', { area: 'rural', excess: '51To60', vehicle: 'hazmatOrCoach' }, 80000, 2, 3, 'A', [], '§ 3 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5, § 25 StVG; 9.2 BKat; § 4 Abs. 1 BKatV'],
         ['103679', { area: 'rural', excess: 'over60', vehicle: 'hazmatOrCoach' }, 90000, 2, 3, 'A', [], '§ 3 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5, § 25 StVG; 9.2 BKat; § 4 Abs. 1 BKatV'],
+      ],
+    },
+    {
+      title: 'Bei Sicht unter 50 m anhaltend oder wiederholt schneller als 50 km/h',
+      frequency: 'rare',
+      synonyms: ['Auswertung des Fahrtschreibers', 'Tachoscheibe'],
+      rows: [
         ['103633', { situation: 'länger als 5 Minuten', area: 'urban', excess: 'upTo15', vehicle: 'heavy' }, 16000, 1, 0, 'A', [], '§ 3 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 9.1 BKat'],
         ['103645', { situation: 'länger als 5 Minuten', area: 'rural', excess: 'upTo15', vehicle: 'heavy' }, 14000, 1, 0, 'A', [], '§ 3 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 9.1 BKat'],
         ['103659', { situation: 'länger als 5 Minuten', area: 'urban', excess: 'upTo15', vehicle: 'hazmatOrCoach' }, 32000, 1, 0, 'A', [], '§ 3 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 9.2 BKat'],

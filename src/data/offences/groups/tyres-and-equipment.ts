@@ -39,13 +39,13 @@ export function createTyresAndEquipmentGroups(): OffenceGroupDefinition[] {
       ],
     },
     {
-      title: 'Mangelhafte Reifen, verkehrsunsicher',
+      title: 'Mangelhafte Reifen an Anhänger oder Kfz außer Mofa',
       frequency: 'occasional',
-      synonyms: ['Reifen beschädigt', 'Reifen porös', 'Riss oder Beule im Reifen', 'Karkasse sichtbar', 'platter Reifen'],
+      synonyms: ['verkehrsunsichere Reifen', 'Reifen beschädigt', 'Reifen porös', 'Riss oder Beule im Reifen', 'Karkasse sichtbar', 'platter Reifen'],
       rows: [
-        ['330612', {}, 9000, 1, 0, 'B', [], '§ 30, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 214.2 BKat'],
-        ['330615', { role: 'ownerDriving' }, 13500, 1, 0, 'B', [], '§ 30, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 214.2 BKat; § 3 Abs. 2 BKatV'],
         ['331506', { role: 'ownerPermitting' }, 7500, 0, 0, null, [], '§ 31 Abs. 2, § 36, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['330612', { situation: 'Verkehrssicherheit wesentlich beeinträchtigt' }, 9000, 1, 0, 'B', [], '§ 30, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 214.2 BKat'],
+        ['330615', { situation: 'Verkehrssicherheit wesentlich beeinträchtigt', role: 'ownerDriving' }, 13500, 1, 0, 'B', [], '§ 30, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 214.2 BKat; § 3 Abs. 2 BKatV'],
       ],
     },
     {

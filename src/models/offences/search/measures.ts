@@ -17,7 +17,7 @@ const COMPARISON_OFFSET = 0.01;
 const PER_MILLE_PER_MILLIGRAM = 2;
 const MIN_PER_MILLE_FOR_ALL_DRIVERS = 0.5;
 const MIN_DRIVER_AGE = 14;
-const MAX_YOUNG_DRIVER_AGE = 20;
+const ALCOHOL_BAN_AGE = 21;
 const GENERAL_LIMITS = { urban: 50, rural: 100 };
 
 interface Unit {
@@ -62,7 +62,7 @@ const UNITS: Unit[] = [
     pattern: 't|to|tonnen|tonner',
     read(value, measures) {
       measures.weightClass = value;
-      return value > 3.5 ? 'lkw' : '';
+      return value > 3.5 ? 'lkw' : value.toFixed(1).replace('.', ',');
     },
   },
   {
@@ -72,7 +72,7 @@ const UNITS: Unit[] = [
         measures.overdue = value * 12;
         return '';
       }
-      return value <= MAX_YOUNG_DRIVER_AGE ? `${value} junger` : '';
+      return value < ALCOHOL_BAN_AGE ? `${Math.round(value)} junger` : '';
     },
   },
 ];
@@ -82,7 +82,7 @@ const UNIT_PATTERNS = UNITS.map(
 
 const SPEED_UNIT = String.raw`(?: ?(?:km ?/ ?h|kmh|km|stundenkilometer|sachen)\b)`;
 const SPEED_CONTEXT =
-  /schnell|geschw|tempo|\bras|gerast|geblitzt|gelasert|gemessen|km ?\/?h|statt|erlaubt|zu ?viel|druber|orts\b|\b[ia]go\b|0 ?er\b|\d\d zone|\bmit (?:[4-9]\d|[12]\d\d)\b(?! ?(?:cm|m|kg|ps|ccm)\b)|\b\d\d+ gefahren|^\+\d/;
+  /schnell|geschw|tempo|\bras|gerast|geblitzt|gelasert|gemessen|km ?\/?h|statt|erlaubt|zu ?viel|druber|orts\b|\b[ia]go\b|0 ?er\b|\d\d zone|\bmit (?:[4-9]\d|[12]\d\d)\b(?! ?(?:cm|m|kg|ps|ccm)\b)|\b(?:[4-9]\d|[12]\d\d) (?!(?:cm|m|kg|ps|ccm)\b).*gefahren|^\+\d/;
 const SPEED_LIMIT =
   /(?:statt|anstatt|erlaubt\w*|zulassig\w*|limit|zone) (\d{1,2}0)\b|\b(\d{1,2}0)(?:[ -]?er\b|[ -]zone| erlaubt)|tempo[ -]?(\d{1,2}0)\b(?! gefahren)/;
 const EXPLICIT_EXCESS = new RegExp(

@@ -1,0 +1,104 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { renderApp } from '../../../../dev/testing/render-app';
+import { startTestApp } from '../../../../dev/testing/test-app';
+
+async function renderRoute(url: string) {
+  const app = await startTestApp();
+  renderApp(app, url);
+  return app;
+}
+
+async function pressControl(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function typeText(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+it('opens a search result with its legal basis', async () => {
+  await renderRoute('/offences');
+
+  await typeText('Tatbestand suchen', 'handy am steuer');
+  await pressControl(/123624/);
+
+  expect(await screen.findByText(/23 Abs. 1a/)).toBeOnTheScreen();
+});
+
+it('shows fines for a criminal offence only on request', async () => {
+  await renderRoute('/offences');
+
+  await typeText('Tatbestand suchen', '1,3 promille');
+
+  expect(await screen.findByText('§ 316 StGB')).toBeOnTheScreen();
+  expect(screen.queryByText('500 €')).toBeNull();
+  await pressControl('Verwandte Ordnungswidrigkeiten');
+  expect(await screen.findByText('424606')).toBeOnTheScreen();
+});
+
+it('offers to reset a filter that hides every result', async () => {
+  await renderRoute('/offences');
+  await typeText('Tatbestand suchen', 'warnweste');
+  await pressControl('Fahrverbot', 'checkbox');
+
+  await pressControl('Filter zurücksetzen');
+
+  expect(await screen.findByText('Warnweste fehlt oder ist mangelhaft')).toBeOnTheScreen();
+});
+
+it('names a reversed fine range', async () => {
+  await renderRoute('/offences');
+
+  await typeText('Regelsatz von', '100');
+  await typeText('Regelsatz bis', '50');
+
+  expect(screen.getByText('„von“ ist größer als „bis“')).toBeOnTheScreen();
+});
+
+it('moves a slider thumb with a screen reader', async () => {
+  await renderRoute('/offences');
+  const thumb = await screen.findByRole('slider', { name: 'Obere Grenze des Regelsatzes' });
+
+  fireEvent(thumb, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+
+  expect(screen.getByLabelText('Regelsatz bis')).toHaveDisplayValue('1.000');
+});
+
+it('switches to another variant', async () => {
+  await renderRoute('/offences/103763');
+
+  await pressControl('außerorts', 'checkbox');
+
+  expect(await screen.findByText('außerorts, um 26–30 km/h, Pkw/Krad')).toBeOnTheScreen();
+});
+
+it('lists a favourite after going back', async () => {
+  await renderRoute('/offences');
+  await pressControl('Abstand');
+  await pressControl(/Abstand zum Vordermann/);
+
+  await pressControl('Als Favorit merken');
+  await pressControl('Zurück');
+  await pressControl('Zurück');
+
+  expect(await screen.findByText('Favoriten')).toBeOnTheScreen();
+});
+
+it('copies an offence for a report', async () => {
+  const { fakes } = await renderRoute('/offences/123624');
+
+  await pressControl('Tatbestand kopieren');
+
+  await screen.findByText('TBNR, Regelsatz und Rechtsgrundlage kopiert');
+  expect(fakes.clipboard.copiedTexts[0]).toMatch(/^TBNR 123624\nHandy.*\n100.€ · 1 Punkt\n§ 23 Abs. 1a/);
+});
+
+it("opens a country's lookup form", async () => {
+  const { fakes } = await renderRoute('/offences/insurers');
+
+  await typeText('Land suchen', 'CZ');
+  await pressControl(/Tschechien/, 'link');
+
+  expect(fakes.links.openedUrls).toEqual(['https://ic.ckp.cz/ICwww/servlet?_page=searchSPZ']);
+});
