@@ -1,10 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { DEMO_ADDRESSES, DEMO_LANDMARKS, DEMO_START_POSITION } from '../dev/demo-region/locations';
+import { DEMO_LANDMARKS, DEMO_START_POSITION } from '../dev/demo-region/locations';
+import { createAddressRef } from '../src/models/addresses/address-ref';
 import { expect, openApp, pressButton, restartApp, test } from './support/app';
 import { driveRoute, getGuidancePanel } from './support/navigation';
 import { driveAlong, endOperation, startOperation } from './support/operations';
 import { removeAllPacks } from './support/packs';
+
+/** From the start position: 80 m east, then right. */
+const SCENE = createAddressRef({ kind: 'address', label: 'Heußweg 21', street: 'Heußweg', lat: 53.6118, lng: 10.0512 });
 
 const getLiveContent = (page: Page) => page.evaluate(() => window.preview.fakes.liveDisplay.store.getState().content);
 const getSpokenTexts = (page: Page) => page.evaluate(() => window.preview.fakes.speech.store.getState().spokenTexts);
@@ -13,17 +17,17 @@ const getOpenedUrls = (page: Page) => page.evaluate(() => window.preview.fakes.l
 test('guides through a wrong turn and a reroute to an automatic arrival', async ({ page }) => {
   const panel = getGuidancePanel(page);
   await openApp(page);
-  await startOperation(page, DEMO_ADDRESSES.steindamm71);
+  await startOperation(page, SCENE);
 
   await test.step('the panel, the voice and the lock screen give the first turn', async () => {
     await expect(panel.getByLabel('80 m: Rechts abbiegen auf Heußweg')).toBeVisible();
-    await expect(panel.getByLabel(/^Ankunft ca\. \d\d:\d\d Uhr, noch \d Min\. und 2,4 km$/)).toBeVisible();
+    await expect(panel.getByLabel(/^Ankunft ca\. \d\d:\d\d Uhr, noch \d Min\. und \d+ m$/)).toBeVisible();
     expect(await getSpokenTexts(page)).toEqual(['In 80 Metern: Rechts abbiegen auf Heußweg']);
     await expect
       .poll(() => getLiveContent(page))
       .toMatchObject({
         title: '80 m · Rechts abbiegen',
-        footer: expect.stringContaining('Steindamm 71'),
+        footer: expect.stringContaining('Heußweg 21'),
       });
   });
 
@@ -42,7 +46,7 @@ test('guides through a wrong turn and a reroute to an automatic arrival', async 
     await driveRoute(page);
 
     await expect(panel.getByRole('heading', { name: 'Am Einsatzort' })).toBeVisible();
-    await expect.poll(() => getLiveContent(page)).toMatchObject({ title: 'Am Einsatzort', subtitle: 'Steindamm 71' });
+    await expect.poll(() => getLiveContent(page)).toMatchObject({ title: 'Am Einsatzort', subtitle: 'Heußweg 21' });
     expect(
       await page.evaluate(() => window.preview.services.operations.activeStore.getState().operation?.arrivalMode),
     ).toBe('automatic');
@@ -57,7 +61,7 @@ test('guides through a wrong turn and a reroute to an automatic arrival', async 
 
 test('remembers the mute button after a restart', async ({ page }) => {
   await openApp(page);
-  await startOperation(page, DEMO_ADDRESSES.steindamm71);
+  await startOperation(page, SCENE);
 
   await pressButton(page, 'Sprachansagen ausschalten');
   await restartApp(page);
@@ -70,10 +74,10 @@ test('opens the system maps without a pack and a connection', async ({ page }) =
   await openApp(page, '/', { conditions: { network: 'offline' } });
   await removeAllPacks(page);
 
-  await startOperation(page, DEMO_ADDRESSES.steindamm71);
+  await startOperation(page, SCENE);
 
   await expect(getGuidancePanel(page)).toContainText('Keine Offline-Region für diese Strecke');
-  expect(await getOpenedUrls(page)).toEqual(['https://maps.apple.com/?daddr=53.598459,10.060398&dirflg=d']);
+  expect(await getOpenedUrls(page)).toEqual(['https://maps.apple.com/?daddr=53.611800,10.051200&dirflg=d']);
   await pressButton(page, 'In Karten-App öffnen');
   expect(await getOpenedUrls(page)).toHaveLength(2);
 });

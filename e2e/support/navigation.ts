@@ -3,6 +3,9 @@ import type { Page } from '@playwright/test';
 import { expect } from './app';
 import { driveAlong } from './operations';
 
+/** Every fix redraws the map, so a high speed keeps the tests short. */
+const DRIVE_SPEED_KMH = 200;
+
 export function getGuidancePanel(page: Page) {
   return page.getByTestId('guidance-panel');
 }
@@ -23,5 +26,5 @@ export async function driveRoute(page: Page, endMeters = Infinity) {
     position: window.preview.fakes.locationProvider.getPosition(),
   }));
   const pointsAhead = points.filter((point) => point.offsetMeters > offsetMeters && point.offsetMeters <= endMeters);
-  await driveAlong(page, [position, ...pointsAhead]);
+  await driveAlong(page, [position, ...pointsAhead], DRIVE_SPEED_KMH);
 }

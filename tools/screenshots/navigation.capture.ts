@@ -54,7 +54,7 @@ test('guidance', async ({ page }) => {
   await captureScreen(page, 'navigation/no-signal');
 
   await page.evaluate(() => window.preview.fakes.locationProvider.setHasSignal(true));
-  await driveRoute(page);
+  await pressButton(page, 'Eingetroffen');
   await expect(getGuidancePanel(page)).toContainText('Am Einsatzort');
   await captureScreen(page, 'navigation/on-scene');
 });
