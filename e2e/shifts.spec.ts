@@ -13,6 +13,7 @@ import {
   restartApp,
   test,
 } from './support/app';
+import { waitForMap } from './support/maps';
 import { driveAlong } from './support/operations';
 import { capturePdf, expectA4Pages } from './support/pdf';
 import { captureTextFile, chooseState, createPattern, findDay, findFigure } from './support/shifts';
@@ -47,6 +48,7 @@ test('a night shift over New Year, from the banner to both monthly statements', 
 
   await test.step('start at 18:00 from the banner, and count and note during the shift', async () => {
     await openTab(page, 'Karte');
+    await waitForMap(page);
     await pressButton(page, 'Dienst beginnen');
     await findText(page, 'Nachtdienst · bis 06:00').first().click();
     await page.getByRole('button', { name: 'Identitätsfeststellungen erhöhen' }).click({ clickCount: 3 });
@@ -95,6 +97,7 @@ test('a day off, overtime, quick entry, an extra shift and leave reach the expor
   await pressButton(page, '+30 Min.');
   await pressButton(page, 'Zusatzdienst');
   await pressButton(page, 'Spätdienst, 14:00–22:00');
+  await expect(page.getByRole('heading', { name: 'Spätdienst' })).toBeVisible();
   await pickDateTime(page, 'Soll-Ende', '16:00');
   await pressButton(page, 'Zurück');
 

@@ -29,7 +29,7 @@ export async function createPattern(page: Page, cycleStart: string, dayNames: st
     await pressButton(page, name);
   }
   await pressButton(page, 'Rhythmus speichern');
-  await expect(page.getByRole('button', { name: 'Schnelleingabe' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Stunden \d/ })).toBeVisible();
 }
 
 /** Runs `startExport` and reads the text file that reaches the share sheet, which in the preview is a download. */

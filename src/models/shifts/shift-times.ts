@@ -8,6 +8,7 @@ import {
   toEpochMs,
 } from '@/lib/berlin-time';
 import { UserError } from '@/lib/errors';
+import { formatTime } from '@/lib/format';
 import { t } from '@/lib/i18n';
 
 import { getWorkedRange, isRunning, type Shift, type ShiftRecord } from './shift';
@@ -133,8 +134,13 @@ export function clearActualTimes(shift: Shift): Partial<ShiftRecord> {
   return { actualStart: null, actualEnd: null, fixedPlan: hasOwnPlannedTimes(shift) ? shift.fixedPlan : null };
 }
 
-export function setPlannedTimes(shift: Shift, startTime: ClockTime, endTime: ClockTime): Partial<ShiftRecord> {
-  return { fixedPlan: { ...requirePlan(shift), ...createTimeRange(shift.date, startTime, endTime) } };
+export function setPlannedTimes(
+  shift: Shift,
+  times: { startTime?: ClockTime; endTime?: ClockTime },
+): Partial<ShiftRecord> {
+  const plan = requirePlan(shift);
+  const { startTime = formatTime(plan.start), endTime = formatTime(plan.end) } = times;
+  return { fixedPlan: { ...plan, ...createTimeRange(shift.date, startTime, endTime) } };
 }
 
 /** Returns the range in which an operation must start to belong to `shift`. */

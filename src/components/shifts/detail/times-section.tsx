@@ -129,12 +129,8 @@ export function TimesSection({ shift, plan }: TimesSectionProps) {
           end={plan.end}
           durationMinutes={getDurationMinutes(plan)}
           plan={plan}
-          onStartChange={(time) =>
-            applyEdit('plannedStart', (stored) => setPlannedTimes(stored, time, formatTime(plan.end)))
-          }
-          onEndChange={(time) =>
-            applyEdit('plannedEnd', (stored) => setPlannedTimes(stored, formatTime(plan.start), time))
-          }
+          onStartChange={(time) => applyEdit('plannedStart', (stored) => setPlannedTimes(stored, { startTime: time }))}
+          onEndChange={(time) => applyEdit('plannedEnd', (stored) => setPlannedTimes(stored, { endTime: time }))}
         />
         <TimeRow
           title={t('shifts.detail.actual')}

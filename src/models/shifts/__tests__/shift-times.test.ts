@@ -73,7 +73,7 @@ describe('clearActualTimes', () => {
   });
 
   it('keeps planned times set for that day', () => {
-    const { fixedPlan } = setPlannedTimes(buildNightShift(), '18:00', '06:00');
+    const { fixedPlan } = setPlannedTimes(buildNightShift(), { startTime: '18:00' });
 
     expect(clearActualTimes(buildNightShift({ fixedPlan })).fixedPlan).toEqual(fixedPlan);
   });
