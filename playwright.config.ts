@@ -1,9 +1,11 @@
-import { execFileSync } from 'node:child_process';
+import { execSync } from 'node:child_process';
 
 import { defineConfig } from '@playwright/test';
 
 const port = process.env.PREVIEW_PORT ?? '8081';
-const chromiumPath = process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+// The headless shell needs about half the processor time of the full browser.
+const FIND_CHROMIUM = 'command -v chromium-headless-shell || command -v chromium';
+const chromiumPath = process.env.CHROMIUM_PATH ?? execSync(FIND_CHROMIUM, { encoding: 'utf8' }).trim();
 
 export default defineConfig({
   testDir: 'e2e',

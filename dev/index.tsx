@@ -11,6 +11,7 @@ import { createPreviewFakes } from './preview/create-preview-fakes';
 import { browserDateTimePicker } from './preview/date-time-picker';
 import { loadFonts } from './preview/fonts';
 import { createPreviewApp } from './preview/preview-app';
+import { remeasureSafeAreaOnResize } from './preview/safe-area';
 
 async function startPreview(): Promise<void> {
   const [host] = await Promise.all([loadBrowserHost(), loadFonts()]);
@@ -20,6 +21,7 @@ async function startPreview(): Promise<void> {
   await installDemoPackOnce(app);
   window.preview = app;
   mountPanel(app);
+  remeasureSafeAreaOnResize();
 }
 
 void startPreview();
