@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@/lib/berlin-time';
+import { groupBy } from '@/lib/group-by';
 import type { Departure, NearbyStop } from '@/models/regions/departure';
 
 export const ESCAPE_RADIUS_METERS = 1000;
@@ -19,10 +20,11 @@ export function selectReachableDepartures(
   departures: Departure[],
   offenceMs: number,
 ): Departure[] {
+  const departuresByStop = groupBy(departures, ({ stopId }) => stopId);
   const departuresByTrip = new Map<string, Departure>();
   for (const stop of stops) {
     const earliestMs = offenceMs + (stop.distanceMeters / RUNNING_METERS_PER_SECOND) * 1000;
-    for (const departure of departures.filter(({ stopId }) => stopId === stop.id)) {
+    for (const departure of departuresByStop.get(stop.id) ?? []) {
       const tripKey = `${departure.gtfsTripId}/${departure.tripStartMs}`;
       if (Date.parse(departure.scheduledAt) >= earliestMs && !departuresByTrip.has(tripKey)) {
         departuresByTrip.set(tripKey, departure);

@@ -3,6 +3,7 @@ import type { Departures } from '@/api/regions/departures';
 import type { RealtimeSource } from '@/api/regions/dependencies';
 import type { OpenPack } from '@/api/regions/open-pack';
 import { DAY_MS, getBerlinDate, HOUR_MS, MINUTE_MS } from '@/lib/berlin-time';
+import { groupBy } from '@/lib/group-by';
 import { type Coordinates, isInsideBounds } from '@/models/maps/coordinates';
 import type {
   Departure,
@@ -47,7 +48,9 @@ interface TimetableSource {
 
 const DEFAULT_RADIUS_METERS = 500;
 const UPCOMING_COUNT_PER_STOP = 12;
-const UNLIMITED_COUNT = 1000;
+/** A stop with fewer departures in the next hour also lists this many later ones. */
+const QUIET_STOP_COUNT = 6;
+const UNLIMITED_COUNT = 1_000_000;
 
 /** A departure scheduled this long ago may be late enough to be still to come. */
 const DELAY_LOOKBACK_MS = 20 * MINUTE_MS;
@@ -70,9 +73,9 @@ async function findUpcoming({ pack, timetable }: TimetableSource, stops: NearbyS
   const stopIds = stops.map(({ id }) => id);
   const nextHour = await findBetween(stopIds, fromMs, fromMs + HOUR_MS, UPCOMING_COUNT_PER_STOP);
   // Most stops fill their list within the hour, which spares reading a whole day.
-  const countDepartures = (id: number) => nextHour.filter(({ stopId }) => stopId === id).length;
-  const quietStopIds = stopIds.filter((id) => countDepartures(id) < UPCOMING_COUNT_PER_STOP / 2);
-  const later = await findBetween(quietStopIds, fromMs + HOUR_MS + 1, fromMs + DAY_MS, UPCOMING_COUNT_PER_STOP / 2);
+  const nextHourByStop = groupBy(nextHour, ({ stopId }) => stopId);
+  const quietStopIds = stopIds.filter((id) => (nextHourByStop.get(id)?.length ?? 0) < QUIET_STOP_COUNT);
+  const later = await findBetween(quietStopIds, fromMs + HOUR_MS + 1, fromMs + DAY_MS, QUIET_STOP_COUNT);
   const delayableStopIds = timetable.realtimeUrl === null ? [] : stopIds;
   const earlier = await findBetween(delayableStopIds, fromMs - DELAY_LOOKBACK_MS, fromMs - 1, UNLIMITED_COUNT);
   return [...earlier, ...nextHour, ...later];
@@ -95,14 +98,17 @@ async function findRides(source: TimetableSource, stops: NearbyStop[], offenceMs
 }
 
 export function createDepartureService({ clock, realtimeSource, getPacks }: DepartureContext): DepartureService {
+  const timetables = new WeakMap<OpenPack, TimetableInfo>();
+
   /** Where packs overlap, a valid timetable wins over one that is not. */
   async function findSource(point: Coordinates, instantMs: number): Promise<TimetableSource | undefined> {
     const sources: TimetableSource[] = [];
     for (const pack of await getPacks()) {
       const coveredBounds = addMargin(pack.info.bounds, PACK_MARGIN_METERS - ESCAPE_RADIUS_METERS);
       const isCandidate = hasSource(pack.info, 'timetable') && isInsideBounds(point, coveredBounds);
-      const timetable = isCandidate ? await readTimetableInfo(pack.database) : null;
+      const timetable = isCandidate ? (timetables.get(pack) ?? (await readTimetableInfo(pack.database))) : null;
       if (timetable) {
+        timetables.set(pack, timetable);
         sources.push({ pack, timetable });
       }
     }
@@ -120,13 +126,13 @@ export function createDepartureService({ clock, realtimeSource, getPacks }: Depa
       return { status: 'noTimetable' };
     }
     const stops = await findNearbyStops(source.pack.database, point, radiusMeters);
-    const items = await findItems(source, stops);
+    const itemsByStop = groupBy(await findItems(source, stops), ({ stopId }) => stopId);
     return {
       status: getValidity(source.timetable, instantMs),
       packId: source.pack.info.id,
       timetable: source.timetable,
       radiusMeters,
-      stops: stops.map((stop) => ({ ...stop, departures: items.filter(({ stopId }) => stopId === stop.id) })),
+      stops: stops.map((stop) => ({ ...stop, departures: itemsByStop.get(stop.id) ?? [] })),
     };
   }
 
