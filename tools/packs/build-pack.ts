@@ -56,7 +56,7 @@ function writeTables(database: Database, info: PackInfo, options: BuildOptions):
   }
 }
 
-export function appendChecksum(content: Buffer): Buffer {
+function appendChecksum(content: Buffer): Buffer {
   const computeHash = (bytes: Buffer) => createHash('sha256').update(bytes).digest();
   const chunkHashes = getChecksumChunks(content.length).map(({ offset, length }) =>
     computeHash(content.subarray(offset, offset + length)),

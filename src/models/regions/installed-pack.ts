@@ -6,6 +6,9 @@ import type { TimetableInfo } from '@/models/regions/timetable';
 /** Holds only packs, which can be downloaded again and contain no personal data. */
 export const PACK_DIRECTORY = 'regions';
 
+/** Appended to the path of a file that failed its verification. */
+export const CORRUPT_SUFFIX = '.corrupt';
+
 export interface InstalledPack {
   id: string;
   path: string;
@@ -24,7 +27,7 @@ export function getPackPath(id: string, installedMs: number): string {
 }
 
 export function parsePackPath(path: string): Pick<InstalledPack, 'id' | 'installedMs'> | null {
-  const match = /\/([a-z0-9-]+)\.(\d+)\.sqlite$/.exec(path);
+  const match = /\/([a-z0-9-]+)\.(\d+)\.sqlite/.exec(path);
   return match && { id: match[1], installedMs: Number(match[2]) };
 }
 

@@ -7,6 +7,6 @@ export type TransitMode = (typeof TRANSIT_MODES)[number];
 /** All platforms of one name, at their centre. */
 export interface TransitStop extends Coordinates {
   name: string;
-  /** The lines that depart here, rail before bus, such as ["U2", "4"]. */
+  /** The lines that stop here, rail before bus, such as ["U2", "4"]. */
   lines: string[];
 }

@@ -1,6 +1,12 @@
 import type { OpenPack } from '@/api/regions/open-pack';
 import { createTaskQueue } from '@/lib/task-queue';
-import { getPackPath, type InstalledPack, PACK_DIRECTORY, parsePackPath } from '@/models/regions/installed-pack';
+import {
+  CORRUPT_SUFFIX,
+  getPackPath,
+  type InstalledPack,
+  PACK_DIRECTORY,
+  parsePackPath,
+} from '@/models/regions/installed-pack';
 import type { PackInfo } from '@/models/regions/pack-info';
 import type { ServiceContext } from '@/services/service-context';
 
@@ -14,7 +20,7 @@ export interface PackRegistry {
   /** Moves a verified file into the pack directory, in place of an installed pack with the same id. */
   addPack(sourcePath: string): Promise<PackInfo>;
   deletePack(id: string): Promise<void>;
-  /** Stops using a pack until the next launch or its replacement. */
+  /** Stops using a pack until it is replaced. */
   markCorrupt(path: string): Promise<void>;
 }
 
@@ -26,13 +32,17 @@ interface Entry {
 }
 
 async function openEntry(context: PackFileContext, file: PackFile): Promise<Entry> {
+  const unusablePack = { ...file, info: null, timetable: null };
+  if (file.path.endsWith(CORRUPT_SUFFIX)) {
+    return { handle: null, installedPack: { ...unusablePack, problem: 'corrupt' } };
+  }
   try {
     const handle = await openPackFile(context, file.path);
     return { handle, installedPack: { ...file, info: handle.pack.info, timetable: handle.timetable, problem: null } };
   } catch (error) {
     const cause = error instanceof PackError ? error.problem : null;
     const problem = cause === 'formatTooOld' || cause === 'formatTooNew' ? cause : 'corrupt';
-    return { handle: null, installedPack: { ...file, info: null, timetable: null, problem } };
+    return { handle: null, installedPack: { ...unusablePack, problem } };
   }
 }
 
@@ -125,8 +135,10 @@ export function createPackRegistry(
         const entry = [...entries.values()].find(({ installedPack }) => installedPack.path === path);
         if (entry) {
           const { installedPack, handle } = entry;
-          entries.set(installedPack.id, { handle: null, installedPack: { ...installedPack, problem: 'corrupt' } });
+          const corruptPack = { ...installedPack, path: path + CORRUPT_SUFFIX, problem: 'corrupt' as const };
+          entries.set(installedPack.id, { handle: null, installedPack: corruptPack });
           await handle?.close();
+          await fileStore.moveFile(path, corruptPack.path);
         }
       }),
   };

@@ -219,6 +219,16 @@ describe('verification', () => {
     expect(await app.services.regions.listInstalledPacks()).toMatchObject([{ problem: 'corrupt' }]);
     expect(await getWorkingVersions()).toEqual([]);
   });
+
+  it('remembers a failed verification after a restart', async () => {
+    const [pack] = await app.services.regions.listInstalledPacks();
+    await app.fakes.fileStore.writeBytes(pack.path, changeByte(oldPack, oldPack.length - 1));
+    await app.services.regions.verifyPack(pack);
+
+    app = await restartTestApp(app);
+
+    expect(await app.services.regions.listInstalledPacks()).toMatchObject([{ id: 'test', problem: 'corrupt' }]);
+  });
 });
 
 describe('offers', () => {
