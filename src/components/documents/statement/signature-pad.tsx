@@ -10,6 +10,7 @@ import type { Point } from '@/models/documents/pdf/page';
 import { getScaleToFit, type SignatureStroke, smoothStroke } from '@/models/documents/signature';
 
 const PEN_WIDTH = 2.5;
+const FIT_MARGIN = 8;
 
 interface SignaturePadProps {
   strokes: SignatureStroke[];
@@ -43,7 +44,7 @@ export function SignaturePad({ strokes, onChange }: SignaturePadProps) {
   }, [onChange, scale]);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    setScale(getScaleToFit(strokes, layout.width, layout.height));
+    setScale(getScaleToFit(strokes, layout.width - FIT_MARGIN, layout.height - FIT_MARGIN));
   }
 
   return (

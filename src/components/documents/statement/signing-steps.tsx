@@ -55,7 +55,7 @@ export function PadStep({ message, confirmLabel, isLoading, onConfirm }: PadStep
   return (
     <View className="flex-1 justify-between gap-3 px-4">
       <Text className="text-muted">{message}</Text>
-      <View className="max-h-80 flex-1">
+      <View className="max-h-96 flex-1">
         <SignaturePad strokes={strokes} onChange={setStrokes} />
         {wasRefused && !hasSignatureInk(strokes) ? (
           <Text

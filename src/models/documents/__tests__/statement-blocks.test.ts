@@ -37,7 +37,7 @@ it('prints no caution that was not confirmed', () => {
   const text = buildText({});
 
   expect(text).toContain('Eine Belehrung ist nicht vermerkt.');
-  expect(text).not.toContain('§ 52');
+  expect(text).not.toContain('StPO');
 });
 
 it('mentions no oath', () => {
