@@ -56,6 +56,7 @@ test('photo folder', async ({ page }) => {
 
   await setConditions(page, { cameraPermission: 'denied' });
   await pressButton(page, 'Lichtbild aufnehmen');
+  await expect(findText(page, 'Kein Kamerazugriff')).toBeVisible();
   await pressButton(page, /^Az\./);
   await captureScreen(page, 'documents/photo-folder-camera-denied');
 });

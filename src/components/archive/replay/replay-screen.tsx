@@ -9,6 +9,7 @@ import { PendingScreen } from '@/components/documents/pending-screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useOperationLog } from '@/hooks/archive/use-archive';
 import { useTrack } from '@/hooks/archive/use-track';
+import { useDisabledBackSwipe } from '@/hooks/use-disabled-back-swipe';
 import type { OperationLog } from '@/models/archive/operation-log';
 import type { TrackPoint } from '@/models/operations/track';
 
@@ -62,6 +63,7 @@ interface ReplayScreenProps {
 export function ReplayScreen({ operationId }: ReplayScreenProps) {
   const { t } = useTranslation();
   const query = useOperationLog(operationId);
+  useDisabledBackSwipe();
   return query.data ? (
     <TrackScreen log={query.data} />
   ) : (

@@ -113,6 +113,15 @@ describe('the photo folder builder', () => {
     await waitFor(() => expect(getSharedHtml(app).includes('>Detailaufnahme<')).toBe(true));
   });
 
+  it('explains a denied camera', async () => {
+    const { fakes } = await renderFolder([]);
+    fakes.conditions.setState({ cameraPermission: 'denied' });
+
+    await pressButton('Lichtbild aufnehmen');
+
+    expect(await screen.findByText(/Kein Kamerazugriff/)).toBeOnTheScreen();
+  });
+
   it('moves a caption with its photo', async () => {
     await renderFolder(['a', 'b']);
     await typeText('Bildbeschreibung zu Lichtbild 2', 'Tür');

@@ -50,8 +50,8 @@ export function SignaturePad({ strokes, onChange }: SignaturePadProps) {
   return (
     <View className="flex-1 overflow-hidden rounded-xl border border-line-strong bg-paper">
       <View className="absolute right-6 bottom-[18%] left-6 border-t border-line-strong pt-1">
-        <Text variant="caption" className="text-ink">
-          {t('documents.statement.signing.padHint')}
+        <Text variant="caption" className="min-h-4 text-ink">
+          {strokes.length === 0 ? t('documents.statement.signing.padHint') : ''}
         </Text>
       </View>
       <GestureDetector gesture={gesture}>

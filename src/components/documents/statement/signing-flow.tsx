@@ -11,6 +11,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useDependencies, useServices } from '@/hooks/use-app';
 import { useCommand } from '@/hooks/use-command';
+import { useDisabledBackSwipe } from '@/hooks/use-disabled-back-swipe';
 import { joinDetails } from '@/lib/format';
 import type { SignatureStroke } from '@/models/documents/signature';
 import { formatWitnessName, type Statement } from '@/models/documents/statement';
@@ -41,6 +42,7 @@ export function SigningFlow({ statement, onCancel }: SigningFlowProps) {
     },
   );
 
+  useDisabledBackSwipe();
   usePreventRemove(true, () => setIsConfirmingExit(true));
 
   function handleWitnessSignature(strokes: SignatureStroke[]): void {
