@@ -138,5 +138,4 @@ test('40 photos of 12 MP make a PDF under 20 MB', async ({ page }) => {
 
   expect(pdf.pages.reduce((sum, { imageCount }) => sum + imageCount, 0)).toBe(40);
   expect(pdf.byteCount).toBeLessThan(20_000_000);
-  console.log(pdf.byteCount);
 });

@@ -28,6 +28,7 @@ test('archive', async ({ page }) => {
   await captureScreen(page, 'archive/date-range');
   await pressButton(page, 'Anzeigen');
   await fillField(page, 'Einsatzarchiv durchsuchen', 'Brandstiftung');
+  await expect(findText(page, 'Kein Einsatz gefunden')).toBeVisible();
   await captureScreen(page, 'archive/list-no-matches');
 
   await setConditions(page, { database: 'failing' });

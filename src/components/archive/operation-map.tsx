@@ -15,10 +15,12 @@ interface OperationMapProps {
   trackSegments: Coordinates[][];
   position?: MapPosition;
   isInteractive?: boolean;
+  /** Leaves out drawings and pins, which overlap on a small map of a whole track. */
+  areOverlaysHidden?: boolean;
 }
 
 /** Fits the scene, the drawings and the track. */
-export function OperationMap({ log, trackSegments, ...mapProps }: OperationMapProps) {
+export function OperationMap({ log, trackSegments, areOverlaysHidden, ...mapProps }: OperationMapProps) {
   const { t } = useTranslation();
   const { operation, shapes, secondaryLocations, search } = log;
   const pins = useMemo(
@@ -42,8 +44,8 @@ export function OperationMap({ log, trackSegments, ...mapProps }: OperationMapPr
     <AppMap
       camera={camera}
       incident={operation.address}
-      shapes={shapes}
-      pins={pins}
+      shapes={areOverlaysHidden ? undefined : shapes}
+      pins={areOverlaysHidden ? undefined : pins}
       trackSegments={trackSegments}
       {...mapProps}
     />

@@ -1,5 +1,5 @@
 import { getBerlinDate, getBerlinOffsetMs, getBerlinTime, HOUR_MS, type IsoDate } from '@/lib/berlin-time';
-import { formatDuration, joinDetails } from '@/lib/format';
+import { formatDuration, formatTime, joinDetails } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import type { AudioClip, DescriptionSubject } from '@/models/operations/description';
 import type { Operation } from '@/models/operations/operation';
@@ -34,7 +34,7 @@ export interface TimelineEvent {
 }
 
 export interface TimelineEntry extends TimelineEvent {
-  /** "01:12:07" in Berlin time. */
+  /** "01:12:07" in Berlin time. The time of the offence is only reported, so it has no seconds. */
   time: string;
   /** "MEZ" or "MESZ" on a day when the timeline has both; otherwise empty. */
   timeZone: string;
@@ -133,7 +133,7 @@ export function buildTimeline(record: OperationRecord, searchEvents: TimelineEve
 
   return events.map((event, index) => ({
     ...event,
-    time: getBerlinTime(event.at),
+    time: event.kind === 'offence' ? formatTime(event.at) : getBerlinTime(event.at),
     timeZone: clockChangeDates.includes(dates[index])
       ? t(offsets[index] === HOUR_MS ? 'archive.timeline.standardTime' : 'archive.timeline.summerTime')
       : '',

@@ -5,18 +5,24 @@ import { insertTrackPoints } from '@/repositories/operations/tracks';
 
 import { DEMO_ADDRESSES } from '../../../../dev/demo-region/locations';
 import { buildClosedOperation, buildFix } from '../../../../dev/testing/operation-builders';
-import { pressButton, typeText } from '../../../../dev/testing/screen-actions';
 import { renderApp } from '../../../../dev/testing/render-app';
+import { pressButton, typeText } from '../../../../dev/testing/screen-actions';
 import { startTestApp } from '../../../../dev/testing/test-app';
-
 
 /** The archive holds today's Hauptstraße 12, with a track, and December's Steindamm 71. */
 async function renderArchive(url = '/operations') {
   const app = await startTestApp();
   const { database } = app.services;
   await insertOperation(database, buildClosedOperation({ id: 'today' }));
-  await insertOperation(database, buildClosedOperation({ id: 'old', address: DEMO_ADDRESSES.steindamm71, startedAt: '2026-12-01T09:00:00.000Z' }));
-  await insertTrackPoints(database, 'today', [0, 10, 20].map((seconds) => buildFix({ seconds, speedKmh: 30 + seconds })));
+  await insertOperation(
+    database,
+    buildClosedOperation({ id: 'old', address: DEMO_ADDRESSES.steindamm71, startedAt: '2026-12-01T09:00:00.000Z' }),
+  );
+  await insertTrackPoints(
+    database,
+    'today',
+    [0, 10, 20].map((seconds) => buildFix({ seconds, speedKmh: 30 + seconds })),
+  );
   renderApp(app, url);
   return app;
 }

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import UserX from 'lucide-react-native/icons/user-x';
-import { DeletePersonalDataDialog } from '@/components/settings/delete-personal-data-dialog';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { navigateBack } from '@/components/common/navigate-back';
 import { type MenuItem, OverflowMenu } from '@/components/documents/overflow-menu';
 import { DeleteOperationDialog } from '@/components/operations/delete-operation-dialog';
+import { DeletePersonalDataDialog } from '@/components/settings/delete-personal-data-dialog';
 import type { Operation } from '@/models/operations/operation';
 
 interface LogMenuProps {
@@ -25,7 +25,13 @@ export function LogMenu({ operation }: LogMenuProps) {
       icon: FileText,
       onPress: () => router.push(`/operations/${operation.id}/report`),
     },
-    { title: t('settings.personalData.delete'), icon: UserX, isDestructive: true, isHidden: operation.status !== 'closed', onPress: () => setOpenDialog('personalData') },
+    {
+      title: t('settings.personalData.delete'),
+      icon: UserX,
+      isDestructive: true,
+      isHidden: operation.status !== 'closed',
+      onPress: () => setOpenDialog('personalData'),
+    },
     { title: t('archive.log.delete'), icon: Trash2, isDestructive: true, onPress: () => setOpenDialog('deletion') },
   ];
 
@@ -38,7 +44,11 @@ export function LogMenu({ operation }: LogMenuProps) {
         onClose={() => setOpenDialog(null)}
         onDeleted={navigateBack}
       />
-      <DeletePersonalDataDialog operationId={operation.id} isOpen={openDialog === 'personalData'} onClose={() => setOpenDialog(null)} />
+      <DeletePersonalDataDialog
+        operationId={operation.id}
+        isOpen={openDialog === 'personalData'}
+        onClose={() => setOpenDialog(null)}
+      />
     </>
   );
 }

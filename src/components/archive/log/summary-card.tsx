@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/text';
 import { useTrack } from '@/hooks/archive/use-track';
 import { getBerlinDate } from '@/lib/berlin-time';
 import { formatDateWithWeekday, formatDistance, formatDuration, joinDetails } from '@/lib/format';
-import { formatPrecinct } from '@/models/addresses/format-address';
+import { formatLocality, formatPrecinct } from '@/models/addresses/format-address';
 import type { OperationLog } from '@/models/archive/operation-log';
 import { simplifyTrack } from '@/models/archive/track-replay';
 import { getOperationDurationMs, getTravelDurationMs } from '@/models/operations/lifecycle';
@@ -42,12 +42,18 @@ export function SummaryCard({ log }: SummaryCardProps) {
   const { address } = operation;
   const { data: points } = useTrack(operation);
   const trackSegments = useMemo(() => simplifyTrack(points ?? []), [points]);
+  const hasTrack = points !== undefined && points.length > 1;
+  const locality = joinDetails(
+    address.detail,
+    formatLocality(address),
+    address.precinctId && formatPrecinct(address.precinctId),
+  );
 
   return (
     <Card className="p-0">
       <View className="h-48">
-        <OperationMap log={log} trackSegments={trackSegments} isInteractive={false} />
-        {points && points.length > 1 ? (
+        <OperationMap log={log} trackSegments={trackSegments} isInteractive={false} areOverlaysHidden={hasTrack} />
+        {hasTrack ? (
           <IconButton
             variant="floating"
             icon={Play}
@@ -64,13 +70,11 @@ export function SummaryCard({ log }: SummaryCardProps) {
           </Text>
           <StatusBadge status={operation.status} />
         </View>
+        {locality ? <Text variant="secondary">{locality}</Text> : null}
         <Text variant="secondary" isTabular>
           {joinDetails(
             formatDateWithWeekday(getBerlinDate(operation.startedAt)),
             operation.reason,
-            address.detail,
-            address.district || address.city,
-            address.precinctId && formatPrecinct(address.precinctId),
             operation.fileRef && t('archive.fileRef', { fileRef: operation.fileRef }),
           )}
         </Text>

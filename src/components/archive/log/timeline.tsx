@@ -31,7 +31,7 @@ function EntryText({ text, previousText }: TimelineEntry) {
 function TimelineRow({ entry, isLast }: { entry: TimelineEntry; isLast: boolean }) {
   return (
     <View role="listitem" className="flex-row gap-2.5">
-      <View className="pt-0.5">
+      <View className="min-w-16 pt-0.5">
         <Text variant="secondary" isTabular>
           {entry.time}
         </Text>

@@ -1,15 +1,21 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { addSignedStatement, buildContent, getSharedHtml, pickPhotos, REF, startDocumentApp } from '@/services/documents/__tests__/document-fixtures';
+import {
+  addSignedStatement,
+  buildContent,
+  getSharedHtml,
+  pickPhotos,
+  REF,
+  startDocumentApp,
+} from '@/services/documents/__tests__/document-fixtures';
 
-import { pressButton, typeText } from '../../../../dev/testing/screen-actions';
 import { renderApp } from '../../../../dev/testing/render-app';
+import { pressButton, typeText } from '../../../../dev/testing/screen-actions';
 
 const LOG_PATH = `/operations/${REF.operationId}/log`;
 const STATEMENT_PATH = `/operations/${REF.operationId}/statements/${REF.id}`;
 const FOLDER_PATH = `/operations/${REF.operationId}/photo-folders/${REF.id}`;
-
 
 async function renderDraft(content = buildContent({ cautionedAt: '2027-01-10T09:00:00.000Z' })) {
   const app = await startDocumentApp();
@@ -36,7 +42,10 @@ describe('the statement editor', () => {
 
     await pressButton('Zur Unterschrift vorlegen');
 
-    expect((await screen.findAllByText(/^Bitte .* eingeben\.$/)).map(({ props }) => props.children)).toEqual(['Bitte den Namen eingeben.', 'Bitte die Aussage eingeben.']);
+    expect((await screen.findAllByText(/^Bitte .* eingeben\.$/)).map(({ props }) => props.children)).toEqual([
+      'Bitte den Namen eingeben.',
+      'Bitte die Aussage eingeben.',
+    ]);
   });
 
   it('warns before signing without a caution', async () => {

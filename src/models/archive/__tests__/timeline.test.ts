@@ -50,6 +50,12 @@ it('gives each description version the text of the one before', () => {
   });
 });
 
+it('shows the time of the offence to the minute', () => {
+  const [entry] = buildEntries({ operation: buildOperation({ offenceAt: '2027-01-10T08:55:31.000Z' }) });
+
+  expect(entry).toMatchObject({ title: 'Tatzeit', time: '09:55' });
+});
+
 it('logs a GPS gap with both times', () => {
   const entries = buildEntries({
     gaps: [{ startedAt: '2027-01-10T09:01:00.000Z', endedAt: '2027-01-10T09:04:00.000Z' }],
