@@ -1,4 +1,5 @@
 import type { Coordinates } from '@/models/maps/coordinates';
+import { isInsideRings } from '@/models/maps/polygon';
 
 export interface PrecinctArea {
   /** The number of the precinct, such as "23". */
@@ -7,20 +8,8 @@ export interface PrecinctArea {
   rings: Coordinates[][];
 }
 
-/** Applies the even-odd rule, so inner rings are holes and several outer rings are exclaves. */
-export function isInsidePrecinct({ lat, lng }: Coordinates, area: PrecinctArea): boolean {
-  let isInside = false;
-  for (const ring of area.rings) {
-    for (let index = 1; index < ring.length; index += 1) {
-      const start = ring[index - 1];
-      const end = ring[index];
-      if (start.lat > lat !== end.lat > lat) {
-        const crossingLng = start.lng + ((lat - start.lat) / (end.lat - start.lat)) * (end.lng - start.lng);
-        isInside = isInside !== lng < crossingLng;
-      }
-    }
-  }
-  return isInside;
+export function isInsidePrecinct(point: Coordinates, area: PrecinctArea): boolean {
+  return isInsideRings(point, area.rings);
 }
 
 /** Returns "23" for "23", "023" and "PK 23", "WSPK 1" for the water police, and null for text without a number. */
