@@ -55,7 +55,7 @@ export async function findNearAreaIds(database: SqlReader, { lat, lng }: Coordin
   return rows.map(({ id }) => id);
 }
 
-// A term that shares more variants with a phrase is closer to it, and a variant of equal length means a whole word.
+// Corrections rank by a whole variant of the spelling, then of the sound, then by the number of shared beginnings.
 const VOCABULARY_SQL = `
   ${WITH_ORIGIN},
   lookups AS MATERIALIZED (
@@ -63,7 +63,8 @@ const VOCABULARY_SQL = `
   ),
   similar AS (
     SELECT prefix, mask, term, row_number() OVER (
-      PARTITION BY prefix ORDER BY max(found.variant = query_variant.value) DESC, count(*) DESC
+      PARTITION BY prefix ORDER BY max(found.variant = query_variant.value AND found.variant >= 'a') DESC,
+        max(found.variant = query_variant.value) DESC, count(*) DESC
     ) AS rank
     FROM lookups CROSS JOIN json_each(variants) AS query_variant CROSS JOIN term_variants AS found
     WHERE (found.variant, term) IN (

@@ -7,6 +7,8 @@ import { STREET_TYPES } from '@/models/addresses/query/vocabulary';
 
 /** A shorter phrase with a typo resembles the beginning of too many names. */
 const MIN_CORRECTED_PREFIX_LENGTH = 5;
+const FILTER_LENGTH = 10;
+const MAX_FILTER_MISS_COUNT = 3;
 const MIN_TWICE_CORRECTED_LENGTH = 6;
 /** "Meyer" and "Mair", or "Phillipp" and "Filip", differ by at most this many letters in length. */
 const MAX_SOUND_LENGTH_DIFFERENCE = 3;
@@ -47,21 +49,21 @@ function createMatch(phrase: Phrase, name: IndexedName, firstWord: number, { end
   };
 }
 
-/** A cheap filter: two of the first four letters must occur in the same or a neighbouring position. */
-function hasSimilarStart({ text }: Phrase, nameText: string, start: number): boolean {
-  let count = 0;
-  for (let index = 0; index < 4; index += 1) {
-    const letter = text[index];
-    const offset = start + index;
-    if (
-      letter === nameText[offset] ||
-      letter === nameText[offset + 1] ||
-      (index > 0 && letter === nameText[offset - 1])
-    ) {
-      count += 1;
+/** A cheap filter: from the first difference on, most letters must still occur at about the same position. */
+function isSimilar({ text }: Phrase, nameText: string, start: number): boolean {
+  let index = 0;
+  while (text[index] === nameText[start + index]) {
+    index += 1;
+  }
+  const end = Math.min(text.length, index + FILTER_LENGTH);
+  let remainingMissCount = Math.min(MAX_FILTER_MISS_COUNT, Math.floor(text.length / 2) - 1);
+  for (; index < end && remainingMissCount >= 0; index += 1) {
+    const position = nameText.indexOf(text[index], Math.max(start, start + index - 2));
+    if (position < 0 || position > start + index + 2) {
+      remainingMissCount -= 1;
     }
   }
-  return count >= 2;
+  return remainingMissCount >= 0;
 }
 
 /** Compares `phrase` with whole words by spelling, by sound, and by sound with one typo. */
@@ -118,7 +120,7 @@ export function matchPhrase(phrase: Phrase, name: IndexedName, firstWord: number
   if (
     phrase.maxEditCount === 0 ||
     end > name.text.length + MAX_SOUND_LENGTH_DIFFERENCE ||
-    !hasSimilarStart(phrase, name.text, start)
+    !isSimilar(phrase, name.text, start)
   ) {
     return null;
   }
