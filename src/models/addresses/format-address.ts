@@ -16,7 +16,8 @@ export function formatLocality({
 }
 
 export function formatPrecinct(precinctId: string): string {
-  return t('addresses.precinct', { id: precinctId });
+  // The ids of the water police carry their own prefix, such as "WSPK 1".
+  return /^\d/.test(precinctId) ? t('addresses.precinct', { id: precinctId }) : precinctId;
 }
 
 /** Returns "53.57512, 9.95218", which is exact to about one metre and which the search reads back. */

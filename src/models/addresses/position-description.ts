@@ -22,7 +22,7 @@ const HOUSE_NUMBER_METERS = 60;
 const CORNER_METERS = 35;
 const CROSS_STREET_METERS = 400;
 const OFF_STREET_METERS = 60;
-const MOTORWAY_HALF_WIDTH_METERS = 8;
+const ON_STREET_METERS = 12;
 /** Added to the distance of a street, so that GPS noise does not put a car on a footpath or on the street that it crosses. */
 const FOOTPATH_PENALTY_METERS = 15;
 const CROSSWISE_PENALTY_METERS = 15;
@@ -59,6 +59,8 @@ export interface StreetPosition {
   street: NearbyStreet;
   houseNumber: string;
   distanceMeters: number;
+  /** True on the street itself and heading along it, which rules out a motorway beside or below it. */
+  isOnStreet: boolean;
 }
 
 export function isFixStale(fix: LocationFix, nowMs: number): boolean {
@@ -98,7 +100,7 @@ export function findStreetPosition(
   // In a yard or a building, the address counts, even if another street passes closer behind it.
   const isAtBuilding =
     building !== null && (road === null || 2 * building.cost < road.cost - FOOTPATH_PENALTY_METERS / 2);
-  const nearest = isAtBuilding ? { street: building.point, distanceMeters: building.cost } : road;
+  const nearest = isAtBuilding ? { ...building, street: building.point, distanceMeters: building.cost } : road;
   if (nearest === null || nearest.distanceMeters > DESCRIPTION_RADIUS_METERS) {
     return null;
   }
@@ -106,22 +108,14 @@ export function findStreetPosition(
     position,
     addresses.filter(({ words }) => words === nearest.street.words),
   );
+  const { street, distanceMeters } = nearest;
+  const isOnStreet = nearest.cost <= ON_STREET_METERS;
   if (address === null || (address.cost > HOUSE_NUMBER_METERS && !isAtBuilding)) {
-    return { street: nearest.street, houseNumber: '', distanceMeters: nearest.distanceMeters };
+    return { street, houseNumber: '', distanceMeters, isOnStreet };
   }
-  const street = { ...address.point, featureId: nearest.street.featureId };
-  return { street, houseNumber: address.point.houseNumber, distanceMeters: nearest.distanceMeters };
-}
-
-/** Decides between a motorway and a street beside, above or below it: by the heading, or else by distance. */
-export function isOnMotorway(position: Position, motorway: AddressRef, streetDistanceMeters: number): boolean {
-  const { headingDegrees = null } = position;
-  const angle =
-    headingDegrees === null || motorway.headingDegrees === null
-      ? 0
-      : getBearingDifference(headingDegrees, motorway.headingDegrees);
-  const penalty = 2 * CROSSWISE_PENALTY_METERS * Math.sin((angle * Math.PI) / 180);
-  return getDistanceMeters(position, motorway) + penalty - MOTORWAY_HALF_WIDTH_METERS < streetDistanceMeters;
+  // The address knows its postcode and district better than the street, which may cross their boundaries.
+  const { houseNumber, ...locatedStreet } = address.point;
+  return { street: { ...locatedStreet, featureId: street.featureId }, houseNumber, distanceMeters, isOnStreet };
 }
 
 function createDescription(address: AddressRef, crossStreetText: string | null): PositionDescription {

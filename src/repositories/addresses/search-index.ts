@@ -77,7 +77,8 @@ const VOCABULARY_SQL = `
   area_ids AS (
     SELECT search_areas.id FROM lookups JOIN search_areas ON search_areas.id IN (
       SELECT area_id FROM origin, area_terms JOIN search_areas ON id = area_id
-      WHERE ${buildPrefixCondition('term', 'prefix')} ORDER BY ${DISTANCE_ORDER} LIMIT ${AREAS_PER_PREFIX}
+      WHERE ${buildPrefixCondition('term', 'prefix')}
+      ORDER BY kind = 'district', ${DISTANCE_ORDER} LIMIT ${AREAS_PER_PREFIX}
     )
     UNION SELECT area_id FROM corrections CROSS JOIN area_terms USING (term)
   )

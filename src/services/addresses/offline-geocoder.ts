@@ -8,7 +8,7 @@ import {
   describeStreetPosition,
   DESCRIPTION_RADIUS_METERS,
   findStreetPosition,
-  isOnMotorway,
+  
   type Position,
   type PositionDescription,
 } from '@/models/addresses/position-description';
@@ -71,8 +71,8 @@ export function createOfflineGeocoder(regions: RegionSource): OfflineGeocoder {
       regions.findMotorwayPositionAt(point, position.headingDegrees ?? null),
       regions.findPrecinctId(point),
     ]);
-    if (motorway !== null && (street === undefined || isOnMotorway(position, motorway, street.distanceMeters))) {
-      return describeAddress({ ...motorway, ...point, precinctId });
+    if (motorway !== null && !street?.isOnStreet) {
+      return describeAddress({ ...motorway, precinctId });
     }
     if (street === undefined) {
       return describeCoordinates(point, precinctId);

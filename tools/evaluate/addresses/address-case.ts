@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { z } from 'zod';
 
 import { normalizeHouseNumber } from '@/models/addresses/house-number';
@@ -29,4 +31,8 @@ export function isExpectedAddress(actual: PostalAddress | undefined, expected: P
     actual.postcode === expected.postcode &&
     actual.city === expected.city
   );
+}
+
+export function readAddressCases(path: string): AddressCase[] {
+  return readFileSync(path, 'utf8').trim().split('\n').map((line) => addressCaseSchema.parse(JSON.parse(line)));
 }

@@ -77,7 +77,7 @@ function changeStreet(change: (street: string, random: Random) => string | null)
 const writePartialQuery = ({ street, houseNumber, city }: PostalAddress) =>
   `${street.split(/[ -]/)[0].replace(STREET_TYPE, '').slice(0, 6)} ${houseNumber} ${city.slice(0, 3)}`;
 
-const QUERY_WRITERS: Record<string, QueryWriter> = {
+const BASIC_WRITERS: Record<string, QueryWriter> = {
   exact: ({ street, houseNumber, city }) => `${street} ${houseNumber}, ${city}`,
   postcode: ({ street, houseNumber, postcode }) => `${postcode} ${street} ${houseNumber}`,
   partial: (address) => (/^\p{L}{4}/u.test(writePartialQuery(address)) ? writePartialQuery(address) : null),
@@ -98,6 +98,10 @@ const QUERY_WRITERS: Record<string, QueryWriter> = {
     const misspelt = street.endsWith('straße') ? addTypo(street, random) : null;
     return misspelt && abbreviate(misspelt);
   }),
+  };
+
+/** These can be ambiguous: without its first name, a street may have a namesake. */
+const HARD_WRITERS: Record<string, QueryWriter> = {
   typoAndPhonetic: changeStreet((street, random) => {
     const respelt = street.replace(STREET_TYPE, '').length >= 8 ? respell(street, random) : null;
     return respelt && addTypo(respelt, random);
@@ -118,6 +122,9 @@ const QUERY_WRITERS: Record<string, QueryWriter> = {
   nearby: ({ street, houseNumber }) => `${abbreviate(street)} ${houseNumber}`,
 };
 
+export const BASIC_KINDS = Object.keys(BASIC_WRITERS);
+export const HARD_KINDS = Object.keys(HARD_WRITERS);
+
 /** Returns the addresses whose own tags state all four fields, so that no expected value comes from the builder. */
 export function readTaggedAddresses(osm: OsmData): LocatedAddress[] {
   return findTaggedPoints(osm, (tags) => tags['addr:housenumber'] !== undefined)
@@ -136,11 +143,12 @@ function isAmbiguous(query: string, address: PostalAddress, sameNumberAddresses:
   );
 }
 
-/** Generates up to `countPerKind` queries of each kind for random `addresses`. Equal arguments give equal cases. */
-export function generateAddressCases(addresses: LocatedAddress[], seed: number, countPerKind: number): AddressCase[] {
+/** Generates up to `countPerKind` queries of each of `kinds` for random `addresses`. Equal arguments give equal cases. */
+export function generateAddressCases(addresses: LocatedAddress[], seed: number, countPerKind: number, kinds: string[]): AddressCase[] {
   const random = createRandom(seed);
   const addressesByNumber = groupBy(addresses, ({ houseNumber }) => houseNumber.toLowerCase());
-  return Object.entries(QUERY_WRITERS).flatMap(([kind, writeQuery]) => {
+  return kinds.flatMap((kind) => {
+    const writeQuery = BASIC_WRITERS[kind] ?? HARD_WRITERS[kind];
     const cases: AddressCase[] = [];
     for (let attempt = 0; cases.length < countPerKind && attempt < 200 * countPerKind; attempt += 1) {
       const address = pickItem(addresses, random);

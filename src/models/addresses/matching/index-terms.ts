@@ -11,6 +11,7 @@ const SOUND_KEY_LENGTH = 9;
 /** Sorts before all letters and digits, so the ranges of spelling variants never include sound variants. */
 const SOUND_VARIANT_MARKER = '#';
 const MIN_VARIANT_LENGTH = 4;
+const MAX_LOOKUP_COUNT = 14;
 
 export interface IndexTerm {
   term: string;
@@ -81,7 +82,11 @@ export function getLookupPhrases(query: SearchQuery): Phrase[] {
       phrasesByPrefix.set(cutTerm(phrase.text), phrase);
     }
   }
-  return [...phrasesByPrefix.values()];
+  // In a long text, the street is most likely next to the house number.
+  const anchor = query.numbers.at(0)?.firstToken ?? 0;
+  return [...phrasesByPrefix.values()]
+    .sort((first, second) => Math.abs(first.firstToken - anchor) - Math.abs(second.firstToken - anchor))
+    .slice(0, MAX_LOOKUP_COUNT);
 }
 
 /** Returns the prefix of `phrase`, with the beginnings of the variants of the terms that it may be a misspelling of. */

@@ -62,10 +62,15 @@ function createResult(
   };
 }
 
+/** Unlike normalisation, this keeps "Höhnerkamp" apart from "Hohnerkamp". */
+function transcribeText(text: string): string {
+  return text.toLowerCase().normalize('NFD').replaceAll('\u0308', 'e').replaceAll('ß', 'ss');
+}
+
 /** Separates records that differ only in spelling or postcode, of which source data has many. */
 function getTieBreakCost({ source, tokens }: SearchQuery, { name, postcode }: FeatureLocation): number {
   const hasOtherPostcode = tokens.some(({ isNumber, text }) => isNumber && text.length === 5 && text !== postcode);
-  const hasOtherSpelling = !source.toLowerCase().includes(name.toLowerCase().replace(/aße$/, ''));
+  const hasOtherSpelling = !transcribeText(source).includes(transcribeText(name).replace(/asse$/, ''));
   return (hasOtherPostcode ? COSTS.otherPostcode : 0) + (hasOtherSpelling ? COSTS.otherSpelling : 0);
 }
 

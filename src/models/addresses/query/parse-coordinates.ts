@@ -1,6 +1,6 @@
 import type { Coordinates } from '@/models/maps/coordinates';
 
-const DECIMAL = String.raw`-?\d{1,3}[.,]\d{3,}`;
+const DECIMAL = String.raw`-?\d{1,3}[.,]\d{2,}`;
 const DECIMAL_PAIR = new RegExp(String.raw`(?<![\d.])(${DECIMAL})\s*°?\s*n?\s*[,;/ ]\s*[eo]?\s*(${DECIMAL})`, 'i');
 
 /** Degrees, minutes and optional seconds, such as 53°34'30.4" or 53° 34,507'. */

@@ -8,8 +8,8 @@ export interface MotorwayQuery {
   isUnambiguous: boolean;
 }
 
-const ROAD = /(?:^|[\s,;])(?:bab|autobahn|a)[\s-]*(?:a\s*)?(\d{1,3})(?![.,]?\d)/i;
-const KILOMETRE = /(\d{1,3})(?:[.,](\d{1,3}))?(?!\d)/;
+const ROAD = /(?:^|[\s,;])(?:bab|autobahn|a)[\s-]*(?:a\s*)?(\d{1,3})(?!\d)/i;
+const KILOMETRE = /(?<!\d)(\d{1,3})(?:[.,](\d{1,3}))?(?!\d)/;
 const KILOMETRE_WORD = /\b(?:km|kilometer)\b\.?|\bkm(?=\d)|(?<=\d)km\b/i;
 const DIRECTION_WORD = /\b(?:fahrtrichtung|richtung|rtg|ri|fr|nach)\b\.?/i;
 const FILLER = /\b(?:in|bei|höhe|auf|der)\b|[,;:>→]/gi;
@@ -22,12 +22,16 @@ export function parseMotorwayQuery(text: string): MotorwayQuery | null {
   if (road === null || kilometre === null) {
     return null;
   }
+  const isUnambiguous = kilometre[2] !== undefined || KILOMETRE_WORD.test(rest) || DIRECTION_WORD.test(rest);
+  if (!isUnambiguous && road.index > 0) {
+    return null;
+  }
   const words = rest.replace(KILOMETRE_WORD, ' ').replace(KILOMETRE, ' ').replace(FILLER, ' ');
   const direction = words.split(DIRECTION_WORD).at(-1) ?? '';
   return {
     road: `A${Number(road[1])}`,
     kilometre: Number(`${kilometre[1]}.${kilometre[2] ?? 0}`),
     direction: direction.replace(/\s+/g, ' ').replace(/^[\s.-]+|[\s.-]+$/g, ''),
-    isUnambiguous: kilometre[2] !== undefined || KILOMETRE_WORD.test(rest) || DIRECTION_WORD.test(rest),
+    isUnambiguous,
   };
 }

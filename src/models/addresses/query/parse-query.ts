@@ -7,7 +7,8 @@ import { ALTERNATIVE_SPELLINGS, CONNECTOR_WORDS, DETAIL_WORDS, FLOOR_WORDS } fro
 export const MAX_QUERY_LENGTH = 200;
 /** Later tokens count as details. The limit keeps token masks within 31 bits. */
 const MAX_TOKEN_COUNT = 20;
-const MAX_PHRASE_TOKEN_COUNT = 6;
+/** A phrase of this length takes no further token; longer names match as several phrases. */
+const COMPLETE_PHRASE_LENGTH = 13;
 const MAX_HOUSE_NUMBER_DIGITS = 4;
 const PHRASE_BOUNDARY = /[,;/&+]/;
 const CONNECTOR_SIGN = /[/&+]/;
@@ -123,7 +124,7 @@ function findPhrases(tokens: Token[]): Phrase[] {
   for (let first = 0; first < tokens.length; first += 1) {
     let text = '';
     let alternativeText = '';
-    for (let last = first; last < Math.min(tokens.length, first + MAX_PHRASE_TOKEN_COUNT); last += 1) {
+    for (let last = first; last < tokens.length && text.length < COMPLETE_PHRASE_LENGTH; last += 1) {
       const token = tokens[last];
       if (last > first && PHRASE_BOUNDARY.test(token.separator)) {
         break;

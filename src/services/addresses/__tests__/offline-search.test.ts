@@ -1,0 +1,282 @@
+import fc from 'fast-check';
+
+import { getSelectedAddress } from '@/models/addresses/search-result';
+import { type Coordinates, getDistanceMeters } from '@/models/maps/coordinates';
+
+import { createAddressFixture, getFixturePoint, HAMBURG_TAGS } from '../../../../dev/testing/address-fixture';
+import { openGeocoder, type PackGeocoder } from '../../../../tools/evaluate/addresses/open-geocoder';
+
+const ALTDORF_TAGS = { 'addr:city': 'Altdorf', 'addr:postcode': '90518' };
+const NEUSTADT_TAGS = { 'addr:city': 'Neustadt', 'addr:postcode': '23730' };
+
+function buildTownPack() {
+  const fixture = createAddressFixture();
+  const streets = {
+    Reeperbahn: ['1'],
+    Mönckebergstraße: ['7'],
+    'Wandsbeker Chaussee': ['12'],
+    'Bürgermeister-Weichmann-Straße': [],
+    'Max-Brauer-Allee': ['40'],
+    Süderstraße: ['3'],
+    Osterstraße: ['12', '12a', '16', '30/1', '43 Haus 2'],
+    Steindamm: ['20-24', '21', '3'],
+    'Straße des 17. Juni': ['17', '100'],
+    Schmidtstraße: ['1'],
+    Meyerstraße: ['1'],
+    Meierweg: ['1'],
+    Maierweg: ['1'],
+    'St.-Pauli-Straße': ['2'],
+    Zimmerstraße: ['5'],
+    Jägerstraße: ['7'],
+    'Altdorfer Straße': ['5'],
+  };
+  Object.entries(streets).forEach(([name, numbers], index) => fixture.addStreet(name, [0, index * 200], numbers));
+  fixture.addWay([[100, -100], [100, 0]], { highway: 'residential', name: 'Davidstraße' });
+  fixture.addWay([[200, 0], [200, -80], [400, -80], [400, 0]], { highway: 'residential', name: 'Bogenweg' });
+  fixture.addArea([[900, 0], [1100, 0], [1100, 200], [900, 200]], { place: 'square', name: 'Hansaplatz' });
+  fixture.addNode([890, 10], { 'addr:place': 'Hansaplatz', 'addr:housenumber': '4', ...HAMBURG_TAGS });
+  fixture.addNode([300, 1220], { railway: 'station', name: 'Lutterothstraße' });
+  fixture.addNode([300, 1420], { amenity: 'hospital', name: 'Universitätsklinikum Eppendorf', short_name: 'UKE' });
+  fixture.addNode([340, 1420], { amenity: 'fuel', name: 'Nordöl' });
+  fixture.addStreet('Hauptstraße', [10_000, 0], ['12'], ALTDORF_TAGS);
+  fixture.addStreet('Hauptstraße', [20_000, 0], ['12'], NEUSTADT_TAGS);
+  for (const [index, [block, houseNumber]] of [['Q4', '9'], ['B6', '3']].entries()) {
+    fixture.addNode([30_000, index * 100], { 'addr:place': block, 'addr:housenumber': houseNumber, 'addr:city': 'Mannheim' });
+  }
+  return fixture.buildPack();
+}
+
+let pack: PackGeocoder;
+
+beforeAll(async () => {
+  pack = await openGeocoder([buildTownPack()]);
+});
+
+const search = (text: string, origin: Coordinates | null = null) => pack.geocoder.searchOffline(text, origin);
+const findFirst = async (text: string, origin: Coordinates | null = null) => (await search(text, origin))[0];
+const findLabels = async (text: string) => (await search(text)).map(({ address }) => address.label);
+
+describe('street names', () => {
+  it.each([
+    ['Mönckeberg Str 7', 'Mönckebergstraße 7'],
+    ['Wandsbekerchaussee 12', 'Wandsbeker Chaussee 12'],
+    ['Bgm Weichmann Str', 'Bürgermeister-Weichmann-Straße'],
+    ['brauerallee 40', 'Max-Brauer-Allee 40'],
+    ['wandsb ch 12', 'Wandsbeker Chaussee 12'],
+    ['sankt pauli str 2', 'St.-Pauli-Straße 2'],
+    ['Suederstrasse', 'Süderstraße'],
+    ['Suderstr', 'Süderstraße'],
+    ['SÜDERSTRASSE', 'Süderstraße'],
+    ['Süderstraße'.normalize('NFD'), 'Süderstraße'],
+    ['  osterstr.12 ', 'Osterstraße 12'],
+    ['20259 Zimmerstraße 5', 'Zimmerstraße 5'],
+  ])('reads %j as %s without a correction', async (text, label) => {
+    expect(await findFirst(text)).toMatchObject({ address: { label }, deviations: [] });
+  });
+
+  it.each([
+    ['Schmitstr', 'Schmidtstraße'],
+    ['Maierstr', 'Meyerstraße'],
+    ['ostrestraße', 'Osterstraße'],
+    ['möckeberg', 'Mönckebergstraße'],
+    ['jäerstraße', 'Jägerstraße'],
+    ['staindsmm', 'Steindamm'],
+    ['Osterweg', 'Osterstraße'],
+    ['Oststraße', 'Osterstraße'],
+  ])('corrects %s to %s and says so', async (text, label) => {
+    expect(await findFirst(text)).toMatchObject({ address: { label }, deviations: [{ kind: 'correctedName', text }] });
+  });
+
+  it('ranks the exact spelling above one that sounds alike', async () => {
+    expect((await findLabels('Maierweg 1')).slice(0, 2)).toEqual(['Maierweg 1', 'Meierweg 1']);
+  });
+
+  it('keeps a street in the results after every keystroke', async () => {
+    const texts = ['David', 'Davids', 'Davidst', 'Davidstr', 'Davidstr.', 'Davidstra', 'Davidstraß', 'Davidstraße'];
+
+    for (const text of texts) {
+      expect(await findLabels(text)).toContain('Davidstraße');
+    }
+  });
+
+  it('does not mistake the city of an unknown street for a street', async () => {
+    expect(await search('Zypressenweg 5 Altdorf')).toEqual([]);
+  });
+});
+
+describe('house numbers', () => {
+  it.each([
+    ['Osterstr 12a', 'Osterstraße 12a'],
+    ['Osterstr 12 a', 'Osterstraße 12a'],
+    ['Osterstr 12A', 'Osterstraße 12a'],
+    ['Osterstr 30/1', 'Osterstraße 30/1'],
+    ['Osterstr 43 Haus 2', 'Osterstraße 43 Haus 2'],
+    ['Steindamm 22', 'Steindamm 20-24'],
+    ['Steindamm 20 – 24', 'Steindamm 20-24'],
+    ['Steindamm 21', 'Steindamm 21'],
+    ['Q4 9 Mannheim', 'Q4 9'],
+    ['q 4, 9', 'Q4 9'],
+    ['B6 3', 'B6 3'],
+    ['Straße des 17. Juni 100', 'Straße des 17. Juni 100'],
+    ['str des 17 juni', 'Straße des 17. Juni'],
+  ])('reads %s as %s', async (text, label) => {
+    expect(await findFirst(text)).toMatchObject({ address: { label, detail: '' }, deviations: [] });
+  });
+
+  it.each([
+    ['12c', 'Osterstraße 12'],
+    ['18', 'Osterstraße 16'],
+    ['400', 'Osterstraße'],
+  ])('offers for the missing number %s the result %s, with a notice', async (text, label) => {
+    expect(await findFirst(`Osterstr ${text}`)).toMatchObject({ address: { label }, deviations: [{ kind: 'missingHouseNumber', text }] });
+  });
+
+  it('keeps a missing number with the chosen address', async () => {
+    expect(getSelectedAddress(await findFirst('Osterstr 18 Hinterhaus')).detail).toBe('Gemeldet: Nr. 18, Hinterhaus');
+  });
+
+  it('does not find an odd number in an even range', async () => {
+    expect((await findFirst('Steindamm 23')).deviations).toEqual([{ kind: 'missingHouseNumber', text: '23' }]);
+  });
+
+  it('lists the suffixes of a number below it', async () => {
+    expect(await findLabels('Osterstr 12')).toEqual(['Osterstraße 12', 'Osterstraße 12a']);
+  });
+
+  it('returns the address point of a number on a square', async () => {
+    const { address } = await findFirst('Hansaplatz 4');
+
+    expect(getDistanceMeters(address, getFixturePoint([890, 10]))).toBeLessThan(1);
+  });
+});
+
+describe('details', () => {
+  it('keeps trailing details as typed', async () => {
+    expect(await findFirst('Steindamm 21 Hinterhaus 3. OG links')).toMatchObject({
+      address: { label: 'Steindamm 21', detail: 'Hinterhaus 3. OG links' },
+      deviations: [],
+    });
+  });
+
+  it('does not read a floor as the house number', async () => {
+    expect((await findFirst('Steindamm 3. OG')).address).toMatchObject({ label: 'Steindamm', detail: '3. OG' });
+  });
+
+  it('reports a city in which the address does not lie', async () => {
+    expect((await findFirst('Steindamm 21 München')).deviations).toEqual([{ kind: 'unmatchedText', text: 'München' }]);
+  });
+});
+
+describe('streets of one name', () => {
+  it.each(['haupt 12 alt', 'altdorf hauptstr 12', '12 hauptstr altdorf', '90518 haupt 12', 'hauptstr 12 atldorf'])(
+    'finds the one that %s names, even from the other',
+    async (text) => {
+      expect((await findFirst(text, getFixturePoint([20_000, 0]))).address).toMatchObject({ label: 'Hauptstraße 12', city: 'Altdorf' });
+    },
+  );
+
+  it.each([
+    [11_000, 'Altdorf'],
+    [19_000, 'Neustadt'],
+  ])('prefers the nearer one at %i m', async (east, city) => {
+    expect((await findFirst('hauptstr 12', getFixturePoint([east, 0]))).address.city).toBe(city);
+  });
+
+  it('finds the nearest and the named one among more than a range scan returns', async () => {
+    const fixture = createAddressFixture();
+    for (let index = 0; index < 60; index += 1) {
+      fixture.addStreet('Dorfstraße', [0, index * 3000], ['1'], { 'addr:city': `Ort ${index}`, 'addr:postcode': `${21_000 + index}` });
+    }
+    const { geocoder } = await openGeocoder([fixture.buildPack()]);
+
+    const [nearest] = await geocoder.searchOffline('dorfstr 1', getFixturePoint([0, 59 * 3000]));
+    const [named] = await geocoder.searchOffline('dorfstr 1 21058', null);
+
+    expect([nearest.address.postcode, named.address.postcode]).toEqual(['21059', '21058']);
+  });
+});
+
+describe('intersections', () => {
+  it.each(['Reeperbahn/Davidstr', 'reeperb ecke david', 'Reeperbahn & Davidstraße, Hamburg', 'reeperbahn davidstr'])(
+    'gives one for %s, first',
+    async (text) => {
+      const results = await search(text);
+
+      expect(results.filter(({ address }) => address.kind === 'intersection')).toEqual([results[0]]);
+      expect(results[0].address).toMatchObject({ label: 'Reeperbahn / Davidstraße', ...getFixturePoint([100, 0]) });
+    },
+  );
+
+  it('gives two for streets that meet twice', async () => {
+    expect((await findLabels('bogenweg ecke reeperbahn')).slice(0, 2)).toEqual(['Bogenweg / Reeperbahn', 'Bogenweg / Reeperbahn']);
+  });
+
+  it('lists those of a street while the second name is still missing', async () => {
+    expect(await findLabels('davidstr ecke')).toEqual(['Davidstraße / Reeperbahn', 'Davidstraße']);
+  });
+
+  it('says so when two streets do not meet', async () => {
+    expect(await findFirst('Steindamm ecke Davidstr')).toMatchObject({ address: { kind: 'street' }, deviations: [{ kind: 'unmatchedText' }] });
+  });
+});
+
+describe('stops and POIs', () => {
+  it.each([
+    ['u lutteroth', 'stop', 'Lutterothstraße'],
+    ['uniklinik eppendorf', 'hospital', 'Universitätsklinikum Eppendorf'],
+    ['uke', 'hospital', 'UKE (Universitätsklinikum Eppendorf)'],
+    ['tankstelle nordöl', 'fuel', 'Nordöl'],
+  ])('finds %s', async (text, category, label) => {
+    expect(await findFirst(text)).toMatchObject({ category, address: { label, city: 'Hamburg' } });
+  });
+});
+
+describe('coordinates', () => {
+  it('describes the point and keeps the coordinates as a detail', async () => {
+    const { lat, lng } = getFixturePoint([20, 0]);
+    const text = `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+
+    expect((await findFirst(text)).address).toMatchObject({ kind: 'point', label: 'Reeperbahn Höhe 1', detail: text });
+  });
+});
+
+describe('several packs', () => {
+  it('searches all and shows a shared address once', async () => {
+    const fixture = createAddressFixture();
+    fixture.addStreet('Reeperbahn', [0, 0], ['1']);
+    fixture.addStreet('Reeperweg', [50_000, 0], ['1'], NEUSTADT_TAGS);
+    const { geocoder } = await openGeocoder([buildTownPack(), fixture.buildPack()]);
+
+    const results = await geocoder.searchOffline('reeper 1', null);
+
+    expect(results.map(({ address }) => address.label).sort()).toEqual(['Reeperbahn 1', 'Reeperweg 1']);
+  });
+});
+
+describe('any input', () => {
+  it('needs three SQL calls for an address', async () => {
+    const callCount = pack.getCallCount();
+
+    await search('ostrestr 12 hamburg');
+
+    expect(pack.getCallCount() - callCount).toBe(3);
+  });
+
+  it.each(['', '   ', '%', "'; DROP TABLE addresses; --", '😀', '9'.repeat(500)])('finds nothing for %j', async (text) => {
+    expect(await search(text)).toEqual([]);
+  });
+
+  it('gives at most 15 well-formed results', async () => {
+    const word = fc.oneof(fc.constantFrom('oster', 'str', 'ecke', '/', '12', 'a', '-', '3.', 'OG', 'am', 'A7', 'km', '20259'), fc.string({ unit: 'grapheme' }));
+
+    await fc.assert(
+      fc.asyncProperty(fc.array(word, { maxLength: 30, size: 'max' }), async (words) => {
+        const results = await search(words.join(' '));
+
+        expect(results.length).toBeLessThanOrEqual(15);
+        expect(results.filter(({ address }) => address.label === '' || !Number.isFinite(address.lat))).toEqual([]);
+      }),
+      { seed: 1, numRuns: 150 },
+    );
+  });
+});
