@@ -5,7 +5,7 @@ import { removeAllPacks } from '../support/packs';
 test.beforeEach(async ({ page }) => {
   await openApp(page);
   await removeAllPacks(page);
-  await pressButton(page, /Adresse/);
+  await pressButton(page, 'Adresse suchen');
   await typeQuery(page, 'Hauptstr 5');
 });
 

@@ -28,7 +28,10 @@ test('operation mode', async ({ page }) => {
   await openRoute(page, '/search?mode=operation');
   await captureScreen(page, 'addresses/operation-start', { isMainScreen: true });
   await pressButton(page, /^Punkt auf der Karte/);
-  await page.getByRole('dialog').getByTestId('map').click({ position: { x: 230, y: 250 } });
+  await page
+    .getByRole('dialog')
+    .getByTestId('map')
+    .click({ position: { x: 230, y: 250 } });
   await captureScreen(page, 'addresses/map-point');
   await page.getByRole('dialog').getByRole('button', { name: 'Zurück' }).click();
   await typeQuery(page, 'haupt 12 alt');

@@ -8,7 +8,6 @@ import {
   describeStreetPosition,
   DESCRIPTION_RADIUS_METERS,
   findStreetPosition,
-  
   type Position,
   type PositionDescription,
 } from '@/models/addresses/position-description';

@@ -34,5 +34,8 @@ export function isExpectedAddress(actual: PostalAddress | undefined, expected: P
 }
 
 export function readAddressCases(path: string): AddressCase[] {
-  return readFileSync(path, 'utf8').trim().split('\n').map((line) => addressCaseSchema.parse(JSON.parse(line)));
+  return readFileSync(path, 'utf8')
+    .trim()
+    .split('\n')
+    .map((line) => addressCaseSchema.parse(JSON.parse(line)));
 }

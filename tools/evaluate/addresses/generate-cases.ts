@@ -98,7 +98,7 @@ const BASIC_WRITERS: Record<string, QueryWriter> = {
     const misspelt = street.endsWith('straße') ? addTypo(street, random) : null;
     return misspelt && abbreviate(misspelt);
   }),
-  };
+};
 
 /** These can be ambiguous: without its first name, a street may have a namesake. */
 const HARD_WRITERS: Record<string, QueryWriter> = {
@@ -144,7 +144,12 @@ function isAmbiguous(query: string, address: PostalAddress, sameNumberAddresses:
 }
 
 /** Generates up to `countPerKind` queries of each of `kinds` for random `addresses`. Equal arguments give equal cases. */
-export function generateAddressCases(addresses: LocatedAddress[], seed: number, countPerKind: number, kinds: string[]): AddressCase[] {
+export function generateAddressCases(
+  addresses: LocatedAddress[],
+  seed: number,
+  countPerKind: number,
+  kinds: string[],
+): AddressCase[] {
   const random = createRandom(seed);
   const addressesByNumber = groupBy(addresses, ({ houseNumber }) => houseNumber.toLowerCase());
   return kinds.flatMap((kind) => {

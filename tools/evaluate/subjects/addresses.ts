@@ -11,7 +11,9 @@ interface Output {
 }
 
 function describeHits(results: { evaluationCase: AddressCase; output: Output }[]): string {
-  const hitCount = results.filter(({ evaluationCase, output }) => isExpectedAddress(output.results[0], evaluationCase.expected)).length;
+  const hitCount = results.filter(({ evaluationCase, output }) =>
+    isExpectedAddress(output.results[0], evaluationCase.expected),
+  ).length;
   return `${hitCount} of ${results.length} (${((100 * hitCount) / results.length).toFixed(1)}%)`;
 }
 
@@ -25,13 +27,25 @@ export async function createEvaluator({ packPaths }: EvaluatorOptions): Promise<
 
     async runCase({ query, origin }) {
       const results = (await geocoder.searchOffline(query, origin ?? null)).slice(0, RESULT_COUNT);
-      return { results: results.map(({ address: { street, houseNumber, postcode, city } }) => ({ street, houseNumber, postcode, city })) };
+      return {
+        results: results.map(({ address: { street, houseNumber, postcode, city } }) => ({
+          street,
+          houseNumber,
+          postcode,
+          city,
+        })),
+      };
     },
 
     describeScore(results) {
       const labelled = results.filter(({ evaluationCase }) => evaluationCase.expected !== undefined);
-      const kinds = [...groupBy(labelled, ({ evaluationCase }) => evaluationCase.kind)].filter(([kind]) => kind !== undefined);
-      const lines = [`Right address first: ${describeHits(labelled)}`, ...kinds.map(([kind, group]) => `  ${kind}: ${describeHits(group)}`)];
+      const kinds = [...groupBy(labelled, ({ evaluationCase }) => evaluationCase.kind)].filter(
+        ([kind]) => kind !== undefined,
+      );
+      const lines = [
+        `Right address first: ${describeHits(labelled)}`,
+        ...kinds.map(([kind, group]) => `  ${kind}: ${describeHits(group)}`),
+      ];
       return labelled.length > 0 ? lines.join('\n') : null;
     },
   };

@@ -18,6 +18,8 @@ describe('findOnlineDeviations', () => {
   it('marks an answer on another street', () => {
     const address = createGeocodedAddress(point, { street: 'Osterstraße', streetNumber: '12' });
 
-    expect(findOnlineDeviations('Asterstraße 12', address)).toEqual([{ kind: 'approximateMatch', text: 'Asterstraße 12' }]);
+    expect(findOnlineDeviations('Asterstraße 12', address)).toEqual([
+      { kind: 'approximateMatch', text: 'Asterstraße 12' },
+    ]);
   });
 });

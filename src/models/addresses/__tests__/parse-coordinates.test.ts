@@ -21,19 +21,29 @@ describe('parseCoordinates', () => {
     expect(parseCoordinates(text)).toEqual({ lat: expect.closeTo(53.575, 6), lng: expect.closeTo(9.95, 6) });
   });
 
-  it.each(['Osterstr 53, 9', 'A7 km 53,500', '40.712, -74.006', '53.575, -9.950', `53°74'00"N 9°57'00"E`, `53°34'30"N 9°57'00"W`])(
-    'returns null for %s',
-    (text) => {
-      expect(parseCoordinates(text)).toBeNull();
-    },
-  );
+  it.each([
+    'Osterstr 53, 9',
+    'A7 km 53,500',
+    '40.712, -74.006',
+    '53.575, -9.950',
+    `53°74'00"N 9°57'00"E`,
+    `53°34'30"N 9°57'00"W`,
+  ])('returns null for %s', (text) => {
+    expect(parseCoordinates(text)).toBeNull();
+  });
 
   it('reads back what the app shows', () => {
-    const point = fc.record({ lat: fc.double({ min: 47, max: 55, noNaN: true }), lng: fc.double({ min: 5, max: 16, noNaN: true }) });
+    const point = fc.record({
+      lat: fc.double({ min: 47, max: 55, noNaN: true }),
+      lng: fc.double({ min: 5, max: 16, noNaN: true }),
+    });
 
     fc.assert(
       fc.property(point, ({ lat, lng }) => {
-        expect(parseCoordinates(formatCoordinates({ lat, lng }))).toEqual({ lat: expect.closeTo(lat, 4), lng: expect.closeTo(lng, 4) });
+        expect(parseCoordinates(formatCoordinates({ lat, lng }))).toEqual({
+          lat: expect.closeTo(lat, 4),
+          lng: expect.closeTo(lng, 4),
+        });
       }),
       { seed: 1 },
     );

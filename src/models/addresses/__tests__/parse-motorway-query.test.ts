@@ -11,7 +11,12 @@ describe('parseMotorwayQuery', () => {
     'A5 570,5km in Richtung Karlsruhe',
     'A5,570,5,Karlsruhe',
   ])('reads %s', (text) => {
-    expect(parseMotorwayQuery(text)).toEqual({ road: 'A5', kilometre: 570.5, direction: 'Karlsruhe', isUnambiguous: true });
+    expect(parseMotorwayQuery(text)).toEqual({
+      road: 'A5',
+      kilometre: 570.5,
+      direction: 'Karlsruhe',
+      isUnambiguous: true,
+    });
   });
 
   it('marks a text that can be a block address', () => {

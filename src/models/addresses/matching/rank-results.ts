@@ -186,11 +186,7 @@ export function getIntersectionResults(
 
 /** Overlapping packs, and spellings of one street, yield the same location more than once. */
 function isDuplicate(first: RankedResult, second: RankedResult): boolean {
-  const getKey = ({ label }: AddressRef) =>
-    label
-      .toLowerCase()
-      .replace(/[\s.-]/g, '')
-      .replaceAll('ß', 'ss');
+  const getKey = ({ label }: AddressRef) => transcribeText(label).replace(/[\s.-]/g, '');
   const maxDistanceMeters = first.address.kind === 'street' ? 1000 : 75;
   return (
     first.address.kind === second.address.kind &&

@@ -3,7 +3,8 @@ import { ONLINE_TIMEOUT_MS } from '@/services/online-lookup';
 
 import { restartTestApp, startTestApp } from '../../../../dev/testing/test-app';
 
-const buildAddress = (label: string, detail = '') => createAddressRef({ kind: 'address', label, detail, lat: 53.5, lng: 10 });
+const buildAddress = (label: string, detail = '') =>
+  createAddressRef({ kind: 'address', label, detail, lat: 53.5, lng: 10 });
 
 afterEach(() => jest.useRealTimers());
 

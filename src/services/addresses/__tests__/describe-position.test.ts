@@ -1,5 +1,5 @@
-import type { OfflineGeocoder } from '@/services/addresses/offline-geocoder';
 import { getBoundsAround } from '@/models/maps/coordinates';
+import type { OfflineGeocoder } from '@/services/addresses/offline-geocoder';
 
 import type { Point } from '../../../../dev/demo-region/osm-draft';
 import { createAddressFixture, getFixturePoint } from '../../../../dev/testing/address-fixture';
@@ -10,12 +10,26 @@ let geocoder: OfflineGeocoder;
 beforeAll(async () => {
   const fixture = createAddressFixture();
   fixture.addStreet('Osterstraße', [0, 0], ['2', '4', '6', '8', '10']);
-  fixture.addWay([[100, -300], [100, 0], [100, 300]], { highway: 'residential', name: 'Heußweg' });
-  fixture.addWay([[200, -8], [400, -8]], { highway: 'footway', name: 'Parkpromenade' });
+  fixture.addWay(
+    [
+      [100, -300],
+      [100, 0],
+      [100, 300],
+    ],
+    { highway: 'residential', name: 'Heußweg' },
+  );
+  fixture.addWay(
+    [
+      [200, -8],
+      [400, -8],
+    ],
+    { highway: 'footway', name: 'Parkpromenade' },
+  );
   ({ geocoder } = await openGeocoder([fixture.buildPack()]));
 });
 
-const describePoint = (point: Point, headingDegrees: number | null = null) => geocoder.describePosition({ ...getFixturePoint(point), headingDegrees });
+const describePoint = (point: Point, headingDegrees: number | null = null) =>
+  geocoder.describePosition({ ...getFixturePoint(point), headingDegrees });
 
 describe('describePosition', () => {
   it.each<[Point, string]>([
@@ -28,7 +42,12 @@ describe('describePosition', () => {
   });
 
   it('keeps the exact position and adds the locality', async () => {
-    expect((await describePoint([20, 2])).address).toMatchObject({ ...getFixturePoint([20, 2]), kind: 'point', postcode: '20259', district: 'Eimsbüttel' });
+    expect((await describePoint([20, 2])).address).toMatchObject({
+      ...getFixturePoint([20, 2]),
+      kind: 'point',
+      postcode: '20259',
+      district: 'Eimsbüttel',
+    });
   });
 
   it.each([

@@ -1,5 +1,5 @@
-import type { OfflineGeocoder } from '@/services/addresses/offline-geocoder';
 import { getDistanceMeters } from '@/models/maps/coordinates';
+import type { OfflineGeocoder } from '@/services/addresses/offline-geocoder';
 
 import { createAddressFixture, getFixturePoint } from '../../../../dev/testing/address-fixture';
 import { openGeocoder } from '../../../../tools/evaluate/addresses/open-geocoder';
@@ -9,9 +9,27 @@ let geocoder: OfflineGeocoder;
 beforeAll(async () => {
   const fixture = createAddressFixture();
   const tags = { highway: 'motorway', ref: 'A 7', oneway: 'yes' };
-  fixture.addWay([[10, -200], [10, 700]], { ...tags, destination: 'Flensburg' });
-  fixture.addWay([[-10, 700], [-10, -200]], { ...tags, destination: 'Hannover' });
-  fixture.addWay([[-200, 400], [200, 400]], { highway: 'secondary', bridge: 'yes', name: 'Brückenstraße' });
+  fixture.addWay(
+    [
+      [10, -200],
+      [10, 700],
+    ],
+    { ...tags, destination: 'Flensburg' },
+  );
+  fixture.addWay(
+    [
+      [-10, 700],
+      [-10, -200],
+    ],
+    { ...tags, destination: 'Hannover' },
+  );
+  fixture.addWay(
+    [
+      [-200, 400],
+      [200, 400],
+    ],
+    { highway: 'secondary', bridge: 'yes', name: 'Brückenstraße' },
+  );
   fixture.addNode([2000, 0], { 'addr:place': 'A7', 'addr:housenumber': '150', 'addr:city': 'Mannheim' });
   const kilometrePoints = [
     { road: 'A7', kilometre: 150, ...getFixturePoint([0, 0]) },
@@ -31,7 +49,10 @@ describe('motorway search', () => {
   it('offers both carriageways without a direction', async () => {
     const results = await geocoder.searchOffline('a7 km 150,2', null);
 
-    expect(results.map(({ address }) => address.label).sort()).toEqual(['A7 km 150,2 Ri. Flensburg', 'A7 km 150,2 Ri. Hannover']);
+    expect(results.map(({ address }) => address.label).sort()).toEqual([
+      'A7 km 150,2 Ri. Flensburg',
+      'A7 km 150,2 Ri. Hannover',
+    ]);
   });
 
   it.each([
@@ -53,7 +74,9 @@ describe('describePosition on a motorway', () => {
     [0, 'A7 km 150,4 Ri. Flensburg'],
     [90, 'Brückenstraße'],
   ])('tells it from a bridge by the heading %i', async (headingDegrees, radioLine) => {
-    expect((await geocoder.describePosition({ ...getFixturePoint([12, 400]), headingDegrees })).radioLine).toBe(radioLine);
+    expect((await geocoder.describePosition({ ...getFixturePoint([12, 400]), headingDegrees })).radioLine).toBe(
+      radioLine,
+    );
   });
 
   it('does not put a position on the bridge ramp onto the motorway', async () => {

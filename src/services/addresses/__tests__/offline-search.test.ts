@@ -31,17 +31,46 @@ function buildTownPack() {
     'Altdorfer Straße': ['5'],
   };
   Object.entries(streets).forEach(([name, numbers], index) => fixture.addStreet(name, [0, index * 200], numbers));
-  fixture.addWay([[100, -100], [100, 0]], { highway: 'residential', name: 'Davidstraße' });
-  fixture.addWay([[200, 0], [200, -80], [400, -80], [400, 0]], { highway: 'residential', name: 'Bogenweg' });
-  fixture.addArea([[900, 0], [1100, 0], [1100, 200], [900, 200]], { place: 'square', name: 'Hansaplatz' });
+  fixture.addWay(
+    [
+      [100, -100],
+      [100, 0],
+    ],
+    { highway: 'residential', name: 'Davidstraße' },
+  );
+  fixture.addWay(
+    [
+      [200, 0],
+      [200, -80],
+      [400, -80],
+      [400, 0],
+    ],
+    { highway: 'residential', name: 'Bogenweg' },
+  );
+  fixture.addArea(
+    [
+      [900, 0],
+      [1100, 0],
+      [1100, 200],
+      [900, 200],
+    ],
+    { place: 'square', name: 'Hansaplatz' },
+  );
   fixture.addNode([890, 10], { 'addr:place': 'Hansaplatz', 'addr:housenumber': '4', ...HAMBURG_TAGS });
   fixture.addNode([300, 1220], { railway: 'station', name: 'Lutterothstraße' });
   fixture.addNode([300, 1420], { amenity: 'hospital', name: 'Universitätsklinikum Eppendorf', short_name: 'UKE' });
   fixture.addNode([340, 1420], { amenity: 'fuel', name: 'Nordöl' });
   fixture.addStreet('Hauptstraße', [10_000, 0], ['12'], ALTDORF_TAGS);
   fixture.addStreet('Hauptstraße', [20_000, 0], ['12'], NEUSTADT_TAGS);
-  for (const [index, [block, houseNumber]] of [['Q4', '9'], ['B6', '3']].entries()) {
-    fixture.addNode([30_000, index * 100], { 'addr:place': block, 'addr:housenumber': houseNumber, 'addr:city': 'Mannheim' });
+  for (const [index, [block, houseNumber]] of [
+    ['Q4', '9'],
+    ['B6', '3'],
+  ].entries()) {
+    fixture.addNode([30_000, index * 100], {
+      'addr:place': block,
+      'addr:housenumber': houseNumber,
+      'addr:city': 'Mannheim',
+    });
   }
   return fixture.buildPack();
 }
@@ -128,7 +157,10 @@ describe('house numbers', () => {
     ['18', 'Osterstraße 16'],
     ['400', 'Osterstraße'],
   ])('offers for the missing number %s the result %s, with a notice', async (text, label) => {
-    expect(await findFirst(`Osterstr ${text}`)).toMatchObject({ address: { label }, deviations: [{ kind: 'missingHouseNumber', text }] });
+    expect(await findFirst(`Osterstr ${text}`)).toMatchObject({
+      address: { label },
+      deviations: [{ kind: 'missingHouseNumber', text }],
+    });
   });
 
   it('keeps a missing number with the chosen address', async () => {
@@ -171,7 +203,10 @@ describe('streets of one name', () => {
   it.each(['haupt 12 alt', 'altdorf hauptstr 12', '12 hauptstr altdorf', '90518 haupt 12', 'hauptstr 12 atldorf'])(
     'finds the one that %s names, even from the other',
     async (text) => {
-      expect((await findFirst(text, getFixturePoint([20_000, 0]))).address).toMatchObject({ label: 'Hauptstraße 12', city: 'Altdorf' });
+      expect((await findFirst(text, getFixturePoint([20_000, 0]))).address).toMatchObject({
+        label: 'Hauptstraße 12',
+        city: 'Altdorf',
+      });
     },
   );
 
@@ -185,7 +220,10 @@ describe('streets of one name', () => {
   it('finds the nearest and the named one among more than a range scan returns', async () => {
     const fixture = createAddressFixture();
     for (let index = 0; index < 60; index += 1) {
-      fixture.addStreet('Dorfstraße', [0, index * 3000], ['1'], { 'addr:city': `Ort ${index}`, 'addr:postcode': `${21_000 + index}` });
+      fixture.addStreet('Dorfstraße', [0, index * 3000], ['1'], {
+        'addr:city': `Ort ${index}`,
+        'addr:postcode': `${21_000 + index}`,
+      });
     }
     const { geocoder } = await openGeocoder([fixture.buildPack()]);
 
@@ -208,7 +246,10 @@ describe('intersections', () => {
   );
 
   it('gives two for streets that meet twice', async () => {
-    expect((await findLabels('bogenweg ecke reeperbahn')).slice(0, 2)).toEqual(['Bogenweg / Reeperbahn', 'Bogenweg / Reeperbahn']);
+    expect((await findLabels('bogenweg ecke reeperbahn')).slice(0, 2)).toEqual([
+      'Bogenweg / Reeperbahn',
+      'Bogenweg / Reeperbahn',
+    ]);
   });
 
   it('lists those of a street while the second name is still missing', async () => {
@@ -216,7 +257,10 @@ describe('intersections', () => {
   });
 
   it('says so when two streets do not meet', async () => {
-    expect(await findFirst('Steindamm ecke Davidstr')).toMatchObject({ address: { kind: 'street' }, deviations: [{ kind: 'unmatchedText' }] });
+    expect(await findFirst('Steindamm ecke Davidstr')).toMatchObject({
+      address: { kind: 'street' },
+      deviations: [{ kind: 'unmatchedText' }],
+    });
   });
 });
 
@@ -262,12 +306,18 @@ describe('any input', () => {
     expect(pack.getCallCount() - callCount).toBe(3);
   });
 
-  it.each(['', '   ', '%', "'; DROP TABLE addresses; --", '😀', '9'.repeat(500)])('finds nothing for %j', async (text) => {
-    expect(await search(text)).toEqual([]);
-  });
+  it.each(['', '   ', '%', "'; DROP TABLE addresses; --", '😀', '9'.repeat(500)])(
+    'finds nothing for %j',
+    async (text) => {
+      expect(await search(text)).toEqual([]);
+    },
+  );
 
   it('gives at most 15 well-formed results', async () => {
-    const word = fc.oneof(fc.constantFrom('oster', 'str', 'ecke', '/', '12', 'a', '-', '3.', 'OG', 'am', 'A7', 'km', '20259'), fc.string({ unit: 'grapheme' }));
+    const word = fc.oneof(
+      fc.constantFrom('oster', 'str', 'ecke', '/', '12', 'a', '-', '3.', 'OG', 'am', 'A7', 'km', '20259'),
+      fc.string({ unit: 'grapheme' }),
+    );
 
     await fc.assert(
       fc.asyncProperty(fc.array(word, { maxLength: 30, size: 'max' }), async (words) => {

@@ -12,10 +12,17 @@ async function searchFixture(fixture: AddressFixture, text: string, sources?: Pa
 
 /** Adds a boundary of two ways around the origin. */
 function addBoundary(fixture: AddressFixture, radius: number, tags: Tags, isCut = false) {
-  const [west, north, east, south]: Point[] = [[-radius, 0], [0, radius], [radius, 0], [0, -radius]];
+  const [west, north, east, south]: Point[] = [
+    [-radius, 0],
+    [0, radius],
+    [radius, 0],
+    [0, -radius],
+  ];
   fixture.addWay([west, north, east], {});
   fixture.addWay([west, south, east], {});
-  const members = fixture.ways.slice(isCut ? -1 : -2).map(({ id }) => ({ type: 'way' as const, ref: id, role: 'outer' }));
+  const members = fixture.ways
+    .slice(isCut ? -1 : -2)
+    .map(({ id }) => ({ type: 'way' as const, ref: id, role: 'outer' }));
   fixture.relations.push({ id: fixture.relations.length + 1, members, tags });
 }
 
@@ -33,7 +40,9 @@ describe('missing localities', () => {
     addBoundary(fixture, 2000, { boundary: 'administrative', admin_level: '9', name: 'Mitte' });
     addBoundary(fixture, 1000, { boundary: 'administrative', admin_level: '10', name: 'Altstadt' });
 
-    expect(await searchFixture(fixture, 'Feldweg 1')).toMatchObject([{ city: 'Altdorf', postcode: '90518', district: 'Altstadt' }]);
+    expect(await searchFixture(fixture, 'Feldweg 1')).toMatchObject([
+      { city: 'Altdorf', postcode: '90518', district: 'Altstadt' },
+    ]);
   });
 
   it('come from neighbours where the extract cuts the boundary', async () => {
@@ -41,7 +50,9 @@ describe('missing localities', () => {
     addBoundary(fixture, 4000, { boundary: 'administrative', admin_level: '8', name: 'Altdorf' }, true);
     fixture.addStreet('Osterstraße', [0, 100], ['1']);
 
-    expect(await searchFixture(fixture, 'Feldweg 1')).toMatchObject([{ city: 'Hamburg', postcode: '20259', district: 'Eimsbüttel' }]);
+    expect(await searchFixture(fixture, 'Feldweg 1')).toMatchObject([
+      { city: 'Hamburg', postcode: '20259', district: 'Eimsbüttel' },
+    ]);
   });
 
   it('do not take a county for the city', async () => {
@@ -67,7 +78,9 @@ describe('addresses', () => {
     const locality = { postcode: '22523', city: 'Hamburg', district: 'Eidelstedt', precinctId: '27' };
     const official = { street: 'Feldweg', houseNumber: '1', ...locality, ...getFixturePoint([130, -35]) };
 
-    expect(await searchFixture(createUntaggedStreet(), 'Feldweg 1', { officialAddresses: [official] })).toMatchObject([official]);
+    expect(await searchFixture(createUntaggedStreet(), 'Feldweg 1', { officialAddresses: [official] })).toMatchObject([
+      official,
+    ]);
   });
 });
 
@@ -85,8 +98,22 @@ describe('streets', () => {
     const fixture = createAddressFixture();
     fixture.addStreet('Weststraße', [-420, 0], []);
     fixture.addStreet('Oststraße', [20, 0], []);
-    fixture.addWay([[-20, 0], [0, -20], [20, 0]], { highway: 'primary', junction: 'roundabout' });
-    fixture.addWay([[20, 0], [0, 20], [-20, 0]], { highway: 'primary', junction: 'roundabout' });
+    fixture.addWay(
+      [
+        [-20, 0],
+        [0, -20],
+        [20, 0],
+      ],
+      { highway: 'primary', junction: 'roundabout' },
+    );
+    fixture.addWay(
+      [
+        [20, 0],
+        [0, 20],
+        [-20, 0],
+      ],
+      { highway: 'primary', junction: 'roundabout' },
+    );
 
     const [address] = await searchFixture(fixture, 'Weststr/Oststr');
 
@@ -97,7 +124,15 @@ describe('streets', () => {
     const fixture = createAddressFixture();
     fixture.addStreet('Ringallee', [0, 0], []);
     fixture.addStreet('Ringallee', [0, 20], []);
-    fixture.addWay([[100, -100], [100, 0], [100, 20], [100, 100]], { highway: 'residential', name: 'Querweg' });
+    fixture.addWay(
+      [
+        [100, -100],
+        [100, 0],
+        [100, 20],
+        [100, 100],
+      ],
+      { highway: 'residential', name: 'Querweg' },
+    );
 
     const addresses = await searchFixture(fixture, 'Ringallee/Querweg');
 
