@@ -111,7 +111,7 @@ export function AddressSearch({
             saved.recentLocations.length > 0 ? (
               <RecentLocations results={saved.recentLocations} actions={actions} />
             ) : (
-              <SearchExamples />
+              <SearchExamples onChoose={actions.onComplete} />
             )
           ) : (
             <SearchResults

@@ -17,7 +17,11 @@ import type { ResultActions } from './search-result-row';
 
 const EXAMPLE_KINDS = ['address', 'intersection', 'motorway', 'point'] as const;
 
-export function SearchExamples() {
+interface SearchExamplesProps {
+  onChoose(text: string): void;
+}
+
+export function SearchExamples({ onChoose }: SearchExamplesProps) {
   const { t } = useTranslation();
   return (
     <Section title={t('addresses.examples.title')}>
@@ -28,6 +32,7 @@ export function SearchExamples() {
             icon={RESULT_ICONS[kind]}
             title={t(`addresses.examples.${kind}.title`)}
             subtitle={t(`addresses.examples.${kind}.subtitle`)}
+ hasChevron={false} onPress={() => onChoose(t(`addresses.examples.${kind}.title`))}
           />
         ))}
       </ListGroup>

@@ -160,10 +160,13 @@ const INTERSECTIONS_SQL = `
     intersections.lat, intersections.lng, ${LOCALITY_COLUMNS}
   FROM json_each(?) AS request
   CROSS JOIN intersections ON feature_id = request.value
+    AND (request.key < ? OR cross_feature_id IN (SELECT value FROM json_each(?)))
   CROSS JOIN search_features AS street ON street.id = feature_id
   CROSS JOIN search_features AS crossing ON crossing.id = cross_feature_id
   CROSS JOIN localities ON localities.id = intersections.locality_id`;
 
-export function findIntersections(database: SqlReader, streetIds: number[]): Promise<Intersection[]> {
-  return database.runQuery<Intersection>(INTERSECTIONS_SQL, [JSON.stringify(streetIds)]);
+/** Returns all intersections of the first `leadingCount` streets, and those of the other streets with each other. */
+export function findIntersections(database: SqlReader, streetIds: number[], leadingCount = 1): Promise<Intersection[]> {
+  const ids = JSON.stringify(streetIds);
+  return database.runQuery<Intersection>(INTERSECTIONS_SQL, [ids, leadingCount, ids]);
 }

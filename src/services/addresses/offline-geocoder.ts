@@ -91,13 +91,12 @@ export function createOfflineGeocoder(regions: RegionSource): OfflineGeocoder {
     if (query === null) {
       return [];
     }
-    return (await regions.findMotorwayPositions(query)).map((address) => {
-      const result = createSearchResult(address, origin);
-      return {
-        ...result,
-        cost: query.isUnambiguous ? COSTS.motorway : COSTS.ambiguousMotorway + getDistanceCost(result.distanceMeters),
-      };
+    const results = (await regions.findMotorwayPositions(query)).map(async (address) => {
+      const result = createSearchResult({ ...address, precinctId: await regions.findPrecinctId(address) }, origin);
+      const cost = query.isUnambiguous ? COSTS.motorway : COSTS.ambiguousMotorway + getDistanceCost(result.distanceMeters);
+      return { ...result, cost };
     });
+    return Promise.all(results);
   }
 
   return {

@@ -1,4 +1,5 @@
 import type { OpenPack } from '@/api/regions/open-pack';
+import { groupBy } from '@/lib/group-by';
 import { MAX_COST_ABOVE_BEST } from '@/models/addresses/matching/costs';
 import { isPlausible } from '@/models/addresses/matching/describe-match';
 import { getLookupPhrases, getTermLookup } from '@/models/addresses/matching/index-terms';
@@ -26,7 +27,8 @@ import {
 
 const MAX_NAMED_AREA_COUNT = 12;
 const MAX_FEATURE_COUNT = 24;
-const MAX_INTERSECTED_STREET_COUNT = 6;
+/** The second street may be only a letter so far, so the best streets bring all of their intersections. */
+const LEADING_STREET_COUNT = 3;
 
 const nearAreaCache = new WeakMap<OpenPack, { cell: number; areaIds: number[] }>();
 
@@ -67,14 +69,8 @@ async function searchAddresses(
     return [];
   }
   const requests = selected.map(({ feature, number }) => ({ featureId: feature.id, number: number?.number ?? null }));
-  const addresses = await findFeatureAddresses(database, requests);
-  return selected.flatMap((interpretation) =>
-    getFeatureResults(
-      context,
-      interpretation,
-      addresses.filter(({ featureId }) => featureId === interpretation.feature.id),
-    ),
-  );
+  const addressesById = groupBy(await findFeatureAddresses(database, requests), ({ featureId }) => featureId);
+  return selected.flatMap((interpretation) => getFeatureResults(context, interpretation, addressesById.get(interpretation.feature.id) ?? []));
 }
 
 async function searchIntersections(
@@ -84,21 +80,13 @@ async function searchIntersections(
 ): Promise<RankedResult[]> {
   const streets = ranked
     .filter(({ feature, number }) => feature.category === 'street' && number === null)
-    .slice(0, MAX_INTERSECTED_STREET_COUNT);
-  if (streets.length === 0 || (!context.query.hasConnector && streets[0].unmatchedMask === 0)) {
+    ;
+  if (streets.length === 0 || (context.query.crossStreetStart === null && streets[0].unmatchedMask === 0)) {
     return [];
   }
-  const intersections = await findIntersections(
-    database,
-    streets.map(({ feature }) => feature.id),
-  );
-  return streets.flatMap((street) =>
-    getIntersectionResults(
-      context,
-      street,
-      intersections.filter(({ featureId }) => featureId === street.feature.id),
-    ),
-  );
+  const intersections = await findIntersections(database, streets.map(({ feature }) => feature.id), LEADING_STREET_COUNT);
+  const intersectionsById = groupBy(intersections, ({ featureId }) => featureId);
+  return streets.flatMap((street) => getIntersectionResults(context, street, intersectionsById.get(street.feature.id) ?? []));
 }
 
 /** Searches one pack with three SQL calls, and one more each for intersections and after `origin` has moved. */

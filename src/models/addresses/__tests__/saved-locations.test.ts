@@ -15,7 +15,7 @@ describe('findSavedLocations', () => {
     expect(find('kaufhsus').templates[0].deviations).toEqual([{ kind: 'correctedName', text: 'kaufhsus' }]);
   });
 
-  it.each(['osterstr 1', 'osterstr 14', 'osterstr 12a', 'hamburg'])('finds nothing for %s', (text) => {
+  it.each(['osterstr 1', 'osterstr 14', 'osterstr 12a', 'osterstr ecke', 'hamburg'])('finds nothing for %s', (text) => {
     expect(find(text)).toEqual({ templates: [], recentLocations: [] });
   });
 

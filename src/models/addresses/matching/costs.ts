@@ -33,7 +33,7 @@ export const COSTS = {
   motorway: -1,
   ambiguousMotorway: 0.6,
   district: 0.1,
-  stop: 0.2,
+  stop: 0.08,
   poi: 0.35,
   implicitIntersection: 0.5,
   streetInsteadOfIntersection: 1,

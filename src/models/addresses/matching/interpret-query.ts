@@ -51,6 +51,7 @@ export function matchAreas(query: SearchQuery, matchName: NameMatcher, areas: Se
   for (const { id, kind, words } of areas) {
     const kindCost = kind === 'district' ? COSTS.district : 0;
     const matches = (kind === 'postcode' ? matchPostcode(query, words) : matchName(words))
+      .filter(({ firstToken }) => firstToken !== query.crossStreetStart)
       .map((match) => ({ ...match, cost: match.cost * (match.isCorrected ? 1 : AREA_COST_FACTOR) + kindCost }))
       .sort((first, second) => second.letterCount - 2 * second.cost - (first.letterCount - 2 * first.cost));
     if (matches.length > 0) {

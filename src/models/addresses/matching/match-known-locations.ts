@@ -10,11 +10,11 @@ import type { SearchDeviation } from '@/models/addresses/search-result';
 /** Returns how a location differs from the query, or null if it does not match. */
 export type LocationMatcher = (address: AddressRef, name?: string) => SearchDeviation[] | null;
 
-function coversQuery({ tokens, detailStart }: SearchQuery, matches: NameMatch[]): boolean {
+function coversQuery({ tokens, detailStart }: SearchQuery, { kind }: AddressRef, matches: NameMatch[]): boolean {
   const mask = matches.reduce((union, match) => union | match.mask, 0);
   return tokens
     .slice(0, detailStart)
-    .every(({ text }, index) => hasIndex(mask, index) || FILLER_WORDS.has(text) || CONNECTOR_WORDS.has(text));
+    .every(({ text }, index) => hasIndex(mask, index) || FILLER_WORDS.has(text) || (kind === 'intersection' && CONNECTOR_WORDS.has(text)));
 }
 
 /** Matches locations that no pack indexes, such as templates and recent locations. Every word of `text` must occur. */
@@ -25,12 +25,10 @@ export function createLocationMatcher(text: string): LocationMatcher {
   return (address, name = '') => {
     const nameMatches = matchAll([name, address.label]);
     const matches = [...nameMatches, ...matchAll([address.postcode, address.district, address.city])];
-    if (nameMatches.length === 0 || !coversQuery(query, matches)) {
+    if (nameMatches.length === 0 || !coversQuery(query, address, matches)) {
       return null;
     }
-    const isExact = coversQuery(
-      query,
-      matches.filter(({ isCorrected }) => !isCorrected),
+    const isExact = coversQuery(query, address, matches.filter(({ isCorrected }) => !isCorrected),
     );
     return isExact ? [] : [{ kind: 'correctedName', text: query.source }];
   };

@@ -129,7 +129,7 @@ export function getFeatureResults(
   };
   const [featureItself] = addresses.filter(({ number }) => number === null);
   if (typed === null) {
-    const expectsIntersection = context.query.hasConnector && feature.category === 'street';
+    const expectsIntersection = context.query.crossStreetStart !== null && feature.category === 'street';
     return [create(featureItself, expectsIntersection ? COSTS.streetInsteadOfIntersection : 0)];
   }
 
@@ -166,7 +166,7 @@ export function getIntersectionResults(
   intersections: Intersection[],
 ): RankedResult[] {
   const { query } = context;
-  const listsAll = query.hasConnector && street.unmatchedMask === 0;
+  const listsAll = query.crossStreetStart === query.tokens.length && street.unmatchedMask === 0;
   return intersections.flatMap((intersection) => {
     const interpretation = listsAll
       ? street
@@ -180,7 +180,7 @@ export function getIntersectionResults(
     const streets = isReversed ? [crossStreet, name] : [name, crossStreet];
     const fields = { kind: 'intersection', label: streets.join(' / '), street: streets[0], houseNumber: '' } as const;
     const result = createResult(context, interpretation, intersection, fields);
-    return [{ ...result, cost: result.cost + (query.hasConnector ? 0 : COSTS.implicitIntersection) }];
+    return [{ ...result, cost: result.cost + (query.crossStreetStart === null ? COSTS.implicitIntersection : 0) }];
   });
 }
 

@@ -45,8 +45,8 @@ export interface SearchQuery {
   numbers: QueryNumber[];
   /** The first token of details such as "3. OG links", or the token count. */
   detailStart: number;
-  /** True when a word or sign asks for an intersection. */
-  hasConnector: boolean;
+  /** The index after a connector such as "Ecke" or "/"; the token count while nothing follows it; null without one. */
+  crossStreetStart: number | null;
 }
 
 function createSpan(firstToken: number, lastToken: number): TokenSpan {
@@ -119,6 +119,12 @@ function createPhrase(text: string, span: TokenSpan, isCompoundStem: boolean): P
   return { ...span, text, isCompoundStem, maxEditCount, soundKey: maxEditCount > 0 ? getSoundKey(text) : '' };
 }
 
+/** Returns whether a sign or a connector word between two names stands before the token at `index`. */
+function isPhraseBoundary(tokens: Token[], index: number): boolean {
+  const isConnector = (position: number) => position > 0 && position < tokens.length - 1 && CONNECTOR_WORDS.has(tokens[position].text);
+  return PHRASE_BOUNDARY.test(tokens[index].separator) || isConnector(index) || isConnector(index - 1);
+}
+
 function findPhrases(tokens: Token[]): Phrase[] {
   const phrases: Phrase[] = [];
   for (let first = 0; first < tokens.length; first += 1) {
@@ -126,7 +132,7 @@ function findPhrases(tokens: Token[]): Phrase[] {
     let alternativeText = '';
     for (let last = first; last < tokens.length && text.length < COMPLETE_PHRASE_LENGTH; last += 1) {
       const token = tokens[last];
-      if (last > first && PHRASE_BOUNDARY.test(token.separator)) {
+      if (last > first && isPhraseBoundary(tokens, last)) {
         break;
       }
       text += token.text;
@@ -146,12 +152,13 @@ function findPhrases(tokens: Token[]): Phrase[] {
   return phrases;
 }
 
-function hasConnector(source: string, tokens: Token[]): boolean {
-  const trailingText = source.slice(tokens.at(-1)?.end);
-  return (
-    CONNECTOR_SIGN.test(trailingText) ||
-    tokens.some((token) => !token.isNumber && (CONNECTOR_WORDS.has(token.text) || CONNECTOR_SIGN.test(token.separator)))
-  );
+function findCrossStreetStart(source: string, tokens: Token[]): number | null {
+  const separators = [...tokens.map(({ separator }) => separator), source.slice(tokens.at(-1)?.end)];
+  const start = separators.findIndex((separator, index) => {
+    const followsWord = index > 0 && !tokens[index - 1].isNumber;
+    return followsWord && (CONNECTOR_SIGN.test(separator) || (index > 1 && CONNECTOR_WORDS.has(tokens[index - 1].text)));
+  });
+  return start < 0 ? null : start;
 }
 
 export function parseQuery(text: string): SearchQuery {
@@ -164,6 +171,6 @@ export function parseQuery(text: string): SearchQuery {
     phrases: findPhrases(tokens),
     numbers: findNumbers(tokens, detailStart),
     detailStart,
-    hasConnector: hasConnector(source, tokens),
+    crossStreetStart: findCrossStreetStart(source, tokens),
   };
 }

@@ -256,6 +256,24 @@ describe('intersections', () => {
     expect(await findLabels('davidstr ecke')).toEqual(['Davidstraße / Reeperbahn', 'Davidstraße']);
   });
 
+  it('needs only the first letter of the second street', async () => {
+    expect((await findFirst('reeperbahn ecke b')).address.label).toBe('Reeperbahn / Bogenweg');
+  });
+
+  it('finds the one town in which two common streets meet', async () => {
+    const fixture = createAddressFixture();
+    for (let index = 0; index < 10; index += 1) {
+      const north = index * 5000;
+      fixture.addStreet('Rheinstraße', [0, north], ['1'], { 'addr:city': `Ort ${index}` });
+      fixture.addWay([[100, north - 100], [100, index === 9 ? north : north - 50]], { highway: 'residential', name: 'Neckarstraße' });
+    }
+    const { geocoder } = await openGeocoder([fixture.buildPack()]);
+
+    const [{ address }] = await geocoder.searchOffline('rhein ecke neckar', getFixturePoint([0, 0]));
+
+    expect(address).toMatchObject({ kind: 'intersection', city: 'Ort 9' });
+  });
+
   it('says so when two streets do not meet', async () => {
     expect(await findFirst('Steindamm ecke Davidstr')).toMatchObject({
       address: { kind: 'street' },
