@@ -1,7 +1,8 @@
 import { findResults, typeQuery } from './support/addresses';
 import { expect, findText, openApp, pressButton, test } from './support/app';
 
-const getActiveAddress = (page) => page.evaluate(() => window.preview.services.operations.activeStore.getState().operation?.address);
+const getActiveAddress = (page) =>
+  page.evaluate(() => window.preview.services.operations.activeStore.getState().operation?.address);
 
 test.beforeEach(async ({ page }) => {
   await openApp(page);

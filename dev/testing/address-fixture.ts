@@ -30,12 +30,16 @@ export function createAddressFixture(): AddressFixture {
     ...osm,
     relations,
     addStreet(name, [east, north], houseNumbers, localityTags = HAMBURG_TAGS) {
-      osm.addWay([0, 100, 200, 300, 400].map((offset) => [east + offset, north]), { highway: 'residential', name });
+      osm.addWay(
+        [0, 100, 200, 300, 400].map((offset) => [east + offset, north]),
+        { highway: 'residential', name },
+      );
       houseNumbers.forEach((houseNumber, index) => {
         const point = [east + (index + 1) * HOUSE_SPACING_METERS, north + HOUSE_OFFSET_METERS] as const;
         osm.addNode(point, { 'addr:street': name, 'addr:housenumber': houseNumber, ...localityTags });
       });
     },
-    buildPack: (sources) => buildPack({ id: 'fixture', name: 'Fixture', sources: { osm: createOsmData({ ...osm, relations }), ...sources } }),
+    buildPack: (sources) =>
+      buildPack({ id: 'fixture', name: 'Fixture', sources: { osm: createOsmData({ ...osm, relations }), ...sources } }),
   };
 }

@@ -2,7 +2,12 @@ import { readFileSync } from 'node:fs';
 
 import { createAddressFixture } from '../../dev/testing/address-fixture';
 import { isExpectedAddress } from '../evaluate/addresses/address-case';
-import { BASIC_KINDS, generateAddressCases, HARD_KINDS, readTaggedAddresses } from '../evaluate/addresses/generate-cases';
+import {
+  BASIC_KINDS,
+  generateAddressCases,
+  HARD_KINDS,
+  readTaggedAddresses,
+} from '../evaluate/addresses/generate-cases';
 import { openGeocoder } from '../evaluate/addresses/open-geocoder';
 import { getReferencePath } from '../lib/reference-data';
 import { buildPack } from '../packs/build-pack';
@@ -42,7 +47,10 @@ describe('Heidelberg', () => {
   it('describes 97% of the address points by their own street', async () => {
     const sample = region.addresses.filter((_, index) => index % 100 === 0);
 
-    const share = await getShare(sample, async (address) => (await region.geocoder.describePosition(address)).address.street === address.street);
+    const share = await getShare(
+      sample,
+      async (address) => (await region.geocoder.describePosition(address)).address.street === address.street,
+    );
 
     expect(share).toBeGreaterThanOrEqual(0.97);
   });
@@ -62,7 +70,9 @@ describe('Eimsbüttel', () => {
     const [{ address }] = await geocoder.searchOffline('osterstr ecke heußweg', null);
 
     expect(address.label).toBe('Osterstraße / Heußweg');
-    expect((await geocoder.describePosition(address)).radioLine).toMatch(/^Osterstraße.*Ecke Heußweg|^Heußweg.*Ecke Osterstraße/);
+    expect((await geocoder.describePosition(address)).radioLine).toMatch(
+      /^Osterstraße.*Ecke Heußweg|^Heußweg.*Ecke Osterstraße/,
+    );
   });
 });
 
@@ -72,7 +82,10 @@ describe('the German cases of the Pelias parser', () => {
   it.each(cases)('finds the street and number of $query', async ({ query, expected }) => {
     const { street, housenumber = '', postcode = '10115', locality = 'Berlin' } = expected;
     const fixture = createAddressFixture();
-    fixture.addStreet(street, [0, 0], ['1', '25', '104', housenumber], { 'addr:postcode': postcode, 'addr:city': locality });
+    fixture.addStreet(street, [0, 0], ['1', '25', '104', housenumber], {
+      'addr:postcode': postcode,
+      'addr:city': locality,
+    });
     const { geocoder } = await openGeocoder([fixture.buildPack()]);
 
     expect((await geocoder.searchOffline(query, null))[0].address).toMatchObject({ street, houseNumber: housenumber });

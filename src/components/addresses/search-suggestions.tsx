@@ -32,7 +32,8 @@ export function SearchExamples({ onChoose }: SearchExamplesProps) {
             icon={RESULT_ICONS[kind]}
             title={t(`addresses.examples.${kind}.title`)}
             subtitle={t(`addresses.examples.${kind}.subtitle`)}
- hasChevron={false} onPress={() => onChoose(t(`addresses.examples.${kind}.title`))}
+            hasChevron={false}
+            onPress={() => onChoose(t(`addresses.examples.${kind}.title`))}
           />
         ))}
       </ListGroup>

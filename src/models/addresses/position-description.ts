@@ -4,7 +4,7 @@ import { formatDistance } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { type AddressRef, createAddressRef } from '@/models/addresses/address-ref';
 import { formatCoordinates, formatPrecinct } from '@/models/addresses/format-address';
-import { findCheapest } from '@/models/addresses/matching/interpret-query';
+import { findCheapest } from '@/models/addresses/matching/costs';
 import type { Intersection, Locality } from '@/models/addresses/search-feature';
 import {
   type Coordinates,

@@ -45,7 +45,8 @@ const DISTANCE_ORDER = '(lat - origin_lat) * (lat - origin_lat) + (lng - origin_
 const WITH_ORIGIN = 'WITH origin (origin_lat, origin_lng) AS (VALUES (?, ?))';
 
 const buildNearAreaQuery = (kind: AreaKind) =>
-  `SELECT * FROM (SELECT id FROM origin, search_areas WHERE kind = '${kind}' ORDER BY ${DISTANCE_ORDER} LIMIT ${NEAR_AREAS_PER_KIND})`;
+  `SELECT * FROM (SELECT id FROM origin, search_areas WHERE kind = '${kind}'
+   ORDER BY ${DISTANCE_ORDER} LIMIT ${NEAR_AREAS_PER_KIND})`;
 
 const NEAR_AREAS_SQL = `${WITH_ORIGIN}
   ${buildNearAreaQuery('city')} UNION ALL ${buildNearAreaQuery('postcode')} UNION ALL ${buildNearAreaQuery('district')}`;
@@ -55,7 +56,8 @@ export async function findNearAreaIds(database: SqlReader, { lat, lng }: Coordin
   return rows.map(({ id }) => id);
 }
 
-// Corrections rank by a whole variant of the spelling, then of the sound, then by the number of shared beginnings.
+// Corrections rank by an equal variant of the spelling (sound variants sort before 'a'), then by an equal
+// variant of the sound, then by the number of variants that begin alike.
 const VOCABULARY_SQL = `
   ${WITH_ORIGIN},
   lookups AS MATERIALIZED (
@@ -104,7 +106,8 @@ export async function findVocabulary(
 const buildFeatureIdQuery = (isStreet: 0 | 1, limit: number) => `
   SELECT id FROM ranges JOIN search_features ON id IN (
     SELECT feature_id FROM feature_terms
-    WHERE area_id = ranges.area_id AND is_street = ${isStreet} AND ${buildPrefixCondition('term', 'ranges.prefix')} LIMIT ${limit}
+    WHERE area_id = ranges.area_id AND is_street = ${isStreet} AND ${buildPrefixCondition('term', 'ranges.prefix')}
+    LIMIT ${limit}
   )`;
 
 const FEATURES_SQL = `
@@ -112,7 +115,9 @@ const FEATURES_SQL = `
   scopes AS MATERIALIZED (SELECT value ->> 'areaId' AS area_id, value ->> 'mask' AS mask FROM json_each(?)),
   ranges AS MATERIALIZED (SELECT prefix, area_id FROM prefixes JOIN scopes ON prefixes.mask & scopes.mask = 0),
   ids AS (${buildFeatureIdQuery(1, STREETS_PER_RANGE)} UNION ${buildFeatureIdQuery(0, POIS_PER_RANGE)})
-  SELECT json_group_array(json_object('id', id, 'category', category, 'words', words, 'areaIds', json(area_ids), 'lat', lat, 'lng', lng)) AS features
+  SELECT json_group_array(
+    json_object('id', id, 'category', category, 'words', words, 'areaIds', json(area_ids), 'lat', lat, 'lng', lng)
+  ) AS features
   FROM ids CROSS JOIN search_features USING (id)`;
 
 /** Finds the features with a term that begins with one of `prefixes`, in each scope that other tokens name. */
@@ -136,13 +141,17 @@ const buildNeighbourQuery = (comparison: string, order: string) => `(
 )`;
 
 const FEATURE_ADDRESSES_SQL = `
-  WITH requests AS MATERIALIZED (SELECT value ->> 'featureId' AS feature_id, value ->> 'number' AS number FROM json_each(?))
-  SELECT feature.id AS featureId, name, street, house_number AS houseNumber, lines, NULL AS number, '' AS suffix, lat, lng, ${LOCALITY_COLUMNS}
+  WITH requests AS MATERIALIZED (
+    SELECT value ->> 'featureId' AS feature_id, value ->> 'number' AS number FROM json_each(?)
+  )
+  SELECT feature.id AS featureId, name, street, house_number AS houseNumber, lines,
+    NULL AS number, '' AS suffix, lat, lng, ${LOCALITY_COLUMNS}
   FROM requests
   CROSS JOIN search_features AS feature ON feature.id = requests.feature_id
   CROSS JOIN localities ON localities.id = locality_id
   UNION ALL
-  SELECT feature.id, name, name, address.house_number, '', found.number, suffix, address.lat, address.lng, ${LOCALITY_COLUMNS}
+  SELECT feature.id, name, name, address.house_number, '',
+    found.number, suffix, address.lat, address.lng, ${LOCALITY_COLUMNS}
   FROM requests
   CROSS JOIN house_numbers AS found ON found.feature_id = requests.feature_id
     AND found.number IN (${buildNeighbourQuery('<=', 'DESC')}, ${buildNeighbourQuery('>=', 'ASC')})

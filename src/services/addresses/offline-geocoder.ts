@@ -1,7 +1,7 @@
 import type { OpenPack } from '@/api/regions/open-pack';
 import { formatCoordinates } from '@/models/addresses/format-address';
 import { COSTS, getDistanceCost } from '@/models/addresses/matching/costs';
-import { selectBestResults } from '@/models/addresses/matching/rank-results';
+import { selectBestResults } from '@/models/addresses/matching/select-results';
 import {
   describeAddress,
   describeCoordinates,
@@ -93,7 +93,9 @@ export function createOfflineGeocoder(regions: RegionSource): OfflineGeocoder {
     }
     const results = (await regions.findMotorwayPositions(query)).map(async (address) => {
       const result = createSearchResult({ ...address, precinctId: await regions.findPrecinctId(address) }, origin);
-      const cost = query.isUnambiguous ? COSTS.motorway : COSTS.ambiguousMotorway + getDistanceCost(result.distanceMeters);
+      const cost = query.isUnambiguous
+        ? COSTS.motorway
+        : COSTS.ambiguousMotorway + getDistanceCost(result.distanceMeters);
       return { ...result, cost };
     });
     return Promise.all(results);

@@ -70,7 +70,9 @@ async function searchAddresses(
   }
   const requests = selected.map(({ feature, number }) => ({ featureId: feature.id, number: number?.number ?? null }));
   const addressesById = groupBy(await findFeatureAddresses(database, requests), ({ featureId }) => featureId);
-  return selected.flatMap((interpretation) => getFeatureResults(context, interpretation, addressesById.get(interpretation.feature.id) ?? []));
+  return selected.flatMap((interpretation) =>
+    getFeatureResults(context, interpretation, addressesById.get(interpretation.feature.id) ?? []),
+  );
 }
 
 async function searchIntersections(
@@ -78,15 +80,19 @@ async function searchIntersections(
   context: RankingContext,
   ranked: Interpretation[],
 ): Promise<RankedResult[]> {
-  const streets = ranked
-    .filter(({ feature, number }) => feature.category === 'street' && number === null)
-    ;
+  const streets = ranked.filter(({ feature, number }) => feature.category === 'street' && number === null);
   if (streets.length === 0 || (context.query.crossStreetStart === null && streets[0].unmatchedMask === 0)) {
     return [];
   }
-  const intersections = await findIntersections(database, streets.map(({ feature }) => feature.id), LEADING_STREET_COUNT);
+  const intersections = await findIntersections(
+    database,
+    streets.map(({ feature }) => feature.id),
+    LEADING_STREET_COUNT,
+  );
   const intersectionsById = groupBy(intersections, ({ featureId }) => featureId);
-  return streets.flatMap((street) => getIntersectionResults(context, street, intersectionsById.get(street.feature.id) ?? []));
+  return streets.flatMap((street) =>
+    getIntersectionResults(context, street, intersectionsById.get(street.feature.id) ?? []),
+  );
 }
 
 /** Searches one pack with three SQL calls, and one more each for intersections and after `origin` has moved. */

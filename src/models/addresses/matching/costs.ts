@@ -28,6 +28,8 @@ export const COSTS = {
   partOfRange: 0.5,
   otherSuffix: 0.9,
   missingNumber: 1.2,
+  /** For each number between a missing one and its substitute. */
+  neighbourStep: 0.001,
 
   // The kind of result.
   motorway: -1,
@@ -50,4 +52,11 @@ export const MAX_COST_ABOVE_BEST = 2.5;
 /** Grows slowly, so that an exact match 30 km away still beats a corrected name next door. */
 export function getDistanceCost(distanceMeters: number | null): number {
   return distanceMeters === null ? 0 : 0.25 * Math.log2(1 + distanceMeters / 1000);
+}
+
+export function findCheapest<Candidate extends { cost: number }>(candidates: Candidate[]): Candidate | null {
+  return candidates.reduce<Candidate | null>(
+    (best, next) => (best === null || next.cost < best.cost ? next : best),
+    null,
+  );
 }

@@ -31,6 +31,11 @@ export function getNameKey(nameWords: string): string {
   return nameWords.replaceAll(' ', '');
 }
 
+/** Unlike normalisation, this keeps "Höhnerkamp" apart from "Hohnerkamp". */
+export function transcribeText(text: string): string {
+  return text.toLowerCase().normalize('NFD').replaceAll('\u0308', 'e').replaceAll('ß', 'ss');
+}
+
 export function createIndexedName(nameWords: string): IndexedName {
   const words = nameWords.split(' ');
   const offsets = [0];

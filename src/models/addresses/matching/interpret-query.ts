@@ -1,4 +1,4 @@
-import { AREA_COST_FACTOR, COSTS } from '@/models/addresses/matching/costs';
+import { AREA_COST_FACTOR, COSTS, findCheapest } from '@/models/addresses/matching/costs';
 import type { NameMatch, NameMatcher } from '@/models/addresses/matching/match-name';
 import type { QueryNumber, SearchQuery } from '@/models/addresses/query/parse-query';
 import { doMasksOverlap, hasIndex, type TokenMask } from '@/models/addresses/query/token-mask';
@@ -108,13 +108,6 @@ export function interpretQuery(
     }
   }
   return { feature, name, crossName, number, hasArea, usedMask, unmatchedMask, cost };
-}
-
-export function findCheapest<Candidate extends { cost: number }>(candidates: Candidate[]): Candidate | null {
-  return candidates.reduce<Candidate | null>(
-    (best, next) => (best === null || next.cost < best.cost ? next : best),
-    null,
-  );
 }
 
 /** Returns the cheapest reading of the query as `feature`, or null if its name does not occur in the query. */

@@ -14,7 +14,10 @@ function coversQuery({ tokens, detailStart }: SearchQuery, { kind }: AddressRef,
   const mask = matches.reduce((union, match) => union | match.mask, 0);
   return tokens
     .slice(0, detailStart)
-    .every(({ text }, index) => hasIndex(mask, index) || FILLER_WORDS.has(text) || (kind === 'intersection' && CONNECTOR_WORDS.has(text)));
+    .every(
+      ({ text }, index) =>
+        hasIndex(mask, index) || FILLER_WORDS.has(text) || (kind === 'intersection' && CONNECTOR_WORDS.has(text)),
+    );
 }
 
 /** Matches locations that no pack indexes, such as templates and recent locations. Every word of `text` must occur. */
@@ -28,7 +31,10 @@ export function createLocationMatcher(text: string): LocationMatcher {
     if (nameMatches.length === 0 || !coversQuery(query, address, matches)) {
       return null;
     }
-    const isExact = coversQuery(query, address, matches.filter(({ isCorrected }) => !isCorrected),
+    const isExact = coversQuery(
+      query,
+      address,
+      matches.filter(({ isCorrected }) => !isCorrected),
     );
     return isExact ? [] : [{ kind: 'correctedName', text: query.source }];
   };

@@ -1,18 +1,17 @@
 import { type AddressRef, createAddressRef } from '@/models/addresses/address-ref';
-import { normalizeHouseNumber } from '@/models/addresses/house-number';
-import { COSTS, getDistanceCost, MAX_COST_ABOVE_BEST } from '@/models/addresses/matching/costs';
+import { transcribeText } from '@/models/addresses/matching/indexed-name';
+import { matchHouseNumber } from '@/models/addresses/matching/match-house-number';
+import { COSTS, getDistanceCost } from '@/models/addresses/matching/costs';
 import { describeMatch, isPlausible } from '@/models/addresses/matching/describe-match';
 import {
-  findCheapest,
   interpretAsFeature,
   interpretAsIntersection,
   type Interpretation,
   interpretQuery,
   type QueryContext,
 } from '@/models/addresses/matching/interpret-query';
-import type { QueryNumber, SearchQuery } from '@/models/addresses/query/parse-query';
-import { getRangeMask } from '@/models/addresses/query/token-mask';
-import { tokenizeText } from '@/models/addresses/query/tokenize';
+import type { SearchQuery } from '@/models/addresses/query/parse-query';
+
 import type { FeatureAddress, FeatureLocation, Intersection, SearchFeature } from '@/models/addresses/search-feature';
 import type { RankedResult } from '@/models/addresses/search-result';
 import { type Coordinates, getDistanceMeters } from '@/models/maps/coordinates';
@@ -62,32 +61,11 @@ function createResult(
   };
 }
 
-/** Unlike normalisation, this keeps "Höhnerkamp" apart from "Hohnerkamp". */
-function transcribeText(text: string): string {
-  return text.toLowerCase().normalize('NFD').replaceAll('\u0308', 'e').replaceAll('ß', 'ss');
-}
-
 /** Separates records that differ only in spelling or postcode, of which source data has many. */
 function getTieBreakCost({ source, tokens }: SearchQuery, { name, postcode }: FeatureLocation): number {
   const hasOtherPostcode = tokens.some(({ isNumber, text }) => isNumber && text.length === 5 && text !== postcode);
   const hasOtherSpelling = !transcribeText(source).includes(transcribeText(name).replace(/asse$/, ''));
   return (hasOtherPostcode ? COSTS.otherPostcode : 0) + (hasOtherSpelling ? COSTS.otherSpelling : 0);
-}
-
-function getNumberCost(typed: QueryNumber, { number, suffix, houseNumber }: FeatureAddress): number {
-  if (number === null) {
-    return Infinity;
-  }
-  if (number !== typed.number) {
-    const isOtherSide = (number - typed.number) % 2 !== 0;
-    const difference = Math.abs(number - typed.number) + (isOtherSide ? 2 : 0) + (suffix === '' ? 0 : 0.5);
-    return COSTS.missingNumber + difference / 1000;
-  }
-  if (suffix === typed.suffix) {
-    const rangeCost = typed.lastNumber === typed.number ? COSTS.coveringRange : COSTS.partOfRange;
-    return normalizeHouseNumber(houseNumber) === typed.label ? 0 : rangeCost;
-  }
-  return COSTS.otherSuffix + (suffix === '' ? 0 : COSTS.coveringRange);
 }
 
 function createAddressResult(
@@ -103,60 +81,26 @@ function createAddressResult(
   return { ...createResult(context, interpretation, address, { kind, label, street, houseNumber }), lines };
 }
 
-/** Returns `typed` with the following tokens, if together they spell an unusual label such as "13 HH" or "43 Haus 2". */
-function extendNumber({ tokens }: SearchQuery, typed: QueryNumber, label: string): QueryNumber | null {
-  const labelTokens = /^\d+[a-z]?$/i.test(label) ? [] : tokenizeText(label);
-  const lastToken = typed.firstToken + labelTokens.length - 1;
-  const isSpelledOut =
-    lastToken > typed.lastToken &&
-    labelTokens.every(({ text }, index) => tokens.at(typed.firstToken + index)?.text === text);
-  return isSpelledOut ? { ...typed, lastToken, mask: getRangeMask(typed.firstToken, lastToken) } : null;
-}
-
-/** A neighbour further away than this says less about the position than the street does. */
-const MAX_NEIGHBOUR_COST = COSTS.missingNumber + 20 / 1000;
-
-/** Turns a feature and its rows near the typed number into results: the matches, or else the closest substitute. */
+/** Turns a feature and its rows near the typed number into results. */
 export function getFeatureResults(
   context: RankingContext,
   interpretation: Interpretation,
   addresses: FeatureAddress[],
 ): RankedResult[] {
   const { number: typed, feature } = interpretation;
-  const create = (address: FeatureAddress, addedCost: number) => {
-    const result = createAddressResult(context, interpretation, address);
-    return { ...result, cost: result.cost + addedCost };
-  };
-  const [featureItself] = addresses.filter(({ number }) => number === null);
   if (typed === null) {
+    const result = createAddressResult(context, interpretation, addresses[0]);
     const expectsIntersection = context.query.crossStreetStart !== null && feature.category === 'street';
-    return [create(featureItself, expectsIntersection ? COSTS.streetInsteadOfIntersection : 0)];
+    return [{ ...result, cost: result.cost + (expectsIntersection ? COSTS.streetInsteadOfIntersection : 0) }];
   }
-
-  const spelledOut = addresses.flatMap((address) => {
-    const number = extendNumber(context.query, typed, address.houseNumber);
-    return number
-      ? [createAddressResult(context, interpretQuery(context, { ...interpretation, number }), address)]
-      : [];
+  return matchHouseNumber(context.query, typed, addresses).map(({ address, number, cost, isSubstitute }) => {
+    const reading = number === typed ? interpretation : interpretQuery(context, { ...interpretation, number });
+    const result = createAddressResult(context, reading, address);
+    if (isSubstitute) {
+      result.deviations.push({ kind: 'missingHouseNumber', text: typed.label });
+    }
+    return { ...result, cost: result.cost + cost };
   });
-  if (spelledOut.length > 0) {
-    return spelledOut;
-  }
-  const candidates = addresses.map((address) => ({ address, cost: getNumberCost(typed, address) }));
-  const matches = candidates.filter(({ cost }) => cost < COSTS.otherSuffix);
-  if (matches.length > 0) {
-    const siblings = candidates.filter(
-      ({ address }) => typed.suffix === '' && address.number === typed.number && address.suffix !== '',
-    );
-    return [
-      ...matches.map(({ address, cost }) => create(address, cost)),
-      ...siblings.map(({ address }) => create(address, COSTS.otherSuffix)),
-    ];
-  }
-  const neighbour = findCheapest(candidates.filter(({ cost }) => cost <= MAX_NEIGHBOUR_COST));
-  const substitute = neighbour ? create(neighbour.address, neighbour.cost) : create(featureItself, MAX_NEIGHBOUR_COST);
-  substitute.deviations.push({ kind: 'missingHouseNumber', text: typed.label });
-  return [substitute];
 }
 
 /** Returns the intersections of `street` with a street that the query names, or all of them after a lone connector. */
@@ -182,29 +126,4 @@ export function getIntersectionResults(
     const result = createResult(context, interpretation, intersection, fields);
     return [{ ...result, cost: result.cost + (query.crossStreetStart === null ? COSTS.implicitIntersection : 0) }];
   });
-}
-
-/** Overlapping packs, and spellings of one street, yield the same location more than once. */
-function isDuplicate(first: RankedResult, second: RankedResult): boolean {
-  const getKey = ({ label }: AddressRef) => transcribeText(label).replace(/[\s.-]/g, '');
-  const maxDistanceMeters = first.address.kind === 'street' ? 1000 : 75;
-  return (
-    first.address.kind === second.address.kind &&
-    getDistanceMeters(first.address, second.address) < maxDistanceMeters &&
-    getKey(first.address) === getKey(second.address)
-  );
-}
-
-/** Sorts the results of all sources, and drops duplicates and far worse matches. */
-export function selectBestResults(results: RankedResult[], limit: number): RankedResult[] {
-  const selected: RankedResult[] = [];
-  for (const result of [...results].sort((first, second) => first.cost - second.cost)) {
-    if (selected.length === limit || result.cost > (selected[0]?.cost ?? Infinity) + MAX_COST_ABOVE_BEST) {
-      break;
-    }
-    if (!selected.some((other) => isDuplicate(other, result))) {
-      selected.push(result);
-    }
-  }
-  return selected;
 }

@@ -121,7 +121,8 @@ function createPhrase(text: string, span: TokenSpan, isCompoundStem: boolean): P
 
 /** Returns whether a sign or a connector word between two names stands before the token at `index`. */
 function isPhraseBoundary(tokens: Token[], index: number): boolean {
-  const isConnector = (position: number) => position > 0 && position < tokens.length - 1 && CONNECTOR_WORDS.has(tokens[position].text);
+  const isConnector = (position: number) =>
+    position > 0 && position < tokens.length - 1 && CONNECTOR_WORDS.has(tokens[position].text);
   return PHRASE_BOUNDARY.test(tokens[index].separator) || isConnector(index) || isConnector(index - 1);
 }
 
@@ -156,7 +157,9 @@ function findCrossStreetStart(source: string, tokens: Token[]): number | null {
   const separators = [...tokens.map(({ separator }) => separator), source.slice(tokens.at(-1)?.end)];
   const start = separators.findIndex((separator, index) => {
     const followsWord = index > 0 && !tokens[index - 1].isNumber;
-    return followsWord && (CONNECTOR_SIGN.test(separator) || (index > 1 && CONNECTOR_WORDS.has(tokens[index - 1].text)));
+    return (
+      followsWord && (CONNECTOR_SIGN.test(separator) || (index > 1 && CONNECTOR_WORDS.has(tokens[index - 1].text)))
+    );
   });
   return start < 0 ? null : start;
 }

@@ -265,7 +265,13 @@ describe('intersections', () => {
     for (let index = 0; index < 10; index += 1) {
       const north = index * 5000;
       fixture.addStreet('Rheinstraße', [0, north], ['1'], { 'addr:city': `Ort ${index}` });
-      fixture.addWay([[100, north - 100], [100, index === 9 ? north : north - 50]], { highway: 'residential', name: 'Neckarstraße' });
+      fixture.addWay(
+        [
+          [100, north - 100],
+          [100, index === 9 ? north : north - 50],
+        ],
+        { highway: 'residential', name: 'Neckarstraße' },
+      );
     }
     const { geocoder } = await openGeocoder([fixture.buildPack()]);
 
