@@ -92,6 +92,5 @@ export function buildStatementBlocks(summary: MonthSummary): PdfBlock[] {
     ...listNotes(hasPlannedTimes, t('shifts.statement.plannedTimesNote')),
     ...listAllowanceBlocks(summary.totals),
     ...listMonthWarnings(summary).map((text) => ({ kind: 'note' as const, text })),
-    { kind: 'signatures', signatures: [{ image: null, label: t('shifts.statement.signature') }] },
   ];
 }

@@ -11,7 +11,16 @@ import { EARLIEST_DATE } from '@/models/shifts/versions';
 
 import type { Evaluator } from '../subject';
 
-const timestampSchema = z.string().transform((text) => text.trim().replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')).pipe(z.iso.datetime({ offset: true, abort: true })).transform(truncateToMinute);
+const timestampSchema = z
+  .string()
+  .transform((text) =>
+    text
+      .trim()
+      .replace(' ', 'T')
+      .replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
+  )
+  .pipe(z.iso.datetime({ offset: true, abort: true }))
+  .transform(truncateToMinute);
 
 const rateSchema = z.coerce
   .string()
