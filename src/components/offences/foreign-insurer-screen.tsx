@@ -77,7 +77,7 @@ export function ForeignInsurerScreen() {
     <Button
       size="large"
       icon={Phone}
-      label={t('offences.insurers.callHotline', { number: CENTRAL_HOTLINE_NUMBER })}
+      label={t('offences.insurers.callHotline', { number: CENTRAL_HOTLINE_NUMBER.replaceAll(' ', '\u00a0') })}
       onPress={() => openUrl(`tel:${CENTRAL_HOTLINE_NUMBER.replaceAll(' ', '')}`)}
     />
   );

@@ -18,6 +18,7 @@ import { type CatalogueSearchResult, useOffenceSearch } from '@/hooks/offences/u
 import { formatDecimal } from '@/lib/format';
 import { EMPTY_FILTER, isFilterActive } from '@/models/offences/filter';
 import type { Offence } from '@/models/offences/offence';
+import { findOption } from '@/models/offences/variant-choices';
 
 import { CatalogueOverview } from './catalogue-overview';
 import { CriminalOffenceNotice } from './criminal-offence-notice';
@@ -125,6 +126,7 @@ export function OffenceCatalogueScreen() {
     count: offences.length,
     formattedCount: formatDecimal(offences.length),
   });
+  const isSpeedResult = /\d/.test(query) && offences.length > 0 && findOption(offences[0], 'excess') !== null;
   const header = (
     <View className="gap-3 pb-2">
       {result?.criminalOffences.map((match) => (
@@ -138,6 +140,11 @@ export function OffenceCatalogueScreen() {
           title={namesCriminalOffence ? t('offences.criminal.relatedTitle') : resultCountText}
           onResetFilter={isFilterActive(filter) ? handleResetFilter : undefined}
         />
+      ) : null}
+      {isSpeedResult ? (
+        <Text variant="secondary" className="-mt-2">
+          {t('offences.search.toleranceNote')}
+        </Text>
       ) : null}
     </View>
   );

@@ -23,7 +23,7 @@ export const CRIMINAL_OFFENCES: readonly CriminalOffence[] = [
   {
     title: 'Trunkenheit im Verkehr',
     provisions: [{ law: 'StGB', section: '316' }],
-    note: 'Mit Kfz und E-Scooter ab 1,1 ‰, mit dem Fahrrad ab 1,6 ‰. Bei Ausfallerscheinungen schon ab 0,3 ‰ oder unter Drogen; bei Gefährdung gilt § 315c StGB.',
+    note: 'Mit Kfz und E-Scooter ab 1,1 ‰, mit dem Fahrrad ab 1,6 ‰. Bei Ausfallerscheinungen schon ab 0,3 ‰ oder unter Drogen; bei Gefährdung gilt § 315c StGB. Die 0,5-Promille-Grenze gilt nicht für Radfahrer.',
     phrases: 'Trunkenheit im Verkehr, absolute Fahruntüchtigkeit, relative Fahruntüchtigkeit',
     hints:
       'Ausfallerscheinungen, Schlangenlinien, volltrunken, Fahrrad Alkohol, Alkohol Unfall, Drogen Unfall, THC Unfall',

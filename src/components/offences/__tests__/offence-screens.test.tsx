@@ -37,6 +37,14 @@ it('shows fines for a criminal offence only on request', async () => {
   expect(await screen.findByText('424606')).toBeOnTheScreen();
 });
 
+it('says that it deducts no tolerance from a typed speed', async () => {
+  await renderRoute('/offences');
+
+  await typeText('Tatbestand suchen', '77 statt 50');
+
+  expect(await screen.findByText('Tempoangaben gelten nach Toleranzabzug.')).toBeOnTheScreen();
+});
+
 it('offers to reset a filter that hides every result', async () => {
   await renderRoute('/offences');
   await typeText('Tatbestand suchen', 'warnweste');

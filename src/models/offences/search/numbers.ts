@@ -1,3 +1,6 @@
+/** The source of a pattern for "12" and "0,5". */
+export const NUMBER = String.raw`\d+(?:,\d+)?`;
+
 const ONES = ['null', 'ein', 'zwei', 'drei', 'vier', 'funf', 'sechs', 'sieben', 'acht', 'neun'];
 const TEENS = [
   'zehn',
@@ -29,4 +32,8 @@ export function replaceNumberWords(text: string): string {
     .replace(FROM_TWENTY, (_match, ones: string = 'null', tens: string) =>
       String(20 + TENS.indexOf(tens) * 10 + ONES.indexOf(ones)),
     );
+}
+
+export function parseNumber(text: string): number {
+  return Number(text.replace(',', '.'));
 }
