@@ -50,7 +50,7 @@ test('guidance', async ({ page }) => {
     window.preview.fakes.locationProvider.setHasSignal(false);
     window.preview.fakes.clock.advanceTime(45_000);
   });
-  await expect(getGuidancePanel(page)).toContainText('Kein GPS-Signal');
+  await expect(getGuidancePanel(page)).toContainText('Zielführung pausiert');
   await captureScreen(page, 'navigation/no-signal');
 
   await page.evaluate(() => window.preview.fakes.locationProvider.setHasSignal(true));
@@ -87,7 +87,7 @@ test('without guidance', async ({ page }) => {
   await captureScreen(page, 'navigation/no-pack', { isMainScreen: true });
 
   await setConditions(page, { locationPermission: 'denied' });
-  await expect(getGuidancePanel(page)).toContainText('Kein Zugriff');
+  await expect(getGuidancePanel(page)).toContainText('Kein genauer Standort');
   await captureScreen(page, 'navigation/denied');
 });
 
@@ -137,7 +137,6 @@ test('search area at the Neckar', async ({ page }) => {
   test.skip(packPath === undefined, 'HEIDELBERG_PACK does not name a pack of Heidelberg');
   await openApp(page, '/', { frozenTime: NIGHT_TIME });
   await installPackFile(page, packPath!);
-  await page.setViewportSize({ width: 1180, height: 820 });
   await openSearch(page, createAddressRef({ kind: 'point', label: 'Marstallstraße', lat: 49.4125, lng: 8.7035 }), 7);
   await chooseMode(page, 'Zu Fuß');
   await captureScreen(page, 'search-area/heidelberg-radius');

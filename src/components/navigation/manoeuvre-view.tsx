@@ -19,6 +19,7 @@ import {
 } from '@/models/navigation/guidance/instructions';
 import { MAX_FIX_AGE_MS } from '@/models/navigation/guidance/live-content';
 import type { GuidanceStep } from '@/models/navigation/guidance/route-progress';
+import type { Manoeuvre } from '@/models/navigation/routing/route';
 
 import type { GuidancePanelProps } from './guidance-panel';
 import { ManoeuvreArrow } from './manoeuvre-arrow';
@@ -34,7 +35,7 @@ function MuteButton() {
       icon={isMuted ? VolumeX : Volume2}
       label={t(isMuted ? 'navigation.guidance.unmute' : 'navigation.guidance.mute')}
       color={isMuted ? 'onPanelMuted' : 'onPanel'}
-      className="bg-panel-inset"
+      className="absolute -top-0.5 right-0 bg-panel-inset"
       onPress={() => setIsMuted(!isMuted)}
     />
   );
@@ -50,14 +51,44 @@ function ArrivalEstimate({ step, nowMs }: { step: GuidanceStep; nowMs: number })
       accessible
       role="group"
       aria-label={t('navigation.guidance.arrivalLabel', { time, duration, distance })}
-      className="flex-row flex-wrap items-center gap-x-3"
+      className="flex-row flex-wrap items-baseline gap-x-2"
     >
       <Text variant="strong" isTabular className="text-on-panel">
         {t('common.units.clockTime', { value: time })}
       </Text>
-      <Text isTabular className="text-on-panel-muted">
+      <Text variant="secondary" isTabular className="text-on-panel-muted">
         {joinDetails(duration, distance)}
       </Text>
+    </View>
+  );
+}
+
+function ManoeuvreSymbol({ manoeuvre, size }: { manoeuvre: Manoeuvre; size: number }) {
+  return (
+    <View>
+      <ManoeuvreArrow type={manoeuvre.type} size={size} />
+      {manoeuvre.exitNumber === null ? null : (
+        <View
+          aria-hidden
+          className="absolute -right-1 -bottom-1 h-5 w-5 items-center justify-center rounded-full bg-on-panel"
+        >
+          <Text variant="label" allowFontScaling={false} className="font-bold text-panel">
+            {manoeuvre.exitNumber}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+function FollowingHint({ manoeuvre }: { manoeuvre: Manoeuvre }) {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-1 rounded-md bg-panel-inset px-2 py-1">
+      <Text variant="caption" className="font-semibold text-on-panel-muted">
+        {t('navigation.guidance.then')}
+      </Text>
+      <ManoeuvreArrow type={manoeuvre.type} size={18} />
     </View>
   );
 }
@@ -72,31 +103,25 @@ export function ManoeuvreView(props: GuidancePanelProps) {
   const { step, fix } = guidance;
   const { manoeuvre, followingManoeuvre } = step;
   const hasSignal = nowMs - fix.timestampMs <= MAX_FIX_AGE_MS;
-  const notice = isRerouting
-    ? t('navigation.guidance.rerouting')
-    : hasSignal
-      ? null
-      : t('navigation.guidance.noSignal');
+  const isCurrent = hasSignal && !isRerouting;
+  const notice = t(isRerouting ? 'navigation.guidance.rerouting' : 'navigation.guidance.paused');
   const distance = describeManoeuvreDistance(step.manoeuvreDistanceMeters);
-  const road = describeRoad(manoeuvre);
-  const needsAction = road === '' || manoeuvre.exitNumber !== null;
-  const target = joinDetails(needsAction && describeShortAction(manoeuvre), road);
-  const textColor = notice === null ? 'text-on-panel' : 'text-on-panel-muted';
+  const target = describeRoad(manoeuvre) || describeShortAction(manoeuvre);
+  const textColor = isCurrent ? 'text-on-panel' : 'text-on-panel-muted';
 
   return (
     <PanelLayout
       {...props}
       renderSymbol={(size) =>
         hasSignal ? (
-          <ManoeuvreArrow type={manoeuvre.type} size={size} />
+          <ManoeuvreSymbol manoeuvre={manoeuvre} size={size} />
         ) : (
           <Icon as={SatelliteDish} size={size} color="onPanelMuted" />
         )
       }
-      summary={notice ?? joinDetails(distance, target)}
-      action={<MuteButton />}
+      summary={isCurrent ? joinDetails(distance, target) : notice}
       footer={
-        notice === null ? (
+        isCurrent ? (
           <ArrivalEstimate step={step} nowMs={Math.max(nowMs, fix.timestampMs)} />
         ) : (
           <Text variant="strong" role="status" className="text-on-panel">
@@ -106,23 +131,17 @@ export function ManoeuvreView(props: GuidancePanelProps) {
       }
     >
       <View accessible role="group" aria-label={`${distance}: ${describeInstruction(manoeuvre)}`}>
-        <View className="flex-row flex-wrap items-center gap-x-3">
+        <View className="min-h-12 flex-row flex-wrap content-center items-center gap-x-2 pr-12">
           <Text isTabular maxFontSizeMultiplier={1.3} className={`text-[34px]/[40px] font-bold ${textColor}`}>
             {distance}
           </Text>
-          {followingManoeuvre !== null && notice === null ? (
-            <View className="flex-row items-center gap-1 rounded-md bg-panel-inset px-2 py-1">
-              <Text variant="caption" className="font-semibold text-on-panel-muted">
-                {t('navigation.guidance.then')}
-              </Text>
-              <ManoeuvreArrow type={followingManoeuvre.type} size={18} />
-            </View>
-          ) : null}
+          {followingManoeuvre !== null && isCurrent ? <FollowingHint manoeuvre={followingManoeuvre} /> : null}
         </View>
-        <Text numberOfLines={2} maxFontSizeMultiplier={1.3} className={`text-xl font-semibold ${textColor}`}>
+        <Text numberOfLines={2} maxFontSizeMultiplier={1.3} className={`-mt-1 text-xl font-semibold ${textColor}`}>
           {target}
         </Text>
       </View>
+      <MuteButton />
     </PanelLayout>
   );
 }

@@ -1,4 +1,3 @@
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import { useTranslation } from 'react-i18next';
@@ -36,10 +35,9 @@ export function NoGuidanceView(props: GuidancePanelProps) {
         <Pressable
           hitSlop={4}
           onPress={() => openUrl(getSystemMapsUrl(platform, props.operation.address))}
-          className="min-h-10 max-w-full flex-row items-center gap-2 self-start rounded-xl bg-panel-inset px-3 py-1"
+          className="min-h-10 max-w-full justify-center self-start rounded-xl bg-panel-inset px-3 py-1"
         >
-          <Icon as={ExternalLink} size={16} color="onPanel" />
-          <Text variant="label" className="shrink font-semibold text-on-panel">
+          <Text variant="label" className="font-semibold text-on-panel">
             {t('navigation.guidance.openSystemMaps')}
           </Text>
         </Pressable>

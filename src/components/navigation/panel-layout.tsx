@@ -11,7 +11,7 @@ import type { Operation } from '@/models/operations/operation';
 
 import type { GuidancePanelProps } from './guidance-panel';
 
-function Stopwatch({ operation }: { operation: Operation }) {
+export function Stopwatch({ operation }: { operation: Operation }) {
   const { t } = useTranslation();
   const elapsedMs = Math.max(0, useLoggedNowMs() - toEpochMs(operation.startedAt));
   const isEnRoute = operation.status === 'enRoute';
@@ -24,13 +24,13 @@ interface PanelLayoutProps extends GuidancePanelProps {
   /** The single line of the compact panel. */
   summary: string;
   children: ReactNode;
-  action?: ReactNode;
-  footer: ReactNode;
+  /** A second row, which ends with the stopwatch. */
+  footer?: ReactNode;
 }
 
-/** The frame that all states of the guidance panel share, so that the map below does not jump. */
+/** The frame that all states of the guidance panel share. */
 export function PanelLayout(props: PanelLayoutProps) {
-  const { operation, leading, isCompact, renderSymbol, summary, children, action, footer } = props;
+  const { operation, leading, isCompact, renderSymbol, summary, children, footer } = props;
   const leadingSlot = leading ? <View className="-my-2 -mr-2 -ml-3">{leading}</View> : null;
 
   return isCompact ? (
@@ -44,16 +44,17 @@ export function PanelLayout(props: PanelLayoutProps) {
     </View>
   ) : (
     <View className="gap-2 px-4 pt-2 pb-3">
-      <View className="min-h-18 flex-row items-center gap-3">
+      <View className="min-h-14 flex-row items-center gap-3">
         {leadingSlot}
         {renderSymbol(48)}
         <View className="flex-1">{children}</View>
-        {action}
       </View>
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">{footer}</View>
-        <Stopwatch operation={operation} />
-      </View>
+      {footer ? (
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">{footer}</View>
+          <Stopwatch operation={operation} />
+        </View>
+      ) : null}
     </View>
   );
 }

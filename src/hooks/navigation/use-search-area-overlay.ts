@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { formatTime, joinDetails } from '@/lib/format';
+import { formatTime } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { statusColors } from '@/lib/theme/colors';
 import { type Bounds, getEnclosingBounds } from '@/models/maps/coordinates';
@@ -27,7 +27,8 @@ function toSectorArea({ sector, status, vehicle }: SectorState): MapArea {
       ? vehicle?.callSign.split(' ').at(-1)
       : status === 'searched' && t('navigation.sectors.status.searched');
   const { id, polygons, labelPosition } = sector;
-  return { id, variant: SECTOR_VARIANTS[status], polygons, label: joinDetails(sector.title, detail), labelPosition };
+  const label = detail ? `${sector.title}\n${detail}` : sector.title;
+  return { id, variant: SECTOR_VARIANTS[status], polygons, label, labelPosition };
 }
 
 function toRadiusArea({ basis, polygons }: SearchArea, hasLabel: boolean): MapArea {

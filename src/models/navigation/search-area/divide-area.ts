@@ -6,6 +6,10 @@ import type { SearchArea, StreetSample } from './search-area';
 
 export const MAX_SECTOR_COUNT = 12;
 
+/** A direction is a gap if a wedge of this width holds less than this share of the mean area. */
+const GAP_DEGREES = 20;
+const GAP_AREA_RATIO = 0.2;
+
 export interface SectorOutline {
   /** Null for a single sector, which covers all directions. */
   direction: CompassPoint | null;
@@ -49,9 +53,24 @@ function listCellsByBearing({ raster, mask, query }: SearchArea): PolarCell[] {
   return cells.sort((first, second) => first.bearing - second.bearing);
 }
 
-/** Splits `sortedCells` into wedges of equal area. The first wedge is centred on north. */
+/**
+ * Returns the index of the cell at which the first wedge starts. That wedge is centred on north, unless the area is
+ * nearly empty in some direction, as along a river: then the wedges start there, so that none spans the gap.
+ */
+function findStartIndex(sortedCells: PolarCell[], wedgeCount: number): number {
+  const cellCounts = new Array<number>(360 / GAP_DEGREES).fill(0);
+  for (const { bearing } of sortedCells) cellCounts[Math.floor(bearing / GAP_DEGREES)] += 1;
+  const minCellCount = Math.min(...cellCounts);
+  if (minCellCount > (GAP_AREA_RATIO * sortedCells.length) / cellCounts.length) {
+    return sortedCells.length - Math.round(sortedCells.length / wedgeCount / 2);
+  }
+  const gapBearing = (cellCounts.indexOf(minCellCount) + 0.5) * GAP_DEGREES;
+  return sortedCells.filter(({ bearing }) => bearing < gapBearing).length;
+}
+
+/** Splits `sortedCells` into wedges of equal area. */
 function splitIntoWedges(sortedCells: PolarCell[], wedgeCount: number): Wedge[] {
-  const shift = sortedCells.length - Math.round(sortedCells.length / wedgeCount / 2);
+  const shift = findStartIndex(sortedCells, wedgeCount);
   const cells = [...sortedCells.slice(shift), ...sortedCells.slice(0, shift)];
   const getStartIndex = (wedgeIndex: number) => Math.round((wedgeIndex * cells.length) / wedgeCount);
   return Array.from({ length: wedgeCount }, (_, index) => {
@@ -106,7 +125,7 @@ function nameDirections(wedges: Wedge[]): (CompassPoint | null)[] {
     : bearings.map((bearing) => getCompassPoint(bearing, 16));
 }
 
-/** Divides `area` around its centre into `sectorCount` sectors of equal size, clockwise from north. */
+/** Divides `area` around its centre into `sectorCount` sectors of equal size, in clockwise order. */
 export function divideArea(area: SearchArea, sectorCount: number): SectorOutline[] {
   if (!Number.isInteger(sectorCount) || sectorCount < 1 || sectorCount > MAX_SECTOR_COUNT) {
     throw new RangeError(`sectorCount must be an integer from 1 to ${MAX_SECTOR_COUNT}, received ${sectorCount}`);

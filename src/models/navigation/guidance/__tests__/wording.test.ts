@@ -76,7 +76,7 @@ describe('buildLiveContent', () => {
   it('drops the turn after 30 s without a fix', () => {
     expect(buildContent({ operation, step, lastFixMs: nowMs - 31_000 })).toMatchObject({
       title: 'Anfahrt',
-      footer: 'Kein GPS-Signal',
+      footer: 'Kein GPS-Empfang',
     });
   });
 

@@ -125,6 +125,12 @@ describe('divideArea', () => {
     expect(sectors.find(({ polygons }) => isInside(polygons, 0, -500)).street).toBe('Talweg');
   });
 
+  it('lets no sector span the side that the river cuts off', async () => {
+    const sectors = divideArea(await computeArea({ elapsedSeconds: 120 }), 3);
+
+    expect(sectors.map((sector) => sector.direction)).toEqual(['E', 'S', 'W']);
+  });
+
   it('rejects a count above 12', () => {
     expect(() => divideArea(circle, 13)).toThrow('sectorCount must be an integer from 1 to 12, received 13');
   });
