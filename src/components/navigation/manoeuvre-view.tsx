@@ -132,7 +132,7 @@ export function ManoeuvreView(props: GuidancePanelProps) {
     >
       <View accessible role="group" aria-label={`${distance}: ${describeInstruction(manoeuvre)}`}>
         <View className="min-h-12 flex-row flex-wrap content-center items-center gap-x-2 pr-12">
-          <Text isTabular maxFontSizeMultiplier={1.3} className={`text-[34px]/[40px] font-bold ${textColor}`}>
+          <Text isTabular maxFontSizeMultiplier={1.3} className={`text-[34px]/[1.18] font-bold ${textColor}`}>
             {distance}
           </Text>
           {followingManoeuvre !== null && isCurrent ? <FollowingHint manoeuvre={followingManoeuvre} /> : null}

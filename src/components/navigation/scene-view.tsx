@@ -30,11 +30,7 @@ export function SceneView(props: GuidancePanelProps) {
   const title = t('navigation.guidance.onScene');
 
   return (
-    <PanelLayout
-      {...props}
-      renderSymbol={(size) => (hasSymbol ? <SceneSymbol size={size} /> : null)}
-      summary={title}
-    >
+    <PanelLayout {...props} renderSymbol={(size) => (hasSymbol ? <SceneSymbol size={size} /> : null)} summary={title}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Text role="heading" className="text-xl font-bold text-on-panel">
           {title}
