@@ -90,19 +90,20 @@ test('markers', async ({ page }) => {
   await captureScreen(page, 'maps/marker-edit');
 });
 
-test('templates', async ({ page }) => {
+test('new template', async ({ page }) => {
   await openApp(page, '/templates');
   await captureScreen(page, 'templates/empty');
   await pressButton(page, 'Neue Objektvorlage');
   await fillField(page, 'Hinweise', 'Zugang über den Hof');
   await pressButton(page, 'Speichern');
   await captureScreen(page, 'templates/new-invalid');
-  await pressButton(page, 'Zurück');
-  await pressButton(page, 'Verwerfen');
-  await page.evaluate(() => window.preview.loadDemoData());
+});
+
+test('template editor', async ({ page }) => {
+  await openApp(page, '/templates', { hasDemoData: true });
   await captureScreen(page, 'templates/list');
   await pressButton(page, /^Kaufhaus/);
-  await captureScreen(page, 'templates/edit', { isMainScreen: true });
+  await captureScreen(page, 'templates/edit');
   await page.getByRole('button', { name: 'Bereitstellung setzen' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'templates/edit-staging');
   await pressButton(page, 'Bereitstellung setzen');

@@ -1,3 +1,5 @@
+import { getDistanceMeters } from '@/models/maps/coordinates';
+
 import { installPack } from '../../demo-data/install-pack';
 import { startTestApp } from '../../testing/test-app';
 import { buildDemoPack } from '../build-demo-pack';
@@ -22,6 +24,14 @@ it.each(Object.values(DEMO_ADDRESSES))('has $label where locations.ts says', asy
 
   const { street, houseNumber, postcode, district, precinctId } = expected;
   expect(address).toMatchObject({ street, houseNumber, postcode, district, precinctId });
+});
+
+it('opens a map without a position inside the town', async () => {
+  const { maps } = await startServices();
+
+  const { center } = await maps.getDefaultCamera();
+
+  expect(getDistanceMeters(center, DEMO_START_POSITION)).toBeLessThan(1500);
 });
 
 it('has an underground station near the start position', async () => {

@@ -9,12 +9,12 @@ import { LayerButton } from '@/components/maps/layer-button';
 import { MapNoticeBar } from '@/components/maps/map-notice-bar';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import { useLayerSettings, useMarkers, useStreetPacks } from '@/hooks/maps/use-map-data';
+import { useLayerSettings, useMarkers, usePackQuery, useStreetPacks } from '@/hooks/maps/use-map-data';
 import { useMapViewport } from '@/hooks/maps/use-map-viewport';
 import { type MapOverlays, useOverlaySources } from '@/hooks/maps/use-overlay-sources';
 import { usePackSources } from '@/hooks/maps/use-pack-sources';
 import { useTileStatus } from '@/hooks/maps/use-tile-status';
-import { useDependencies } from '@/hooks/use-app';
+import { useDependencies, useServices } from '@/hooks/use-app';
 import { useIsDarkTheme } from '@/hooks/use-theme-colors';
 import { createMapLayers } from '@/lib/map-style';
 import { MAP_PALETTES } from '@/lib/theme/map-palette';
@@ -69,7 +69,8 @@ export function AppMap(props: AppMapProps) {
   const layers = useMemo(() => createMapLayers(palette), [palette]);
 
   const [size, setSize] = useState<Size>(useSafeAreaFrame());
-  const target = props.camera ?? (packs?.[0] ? { bounds: packs[0].bounds } : GERMANY_CAMERA);
+  const defaultCamera = usePackQuery(['default-camera'], useServices().maps.getDefaultCamera, !props.camera);
+  const target = props.camera ?? defaultCamera ?? GERMANY_CAMERA;
   const { center, zoom } = resolveCamera(target, {
     width: size.width - (isInteractive ? 2 * CONTROL_CLEARANCE : 0),
     height: size.height - top - bottom,
@@ -156,7 +157,7 @@ export function AppMap(props: AppMapProps) {
         </View>
       ) : null}
       {canDraw && hasPackInView ? (
-        <View className="absolute right-4" style={[styles.inert, { bottom: bottom + 4 }]}>
+        <View className="absolute right-3 rounded px-1" style={[styles.inert, { bottom: bottom + 3, backgroundColor: palette.land }]}>
           <Text maxFontSizeMultiplier={1} className="text-[10px]" style={{ color: palette.secondaryLabel }}>
             {t('maps.attribution')}
           </Text>

@@ -16,6 +16,18 @@ function createDotPaint(radius: number, color: unknown): MapLayer['paint'] {
   };
 }
 
+/** Circles take no part in label placement, so an invisible symbol keeps the map's labels out from under them. */
+function createClearanceLayer(source: MapLayer['source']): MapLayer {
+  return {
+    id: `${source}-clearance`,
+    type: 'symbol',
+    source,
+    filter: ['==', ['geometry-type'], 'Point'],
+    layout: { 'icon-image': 'marker', 'icon-size': 0.7, 'icon-allow-overlap': true },
+    paint: { 'icon-opacity': 0 },
+  };
+}
+
 /** Returns the overlays that lie under street names. */
 export function createOverlayGeometryLayers(): MapLayer[] {
   const routeLine = {
@@ -81,6 +93,8 @@ export function createOverlayPointLayers(palette: MapPalette): MapLayer[] {
   const labelLayout = { 'text-field': ['get', 'name'], 'text-font': BOLD_FONT, 'text-size': 12.5, 'text-max-width': 9 };
   const position = { source: 'position', type: 'circle' } as const;
   return [
+    createClearanceLayer('shapes'),
+    createClearanceLayer('position'),
     createShapeLayer('incident-halo', 'circle', ['incident'], {
       'circle-radius': 22,
       'circle-color': FEATURE_COLOR,

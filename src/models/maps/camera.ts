@@ -19,14 +19,16 @@ export interface Size {
 
 export const GERMANY_CAMERA: CameraPosition = { center: { lat: 51.2, lng: 10.4 }, zoom: 4.6 };
 /** Shows house numbers. */
-export const STREET_ZOOM = 16.6;
+export const STREET_ZOOM = 16.3;
+/** Shows every street of a district. */
+export const DISTRICT_ZOOM = 13.5;
 export const MIN_ZOOM = 4;
 export const MAX_ZOOM = 19.5;
 export const CAMERA_ANIMATION_MS = 500;
 
 /** The width of the world in points at zoom 0, in Mapbox and MapLibre. */
 const WORLD_SIZE = 512;
-const FIT_MARGIN = 36;
+const FIT_MARGIN = 42;
 const MIN_FIT_SIZE = 40;
 const TOUCH_RADIUS = 28;
 

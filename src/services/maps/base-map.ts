@@ -2,9 +2,9 @@ import type { OpenPack } from '@/api/regions/open-pack';
 import { type BaseFeature, type BaseMap, decodeTile, DETAIL_LEVELS } from '@/models/maps/base-tile';
 import { type Bounds, type Coordinates, doBoundsOverlap } from '@/models/maps/coordinates';
 import { fromLngLat } from '@/models/maps/geometry-encoding';
-import { getGridCells } from '@/models/maps/grid';
+import { getCellBounds, getGridCells } from '@/models/maps/grid';
 import { intersectBounds, type TileWindow } from '@/models/maps/tile-window';
-import { findTiles } from '@/repositories/maps/pack-map';
+import { findFullestCell, findTiles } from '@/repositories/maps/pack-map';
 
 export interface WaterFeatures {
   /** Each an outer ring followed by its holes. Parts of a large area overlap slightly. */
@@ -62,6 +62,17 @@ export function createBaseMapLoader(getPacks: () => Promise<OpenPack[]>): (windo
     );
     return { packBounds: packs.map(({ info }) => info.bounds), features: featureLists.flat() };
   };
+}
+
+/** Returns the most densely mapped part of `pack`. The middle of its bounds may lie in a field or at sea. */
+export async function findTownCenter(pack: OpenPack): Promise<Coordinates | null> {
+  const { gridLevel } = DETAIL_LEVELS[1];
+  const cell = await findFullestCell(pack.database, gridLevel);
+  if (cell === null) {
+    return null;
+  }
+  const { south, west, north, east } = intersectBounds(getCellBounds(cell, gridLevel), pack.info.bounds);
+  return { lat: (south + north) / 2, lng: (west + east) / 2 };
 }
 
 /** Reads the water of the district level: outlines within 2.5 m, without ponds under 900 m². */

@@ -1,12 +1,13 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { BaseMap } from '@/models/maps/base-tile';
+import { type CameraPosition, DISTRICT_ZOOM, GERMANY_CAMERA } from '@/models/maps/camera';
 import type { Coordinates } from '@/models/maps/coordinates';
 import { createMapShape, type MapShape } from '@/models/maps/map-shape';
 import type { Poi, PoiKind } from '@/models/maps/poi';
 import type { TileWindow } from '@/models/maps/tile-window';
 import { deleteShape, findPermanentMarkers, saveShape } from '@/repositories/maps/shapes';
-import { createBaseMapLoader } from '@/services/maps/base-map';
+import { createBaseMapLoader, findTownCenter } from '@/services/maps/base-map';
 import { findPackPois, type PackPois } from '@/services/maps/nearby-pois';
 import { type OnlineResult, runOnlineLookup } from '@/services/online-lookup';
 import type { RegionServices } from '@/services/regions';
@@ -26,6 +27,8 @@ export type MarkerInput = Pick<MapShape, 'label' | 'color' | 'points'> & Partial
 export interface MapServices {
   layerStore: StoreApi<LayerSettings>;
   loadBaseMap(window: TileWindow): Promise<BaseMap>;
+  /** Returns the camera for a map without a position: the first region's town centre, or else all of Germany. */
+  getDefaultCamera(): Promise<CameraPosition>;
   findPackPois(center: Coordinates, kind: PoiKind): Promise<PackPois>;
   findOnlinePois(center: Coordinates, kind: PoiKind): Promise<OnlineResult<Poi[]>>;
   getMarkers(): Promise<MapShape[]>;
@@ -43,6 +46,11 @@ export function createMapServices(context: ServiceContext & { regions: RegionSer
       showsPrecincts: true,
     }),
     loadBaseMap: createBaseMapLoader(regions.getOpenPacks),
+    async getDefaultCamera() {
+      const [pack] = await regions.getOpenPacks();
+      const center = pack && (await findTownCenter(pack));
+      return center ? { center, zoom: DISTRICT_ZOOM } : GERMANY_CAMERA;
+    },
     findPackPois: async (center, kind) => findPackPois(await regions.getOpenPacks(), center, kind),
     findOnlinePois: ({ lat, lng }, kind) =>
       runOnlineLookup(async () => onlinePoiSource?.findNearbyPois(lat, lng, kind) ?? []),

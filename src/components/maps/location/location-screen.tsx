@@ -27,6 +27,8 @@ import type { NearbyPoi, PoiKind } from '@/models/maps/poi';
 import { matchTemplate, toStagingShapes } from '@/models/templates/location-template';
 import type { MarkerInput } from '@/services/maps';
 
+const FITTED_POI_COUNT = 3;
+
 function MapWithPosition(props: AppMapProps) {
   return <AppMap {...props} position={useOwnPosition()} />;
 }
@@ -57,17 +59,22 @@ export function LocationScreen({ address, templateId }: LocationScreenProps) {
   const startOperation = useStartOperation();
   const templates = useTemplates().data ?? [];
   const template = templates.find(({ id }) => id === templateId) ?? matchTemplate(templates, address);
-  const [poiKind, setPoiKind] = useState<PoiKind>('transit');
+  const [chosenKind, setChosenKind] = useState<PoiKind | null>(null);
   const [selectedPoi, setSelectedPoi] = useState<NearbyPoi | null>(null);
   const [editedMarker, setEditedMarker] = useState<MarkerInput | null>(null);
+  const poiKind = chosenKind ?? 'transit';
   const nearby = useNearbyPois(address, poiKind);
 
+  // The map stays on the location and its staging positions until the user picks a kind of POI, or one POI.
   const shapes = useMemo(() => toStagingShapes(template?.stagingPositions ?? []), [template]);
-  const pins = useMemo(() => (selectedPoi ? [{ ...selectedPoi, label: getPoiName(selectedPoi) }] : []), [selectedPoi]);
-  const shownPoints = [address, ...(selectedPoi ? pins : (template?.stagingPositions ?? []))];
+  const pins = useMemo(() => {
+    const pois = selectedPoi ? [selectedPoi] : chosenKind ? nearby.pois : [];
+    return pois.map((poi) => ({ ...poi, label: getPoiName(poi) }));
+  }, [selectedPoi, chosenKind, nearby.pois]);
+  const shownPoints = [address, ...(pins.length > 0 ? pins.slice(0, FITTED_POI_COUNT) : (template?.stagingPositions ?? []))];
 
   function handleKindChange(kind: PoiKind): void {
-    setPoiKind(kind);
+    setChosenKind(kind);
     setSelectedPoi(null);
   }
 
@@ -92,7 +99,7 @@ export function LocationScreen({ address, templateId }: LocationScreenProps) {
         <View className={isWide ? 'flex-1' : 'h-[40%] border-y border-line'}>
           <MapWithPosition
             camera={{ bounds: getEnclosingBounds(shownPoints), maxZoom: STREET_ZOOM }}
-            cameraKey={selectedPoi?.distanceMeters}
+            cameraKey={`${chosenKind} ${selectedPoi?.distanceMeters}`}
             incident={address}
             shapes={shapes}
             pins={pins}

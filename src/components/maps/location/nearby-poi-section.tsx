@@ -58,12 +58,13 @@ function PoiList({ center, kind, nearby, selectedPoi, onSelect }: NearbyPoiSecti
     <ListGroup>
       {nearby.pois.map((poi) => {
         const isSelected = poi.lat === selectedPoi?.lat && poi.lng === selectedPoi.lng;
+        const detail = kind === 'transit' && poi.detail ? t('maps.pois.lines', { lines: poi.detail }) : poi.detail;
         return (
           <ListRow
             key={`${poi.lat} ${poi.lng} ${poi.name}`}
             icon={POI_ICONS[kind]}
             title={getPoiName(poi)}
-            subtitle={joinDetails(poi.detail, formatDirection(center, poi))}
+            subtitle={joinDetails(detail, formatDirection(center, poi))}
             value={formatDistance(poi.distanceMeters)}
             hasChevron={false}
             trailing={isSelected ? <Icon as={MapPin} color="accent" /> : null}
