@@ -50,8 +50,8 @@ const ICONS = {
     44,
     '<path d="M22 2l6.5 9.5a13 13 0 0 0-13 0z" fill="#3B82F6" stroke="#fff" stroke-width="1.5" stroke-linejoin="round"/>',
   ),
-  staging: drawImage(24, 24, drawGlyph(mdiCar, 16, 4)),
-  marker: drawImage(24, 24, drawGlyph(mdiFlagVariant, 16, 4)),
+  'shape-staging': drawImage(24, 24, drawGlyph(mdiCar, 16, 4)),
+  'shape-marker': drawImage(24, 24, drawGlyph(mdiFlagVariant, 16, 4)),
 };
 
 for (const [name, svg] of Object.entries(ICONS)) {

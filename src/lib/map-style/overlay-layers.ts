@@ -23,7 +23,7 @@ function createClearanceLayer(source: MapLayer['source']): MapLayer {
     type: 'symbol',
     source,
     filter: ['==', ['geometry-type'], 'Point'],
-    layout: { 'icon-image': 'marker', 'icon-size': 0.7, 'icon-allow-overlap': true },
+    layout: { 'icon-image': 'shape-marker', 'icon-size': 0.7, 'icon-allow-overlap': true },
     paint: { 'icon-opacity': 0 },
   };
 }
@@ -105,7 +105,7 @@ export function createOverlayPointLayers(palette: MapPalette): MapLayer[] {
     createShapeLayer('badge', 'circle', ['staging', 'marker'], createDotPaint(12, FEATURE_COLOR)),
     {
       ...createShapeLayer('badge-icon', 'symbol', ['staging', 'marker'], {}),
-      layout: { 'icon-image': ['get', 'class'], 'icon-allow-overlap': true },
+      layout: { 'icon-image': ['concat', 'shape-', ['get', 'class']], 'icon-allow-overlap': true },
     },
     createShapeLayer('incident', 'circle', ['incident'], createDotPaint(10, FEATURE_COLOR)),
     {
