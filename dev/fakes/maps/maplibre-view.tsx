@@ -78,7 +78,7 @@ export function MapLibreView(props: MapViewProps) {
       style: {
         version: 8,
         sources: Object.fromEntries(MAP_SOURCE_IDS.map((id) => [id, { type: 'geojson', data: EMPTY_COLLECTION }])),
-        layers: [],
+        layers: getProps().layers.map(toMapLibreLayer),
         transition: { duration: 0 },
       },
       interactive: isInteractive,
@@ -115,8 +115,9 @@ export function MapLibreView(props: MapViewProps) {
   }, []);
 
   useEffect(() => {
-    map?.getLayersOrder().forEach((id) => map.removeLayer(id));
-    layers.forEach((layer) => map?.addLayer(toMapLibreLayer(layer)));
+    for (const { id, paint = {} } of layers) {
+      Object.entries(paint).forEach(([name, value]) => map?.setPaintProperty(id, name, value));
+    }
   }, [map, layers]);
 
   useEffect(() => {

@@ -16,7 +16,7 @@ export interface MapInsets {
 
 export interface MapViewProps {
   baseStyle: BaseStyle;
-  /** Drawn over the base style, first layer lowest. The ids and their order never change. */
+  /** Drawn over the base style, first layer lowest. Only their paint properties ever change. */
   layers: MapLayer[];
   /** A source is sent to the renderer again only when its object changes. */
   sources: Record<MapSourceId, FeatureCollection>;
