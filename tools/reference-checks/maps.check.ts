@@ -26,13 +26,17 @@ it('names the streets around Bismarckplatz', async () => {
 
   const { features } = await createBaseMapLoader(async () => [pack])(tileWindow);
 
-  expect(features.map(({ properties }) => properties.name)).toEqual(expect.arrayContaining(['Hauptstraße', 'Sofienstraße', 'Bergheimer Straße']));
+  expect(features.map(({ properties }) => properties.name)).toEqual(
+    expect.arrayContaining(['Hauptstraße', 'Sofienstraße', 'Bergheimer Straße']),
+  );
 });
 
 it('fills the Neckar and leaves its bank dry', async () => {
   const { areas } = await findWaterFeatures(pack, getBoundsAround(BISMARCKPLATZ, 2000));
 
-  expect([NECKAR_AT_OLD_BRIDGE, BISMARCKPLATZ].map((point) => areas.some((rings) => isInsideRings(point, rings)))).toEqual([true, false]);
+  expect(
+    [NECKAR_AT_OLD_BRIDGE, BISMARCKPLATZ].map((point) => areas.some((rings) => isInsideRings(point, rings))),
+  ).toEqual([true, false]);
 });
 
 it('lists the many platforms of Bismarckplatz once, as the nearest stop', async () => {

@@ -103,7 +103,6 @@ export function MapLibreView(props: MapViewProps) {
       ([icons]) => {
         if (!isRemoved) {
           icons.forEach(({ name, image }) => createdMap.addImage(name, image, { pixelRatio: MAP_ICON_SCALE }));
-          sentSources.current = {};
           setMap(createdMap);
         }
       },
@@ -121,8 +120,11 @@ export function MapLibreView(props: MapViewProps) {
   }, [map, layers]);
 
   useEffect(() => {
+    if (map === null) {
+      return;
+    }
     for (const id of MAP_SOURCE_IDS.filter((sourceId) => sources[sourceId] !== sentSources.current[sourceId])) {
-      void map?.getSource<GeoJSONSource>(id)?.setData(sources[id]);
+      void map.getSource<GeoJSONSource>(id)?.setData(sources[id]);
     }
     sentSources.current = sources;
   }, [map, sources]);

@@ -157,7 +157,10 @@ export function AppMap(props: AppMapProps) {
         </View>
       ) : null}
       {canDraw && hasPackInView ? (
-        <View className="absolute right-3 rounded px-1" style={[styles.inert, { bottom: bottom + 3, backgroundColor: palette.land }]}>
+        <View
+          className="absolute right-3 rounded px-1"
+          style={[styles.inert, { bottom: bottom + 3, backgroundColor: palette.land }]}
+        >
           <Text maxFontSizeMultiplier={1} className="text-[10px]" style={{ color: palette.secondaryLabel }}>
             {t('maps.attribution')}
           </Text>

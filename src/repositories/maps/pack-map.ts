@@ -36,7 +36,10 @@ export function findTiles(pack: SqlReader, gridLevel: number, cells: readonly nu
 
 /** Returns null for a pack without tiles at `gridLevel`. */
 export async function findFullestCell(pack: SqlReader, gridLevel: number): Promise<number | null> {
-  const rows = await pack.runQuery<{ cell: number }>('SELECT cell FROM map_tiles WHERE grid_level = ? ORDER BY length(content) DESC LIMIT 1', [gridLevel]);
+  const rows = await pack.runQuery<{ cell: number }>(
+    'SELECT cell FROM map_tiles WHERE grid_level = ? ORDER BY length(content) DESC LIMIT 1',
+    [gridLevel],
+  );
   return rows[0]?.cell ?? null;
 }
 

@@ -71,7 +71,10 @@ export function LocationScreen({ address, templateId }: LocationScreenProps) {
     const pois = selectedPoi ? [selectedPoi] : chosenKind ? nearby.pois : [];
     return pois.map((poi) => ({ ...poi, label: getPoiName(poi) }));
   }, [selectedPoi, chosenKind, nearby.pois]);
-  const shownPoints = [address, ...(pins.length > 0 ? pins.slice(0, FITTED_POI_COUNT) : (template?.stagingPositions ?? []))];
+  const shownPoints = [
+    address,
+    ...(pins.length > 0 ? pins.slice(0, FITTED_POI_COUNT) : (template?.stagingPositions ?? [])),
+  ];
 
   function handleKindChange(kind: PoiKind): void {
     setChosenKind(kind);
