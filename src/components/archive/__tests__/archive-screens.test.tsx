@@ -76,9 +76,9 @@ describe('the log', () => {
     const { services } = await renderArchive('/operations/today/log');
     await pressButton('Weitere Aktionen');
     await pressButton('Einsatz löschen');
-    await screen.findByText(/endgültig löschen/);
+    await screen.findByText(/endgültig löschen\?/);
 
-    await pressButton('Einsatz löschen');
+    await pressButton('Endgültig löschen');
 
     await waitFor(async () => expect(await services.operations.getOperation('today')).toBeNull());
   });

@@ -74,7 +74,12 @@ export const PhotoCard = memo(function PhotoCard({
           onPress={() => onEnlarge({ photo, index })}
         >
           {/* The disk cache would keep a copy that deleting the photo does not reach. */}
-          <Image source={fileStore.getUri(photo.path)} cachePolicy="memory" alt="" style={styles.thumbnail} />
+          <Image
+            source={fileStore.getUri(photo.path)}
+            cachePolicy="memory"
+            accessibilityLabel={t('documents.photoFolder.photoNumber', { number })}
+            style={styles.thumbnail}
+          />
         </Pressable>
         <View className="flex-1">
           <Text variant="strong">{t('documents.photoFolder.photoNumber', { number })}</Text>
