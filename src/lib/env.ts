@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 const envSchema = z.object({
-  /** Without a token, the map draws region packs only. */
+  /** Without a token, the map is blank and shows a notice. */
   mapboxAccessToken: z.string().startsWith('pk.').optional(),
   /** The static host of the region packs. Without it, packs can only be imported from a file. */
   regionPackUrl: z.url({ protocol: /^https$/ }).optional(),

@@ -20,33 +20,24 @@ import { createTemplateServices } from './templates';
 
 export type Services = ReturnType<typeof createServices>;
 
-/** Creates every service without touching the device. A domain can use the ones created before it. */
+/** Creates every service without touching the device. */
 export function createServices(dependencies: ServiceDependencies) {
   const database = createQueuedDatabase(() => openEncryptedDatabase(dependencies));
   const dataChanges = createEmitter();
   const context = { ...dependencies, database, notifyDataChanged: dataChanges.emit };
 
   const regions = createRegionServices(context);
-  const c1 = { ...context, regions };
-  const addresses = createAddressServices(c1);
-  const c2 = { ...c1, addresses };
-  const templates = createTemplateServices(c2);
-  const c3 = { ...c2, templates };
-  const maps = createMapServices(c3);
-  const c4 = { ...c3, maps };
-  const operations = createOperationServices(c4);
-  const c5 = { ...c4, operations };
-  const navigation = createNavigationServices(c5);
-  const c6 = { ...c5, navigation };
-  const archive = createArchiveServices(c6);
-  const c7 = { ...c6, archive };
-  const documents = createDocumentServices(c7);
-  const c8 = { ...c7, documents };
-  const shifts = createShiftServices(c8);
-  const c9 = { ...c8, shifts };
-  const offences = createOffenceServices(c9);
-  const backup = createBackupServices(c9);
-  const settings = createSettingsServices(c9);
+  const addresses = createAddressServices({ ...context, regions });
+  const templates = createTemplateServices(context);
+  const maps = createMapServices({ ...context, regions });
+  const operations = createOperationServices({ ...context, addresses, templates });
+  const navigation = createNavigationServices({ ...context, regions, addresses, operations });
+  const archive = createArchiveServices({ ...context, operations, navigation });
+  const documents = createDocumentServices({ ...context, regions, operations, archive });
+  const shifts = createShiftServices({ ...context, operations, navigation, documents });
+  const offences = createOffenceServices(context);
+  const backup = createBackupServices({ ...context, operations });
+  const settings = createSettingsServices({ ...context, operations });
   const startup = createStartupService(context, [settings.appLock, regions, operations, navigation, documents, shifts]);
 
   return {
