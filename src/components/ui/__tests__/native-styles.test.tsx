@@ -1,0 +1,58 @@
+// The preview hands class names to the browser. These tests resolve them as a phone does.
+import { execFileSync } from 'node:child_process';
+
+import { act, render, screen } from '@testing-library/react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { Text } from 'react-native-css/components/Text';
+import { registerCSS } from 'react-native-css/jest';
+
+import { darkColors, lightColors } from '@/lib/theme/colors';
+
+jest.mock('react-native/Libraries/Utilities/Appearance', () => {
+  const listeners = [];
+  return {
+    getColorScheme: () => 'light',
+    addChangeListener: (listener) => listeners.push(listener),
+    setColorScheme: (colorScheme) => listeners.forEach((listener) => listener({ colorScheme })),
+  };
+});
+
+const COMPILE_TAILWIND = `
+  require('postcss')([require('@tailwindcss/postcss')()])
+    .process(fs.readFileSync('global.css', 'utf8'), { from: 'global.css' })
+    .then(({ css }) => console.log(css))`;
+
+const css = execFileSync(process.execPath, ['--eval', COMPILE_TAILWIND], { encoding: 'utf8' });
+
+let classNames;
+
+beforeEach(() => {
+  classNames = registerCSS(css, { inlineRem: 16 }).stylesheet().s.map(([name]) => name);
+});
+
+function resolveStyle(className) {
+  render(<Text className={className}>Text</Text>);
+  return StyleSheet.flatten(screen.getByText('Text', { includeHiddenElements: true }).props.style) ?? {};
+}
+
+it.each([
+  ['light', lightColors],
+  ['dark', darkColors],
+])('resolves a token to its %s colour', (scheme, colors) => {
+  act(() => Appearance.setColorScheme(scheme));
+
+  expect(resolveStyle('bg-screen').backgroundColor).toBe(colors.screen.toLowerCase());
+});
+
+it('gives every text size a line height of at most twice the size', () => {
+  const oversizedClassNames = classNames.filter((className) => {
+    const { fontSize, lineHeight } = resolveStyle(className);
+    return lineHeight > 2 * fontSize;
+  });
+
+  expect(oversizedClassNames).toEqual([]);
+});
+
+it('resolves body text to 16 on 24 in Inter', () => {
+  expect(resolveStyle('font-inter text-base')).toEqual({ fontFamily: 'Inter', fontSize: 16, lineHeight: 24 });
+});
