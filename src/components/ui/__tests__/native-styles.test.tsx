@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 
 import { act, render, screen } from '@testing-library/react-native';
 import { Appearance, StyleSheet } from 'react-native';
+import { compile } from 'react-native-css/compiler';
 import { Text } from 'react-native-css/components/Text';
 import { registerCSS } from 'react-native-css/jest';
 
@@ -24,15 +25,13 @@ const COMPILE_TAILWIND = `
 
 const css = execFileSync(process.execPath, ['--eval', COMPILE_TAILWIND], { encoding: 'utf8' });
 
-let classNames;
-
 beforeEach(() => {
-  classNames = registerCSS(css, { inlineRem: 16 }).stylesheet().s.map(([name]) => name);
+  registerCSS(css, { inlineRem: 16 });
 });
 
 function resolveStyle(className) {
   render(<Text className={className}>Text</Text>);
-  return StyleSheet.flatten(screen.getByText('Text', { includeHiddenElements: true }).props.style) ?? {};
+  return StyleSheet.flatten(screen.getByText('Text').props.style) ?? {};
 }
 
 it.each([
@@ -45,7 +44,10 @@ it.each([
 });
 
 it('gives every text size a line height of at most twice the size', () => {
-  const oversizedClassNames = classNames.filter((className) => {
+  const { s: rules } = compile(css).stylesheet();
+  const textClassNames = rules.map(([name]) => name).filter((name) => name.startsWith('text-'));
+
+  const oversizedClassNames = textClassNames.filter((className) => {
     const { fontSize, lineHeight } = resolveStyle(className);
     return lineHeight > 2 * fontSize;
   });
