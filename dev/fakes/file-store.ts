@@ -1,4 +1,3 @@
-import { concatBytes } from '@noble/hashes/utils.js';
 import { fromByteArray } from 'base64-js';
 
 import type { FileStore } from '@/api/files';
@@ -26,6 +25,18 @@ function isBelow(path: string, directory: string): boolean {
   return directory === '' || path === directory || path.startsWith(`${directory}/`);
 }
 
+/** Doubles the buffer when it is full, so that appending takes linear time, as it does on a disk. */
+function appendToBuffer(existingBytes: Uint8Array, bytes: Uint8Array): Uint8Array {
+  const byteCount = existingBytes.length + bytes.length;
+  let result = new Uint8Array(existingBytes.buffer);
+  if (result.length < byteCount) {
+    result = new Uint8Array(2 * byteCount);
+    result.set(existingBytes);
+  }
+  result.set(bytes, existingBytes.length);
+  return result.subarray(0, byteCount);
+}
+
 export function createFakeFileStore(conditions: ConditionStore, backend: FileBackend): FakeFileStore {
   const files = new Map(backend.initialFiles);
   const cacheFiles = new Map<string, Uint8Array>();
@@ -43,10 +54,14 @@ export function createFakeFileStore(conditions: ConditionStore, backend: FileBac
     await backend.saveFile(path, bytes);
   }
 
-  async function writeBytes(path: string, bytes: Uint8Array): Promise<void> {
+  function assertFreeSpace(byteCount: number): void {
     if (conditions.getState().isStorageFull) {
-      throw new StorageFullError(bytes.length, 0);
+      throw new StorageFullError(byteCount, 0);
     }
+  }
+
+  async function writeBytes(path: string, bytes: Uint8Array): Promise<void> {
+    assertFreeSpace(bytes.length);
     await saveFile(path, new Uint8Array(bytes));
   }
 
@@ -68,7 +83,10 @@ export function createFakeFileStore(conditions: ConditionStore, backend: FileBac
     readBytes: async (path, range) => readFile(path).slice(range?.offset, range && range.offset + range.length),
     readBase64: async (path) => fromByteArray(readFile(path)),
     writeBytes,
-    appendBytes: (path, bytes) => writeBytes(path, concatBytes(files.get(path) ?? new Uint8Array(), bytes)),
+    async appendBytes(path, bytes) {
+      assertFreeSpace(bytes.length);
+      await saveFile(path, appendToBuffer(files.get(path) ?? new Uint8Array(), bytes));
+    },
     async importFile(sourceUri, path) {
       // The browser's own pickers return blob URLs.
       const bytes = cacheFiles.get(sourceUri) ?? new Uint8Array(await (await fetch(sourceUri)).arrayBuffer());
