@@ -76,15 +76,15 @@ export function isSameDescription(kind: SubjectKind, first: DescriptionContent, 
 
 /** Adds or removes `value`. With `isExclusive`, it replaces the other values of `key`. */
 export function toggleAttribute(
-  content: DescriptionContent,
+  attributes: DescriptionAttributes,
   key: AttributeKey,
   value: string,
   isExclusive: boolean,
-): DescriptionContent {
-  const values = content.attributes[key] ?? [];
+): DescriptionAttributes {
+  const values = attributes[key] ?? [];
   const keptValues = isExclusive ? [] : values;
   const toggled = values.includes(value) ? values.filter((other) => other !== value) : [...keptValues, value];
-  return { ...content, attributes: { ...content.attributes, [key]: toggled } };
+  return { ...attributes, [key]: toggled };
 }
 
 /** Returns the weapons in the latest descriptions of all subjects, each once. */

@@ -8,6 +8,9 @@ import type { LocationFix } from '@/models/operations/location-fix';
 import type { BackgroundService, ServiceContext } from '@/services/service-context';
 import { createPersistedStore } from '@/stores/create-persisted-store';
 
+/** The watcher and the background task deliver the same fix up to this far apart. */
+const MAX_DELIVERY_DELAY_MS = 10_000;
+
 export type BackgroundReason = 'operation' | 'shift';
 
 export interface PositionState {
@@ -53,7 +56,8 @@ export function createPositionService(
 
   function publishFix(fix: LocationFix): void {
     const previousMs = store.getState().fix?.timestampMs ?? -Infinity;
-    const wasClockSetBack = previousMs > clock.getNow().getTime() && fix.timestampMs !== previousMs;
+    const wasClockSetBack =
+      previousMs > clock.getNow().getTime() && previousMs - fix.timestampMs >= MAX_DELIVERY_DELAY_MS;
     if ((fix.lat !== 0 || fix.lng !== 0) && (fix.timestampMs > previousMs || wasClockSetBack)) {
       store.setState({ fix });
       fixEmitter.emit(fix);

@@ -117,3 +117,18 @@ it('deletes the operation after a confirmation', async () => {
   expect(await screen.findByText('Einsatz gelöscht.')).toBeOnTheScreen();
   expect(await getRecord()).toBeNull();
 });
+
+it('removes only one drawing on a double tap', async () => {
+  const app = await startTestOperation();
+  for (const label of ['Nord', 'Süd']) {
+    await app.operations.addShape(app.id, { kind: 'staging', points: [scene], label });
+  }
+  renderApp(app, '/operations/active');
+  await press('Lagekarte', 'tab');
+
+  await press('Bereitstellung Süd entfernen');
+  await press('Bereitstellung Nord entfernen');
+
+  await screen.findByText(/entfernt\./);
+  expect((await app.getRecord()).shapes).toMatchObject([{ label: 'Nord' }]);
+});

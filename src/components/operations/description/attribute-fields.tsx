@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import {
   ATTRIBUTE_KEYS,
   type AttributeKey,
-  type DescriptionContent,
+  type DescriptionAttributes,
   type SubjectKind,
   toggleAttribute,
 } from '@/models/operations/description';
@@ -18,8 +18,8 @@ import { MAX_TEXT_LENGTHS } from '@/models/operations/text-limits';
 const MULTIPLE_CHOICE_KEYS: AttributeKey[] = ['weapon', 'hair', 'color'];
 
 interface AttributeProps {
-  content: DescriptionContent;
-  onChange(content: DescriptionContent): void;
+  attributes: DescriptionAttributes;
+  onChange(changes: { attributes: DescriptionAttributes }): void;
 }
 
 interface AttributeRowProps {
@@ -38,7 +38,7 @@ function AttributeRow({ title, children }: AttributeRowProps) {
 
 function OptionChips({
   name,
-  content,
+  attributes,
   onChange,
 }: AttributeProps & { name: Exclude<AttributeKey, 'clothing' | 'licencePlate'> }) {
   const { t } = useTranslation();
@@ -50,8 +50,10 @@ function OptionChips({
           <Chip
             key={option}
             label={option}
-            isSelected={content.attributes[name]?.includes(option) ?? false}
-            onPress={() => onChange(toggleAttribute(content, name, option, !MULTIPLE_CHOICE_KEYS.includes(name)))}
+            isSelected={attributes[name]?.includes(option) ?? false}
+            onPress={() =>
+              onChange({ attributes: toggleAttribute(attributes, name, option, !MULTIPLE_CHOICE_KEYS.includes(name)) })
+            }
           />
         ))}
       </ChipRow>
@@ -60,15 +62,15 @@ function OptionChips({
 }
 
 /** A garment, then its colour: two taps give "schwarze Jacke". */
-function ClothingChips({ content, onChange }: AttributeProps) {
+function ClothingChips({ attributes, onChange }: AttributeProps) {
   const { t } = useTranslation();
   const garments = t('operations.description.garments', { returnObjects: true });
   const [garment, setGarment] = useState<(typeof garments)[number] | null>(null);
-  const chosen = content.attributes.clothing ?? [];
+  const chosen = attributes.clothing ?? [];
 
   function handleToggle(clothing: string): void {
     setGarment(null);
-    onChange(toggleAttribute(content, 'clothing', clothing, false));
+    onChange({ attributes: toggleAttribute(attributes, 'clothing', clothing, false) });
   }
 
   return (
@@ -111,7 +113,7 @@ function ClothingChips({ content, onChange }: AttributeProps) {
   );
 }
 
-function LicencePlateField({ content, onChange }: AttributeProps) {
+function LicencePlateField({ attributes, onChange }: AttributeProps) {
   const { t } = useTranslation();
   return (
     <PanelTextField
@@ -120,13 +122,17 @@ function LicencePlateField({ content, onChange }: AttributeProps) {
       autoCapitalize="characters"
       autoCorrect={false}
       maxLength={MAX_TEXT_LENGTHS.attribute}
-      value={content.attributes.licencePlate?.[0] ?? ''}
-      onChangeText={(text) => onChange({ ...content, attributes: { ...content.attributes, licencePlate: [text] } })}
+      value={attributes.licencePlate?.[0] ?? ''}
+      onChangeText={(text) => onChange({ attributes: { ...attributes, licencePlate: [text] } })}
     />
   );
 }
 
-export function AttributeFields({ kind, ...props }: AttributeProps & { kind: SubjectKind }) {
+/** Memoised, so that typing free text does not render some seventy chips again. */
+export const AttributeFields = memo(function AttributeFields({
+  kind,
+  ...props
+}: AttributeProps & { kind: SubjectKind }) {
   return (
     <>
       {kind === 'vehicle' ? <LicencePlateField {...props} /> : null}
@@ -141,4 +147,4 @@ export function AttributeFields({ kind, ...props }: AttributeProps & { kind: Sub
         )}
     </>
   );
-}
+});

@@ -6,16 +6,11 @@ import { useStore } from 'zustand';
 import { PanelScrollView, PanelTextField } from '@/components/operations/active/panel-parts';
 import { Button } from '@/components/ui/button';
 import { Section } from '@/components/ui/section';
+import { useDescriptionDraft } from '@/hooks/operations/use-description-draft';
 import { useDraft } from '@/hooks/operations/use-draft';
 import { useOperationCommand } from '@/hooks/operations/use-operation-command';
 import { useServices } from '@/hooks/use-app';
-import {
-  type DescriptionContent,
-  EMPTY_DESCRIPTION,
-  FIRST_SUSPECT,
-  isSameDescription,
-  isSameSubject,
-} from '@/models/operations/description';
+import { EMPTY_DESCRIPTION, FIRST_SUSPECT, isSameDescription, isSameSubject } from '@/models/operations/description';
 import { getDescriptionDraftKey } from '@/models/operations/drafts';
 import type { OperationRecord } from '@/models/operations/operation-record';
 import { MAX_TEXT_LENGTHS } from '@/models/operations/text-limits';
@@ -35,13 +30,10 @@ export function DescriptionTab({ record: { operation, subjects } }: DescriptionT
   const [isRadioMessageOpen, setIsRadioMessageOpen] = useState(false);
   const isRecording = useStore(useServices().operations.recorder.store, (state) => state.recording !== null);
   const [subject = FIRST_SUSPECT, setSubject] = useDraft('subject');
-  const draftKey = getDescriptionDraftKey(subject);
-  const [draft, setDraft] = useDraft(draftKey);
 
   const versions = subjects.find((candidate) => isSameSubject(candidate, subject))?.versions ?? [];
   const savedContent = versions.at(-1) ?? EMPTY_DESCRIPTION;
-  const content = draft?.content ?? { text: savedContent.text, attributes: savedContent.attributes };
-  const handleChange = (changed: DescriptionContent) => setDraft({ subject, content: changed });
+  const [content, updateContent] = useDescriptionDraft(subject, savedContent);
   const saveDescription = useOperationCommand(
     (operations) => operations.saveDescription(operation.id, subject, { content }),
     () => Keyboard.dismiss(),
@@ -70,10 +62,15 @@ export function DescriptionTab({ record: { operation, subjects } }: DescriptionT
           placeholder={t(`operations.description.placeholders.${subject.kind}`)}
           maxLength={MAX_TEXT_LENGTHS.description}
           value={content.text}
-          onChangeText={(text) => handleChange({ ...content, text })}
+          onChangeText={(text) => updateContent({ text })}
         />
         {latestCard}
-        <AttributeFields key={draftKey} kind={subject.kind} content={content} onChange={handleChange} />
+        <AttributeFields
+          key={getDescriptionDraftKey(subject)}
+          kind={subject.kind}
+          attributes={content.attributes}
+          onChange={updateContent}
+        />
         {earlierCards.length > 0 ? (
           <View className="mt-2">
             <Section title={t('operations.description.history')}>{earlierCards}</Section>

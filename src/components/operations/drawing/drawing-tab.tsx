@@ -8,6 +8,7 @@ import { DeparturesRow } from '@/components/operations/locations/departures-row'
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
 import { useDraft } from '@/hooks/operations/use-draft';
+import { useDoubleTapGuard } from '@/hooks/use-double-tap-guard';
 import { DRAWING_TOOLS } from '@/models/operations/drafts';
 import type { OperationRecord } from '@/models/operations/operation-record';
 
@@ -23,6 +24,7 @@ export function DrawingTab({ record: { operation, shapes } }: DrawingTabProps) {
   const { t } = useTranslation();
   const view = useOperationView();
   const [draft, setDraft] = useDraft('shape');
+  const guardRemoval = useDoubleTapGuard();
 
   if (view.isSearchOpen) {
     return (
@@ -59,7 +61,7 @@ export function DrawingTab({ record: { operation, shapes } }: DrawingTabProps) {
       {shapes.length === 0 ? <Text variant="secondary">{t('operations.drawing.empty')}</Text> : null}
       <PanelList>
         {shapes.toReversed().map((shape) => (
-          <ShapeRow key={shape.id} shape={{ ...shape, operationId: operation.id }} />
+          <ShapeRow key={shape.id} shape={{ ...shape, operationId: operation.id }} guardRemoval={guardRemoval} />
         ))}
       </PanelList>
     </PanelScrollView>

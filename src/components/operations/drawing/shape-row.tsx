@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list';
 import { useOperationCommand } from '@/hooks/operations/use-operation-command';
 import { useShowToast } from '@/hooks/use-app';
+import type { RunUnlessDoubleTap } from '@/hooks/use-double-tap-guard';
 import { getBerlinTime } from '@/lib/berlin-time';
 import { joinDetails } from '@/lib/format';
 import type { MapShape } from '@/models/maps/map-shape';
@@ -20,9 +21,10 @@ import { TOOL_ICONS } from './tool-icons';
 
 interface ShapeRowProps {
   shape: MapShape & { operationId: string };
+  guardRemoval: RunUnlessDoubleTap;
 }
 
-export function ShapeRow({ shape }: ShapeRowProps) {
+export function ShapeRow({ shape, guardRemoval }: ShapeRowProps) {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const { showOnMap } = useOperationView();
@@ -64,7 +66,7 @@ export function ShapeRow({ shape }: ShapeRowProps) {
         icon={Trash2}
         color="muted"
         label={t('operations.drawing.remove', { name })}
-        onPress={removeShape.run}
+        onPress={() => guardRemoval(removeShape.run)}
       />
       <PromptDialog
         isOpen={isRenaming}

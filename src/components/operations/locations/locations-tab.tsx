@@ -15,6 +15,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list';
 import { useOperationCommand } from '@/hooks/operations/use-operation-command';
 import { useShowToast } from '@/hooks/use-app';
+import { type RunUnlessDoubleTap, useDoubleTapGuard } from '@/hooks/use-double-tap-guard';
 import { getBerlinTime } from '@/lib/berlin-time';
 import { formatDistance, joinDetails } from '@/lib/format';
 import type { AddressRef } from '@/models/addresses/address-ref';
@@ -27,9 +28,10 @@ import { DeparturesRow } from './departures-row';
 interface LocationRowProps {
   location: SecondaryLocation;
   scene: AddressRef;
+  guardRemoval: RunUnlessDoubleTap;
 }
 
-function LocationRow({ location, scene }: LocationRowProps) {
+function LocationRow({ location, scene, guardRemoval }: LocationRowProps) {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const { showOnMap } = useOperationView();
@@ -63,7 +65,7 @@ function LocationRow({ location, scene }: LocationRowProps) {
         icon={Trash2}
         color="muted"
         label={t('operations.locations.remove', { name: address.label })}
-        onPress={removeLocation.run}
+        onPress={() => guardRemoval(removeLocation.run)}
       />
     </View>
   );
@@ -76,6 +78,7 @@ interface LocationsTabProps {
 export function LocationsTab({ record: { operation, secondaryLocations } }: LocationsTabProps) {
   const { t } = useTranslation();
   const [isSearching, setIsSearching] = useState(false);
+  const guardRemoval = useDoubleTapGuard();
   const scene = operation.address;
   const addLocation = useOperationCommand(
     (operations, address: AddressRef) => operations.addSecondaryLocation(operation.id, address),
@@ -93,7 +96,7 @@ export function LocationsTab({ record: { operation, secondaryLocations } }: Loca
       />
       <PanelList>
         {secondaryLocations.map((location) => (
-          <LocationRow key={location.id} location={location} scene={scene} />
+          <LocationRow key={location.id} location={location} scene={scene} guardRemoval={guardRemoval} />
         ))}
         <DeparturesRow scene={scene} since={operation.offenceAt} />
         <ListRow
