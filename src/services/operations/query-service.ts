@@ -32,7 +32,9 @@ export function createQueryService({ database }: ServiceContext): QueryService {
   return {
     getActiveOperation: async () => (await findActiveOperationState(database))?.operation ?? null,
     getOperation: async (operationId) => (await findOperationState(database, operationId))?.operation ?? null,
-    getOperationRecord: (operationId) => findOperationRecord(database, operationId),
+    // One transaction gives a consistent record, and keeps the writes of fixes from delaying each of its queries.
+    getOperationRecord: (operationId) =>
+      database.runTransaction((transaction) => findOperationRecord(transaction, operationId)),
     getTrack: (operationId) => findTrackPoints(database, operationId),
     findOperationsBetween: (start, end) => findOperationsBetween(database, start, end),
     async findOperationsAtAddress(address) {
