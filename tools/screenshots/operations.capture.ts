@@ -71,9 +71,11 @@ test('drawing and locations', async ({ page }) => {
   await tapMap(page, 70, 70);
   await tapMap(page, 60, 150);
   await pressButton(page, 'Linie speichern');
+  await expect(page.getByRole('button', { name: 'Sperrlinie entfernen' })).toBeVisible();
   await captureScreen(page, 'operations/drawing');
   await pressButton(page, 'Fahndung');
   await page.getByRole('radio', { name: 'Zu Fuß' }).click();
+  await expect(findText(page, /^Schätzung/).first()).toBeVisible();
   await captureScreen(page, 'operations/search');
   await openTab(page, 'Orte');
   await pressButton(page, 'Weiteren Ort suchen');
@@ -82,6 +84,7 @@ test('drawing and locations', async ({ page }) => {
     .getByRole('button', { name: /^Hauptstraße 12/ })
     .first()
     .click();
+  await expect(page.getByRole('button', { name: 'Hauptstraße 12 entfernen' })).toBeVisible();
   await captureScreen(page, 'operations/locations');
 });
 

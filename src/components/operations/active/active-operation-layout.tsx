@@ -22,6 +22,8 @@ const PANEL_HEIGHT_FRACTION = 0.52;
 const MAX_PANEL_HEIGHT = 460;
 const PANEL_WIDTH_FRACTION = 0.5;
 const MAX_PANEL_WIDTH = 460;
+/** On a shorter screen, guidance shrinks to one line on the drawing tab. */
+const MIN_TALL_SCREEN_HEIGHT = 720;
 /** The map continues under the panel's rounded corners. */
 const PANEL_OVERLAP = 24;
 
@@ -46,6 +48,7 @@ export function ActiveOperationLayout({ record }: ActiveOperationLayoutProps) {
   const panelHeight = Math.min(frame.height * PANEL_HEIGHT_FRACTION, MAX_PANEL_HEIGHT);
   const panelWidth = Math.min(frame.width * PANEL_WIDTH_FRACTION, MAX_PANEL_WIDTH);
   const isMapCovered = view.isExpanded && !isWide;
+  const needsMapHeight = view.tab === 'drawing' && frame.height < MIN_TALL_SCREEN_HEIGHT;
   const panelFrame = isWide
     ? { top: insets.top, width: panelWidth, paddingRight: insets.right }
     : { top: isMapCovered ? headerHeight : frame.height - panelHeight, left: 0 };
@@ -61,7 +64,7 @@ export function ActiveOperationLayout({ record }: ActiveOperationLayoutProps) {
           <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
             <GuidancePanel
               operation={operation}
-              isCompact={isMapCovered}
+              isCompact={isMapCovered || needsMapHeight}
               leading={
                 <IconButton
                   icon={ChevronLeft}

@@ -11,7 +11,7 @@ import { useDraft } from '@/hooks/operations/use-draft';
 import { useOperationCommand } from '@/hooks/operations/use-operation-command';
 import { useServices } from '@/hooks/use-app';
 import { EMPTY_DESCRIPTION, FIRST_SUSPECT, isSameDescription, isSameSubject } from '@/models/operations/description';
-import { getDescriptionDraftKey } from '@/models/operations/drafts';
+import { type DescriptionDraft, getDescriptionDraftKey } from '@/models/operations/drafts';
 import type { OperationRecord } from '@/models/operations/operation-record';
 import { MAX_TEXT_LENGTHS } from '@/models/operations/text-limits';
 
@@ -35,7 +35,8 @@ export function DescriptionTab({ record: { operation, subjects } }: DescriptionT
   const savedContent = versions.at(-1) ?? EMPTY_DESCRIPTION;
   const [content, updateContent] = useDescriptionDraft(subject, savedContent);
   const saveDescription = useOperationCommand(
-    (operations) => operations.saveDescription(operation.id, subject, { content }),
+    (operations, draft: DescriptionDraft) =>
+      operations.saveDescription(operation.id, draft.subject, { content: draft.content }),
     () => Keyboard.dismiss(),
   );
   const [latestCard, ...earlierCards] = versions
@@ -83,7 +84,7 @@ export function DescriptionTab({ record: { operation, subjects } }: DescriptionT
           label={t('common.actions.save')}
           accessibilityLabel={t('operations.description.save')}
           isDisabled={isSameDescription(subject.kind, savedContent, content)}
-          onPress={saveDescription.run}
+          onPress={() => saveDescription.run({ subject, content })}
           className="flex-1 px-2"
         />
         {isRecording ? null : (

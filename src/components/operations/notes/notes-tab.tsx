@@ -25,10 +25,11 @@ export function NotesTab({ record: { operation, events } }: NotesTabProps) {
   const [draft, setDraft] = useDraft('notes');
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const template = useTemplates().data?.find(({ id }) => id === operation.templateId);
-  const saveNotes = useCommand(useServices().operations.saveNoteDraft);
+  // The draft is the command's input only so that a changed draft does not count as a repeated call.
+  const saveNotes = useCommand<typeof draft>(useServices().operations.saveNoteDraft);
 
   // An unmounted field gets no blur event.
-  const saveOnUnmount = useEffectEvent(() => saveNotes.run());
+  const saveOnUnmount = useEffectEvent(() => saveNotes.run(draft));
   useEffect(() => () => saveOnUnmount(), []);
 
   function getFieldProps(name: keyof OperationNotes) {
@@ -36,7 +37,7 @@ export function NotesTab({ record: { operation, events } }: NotesTabProps) {
       label: t(`operations.notes.${name}`),
       value: draft?.[name] ?? operation[name],
       onChangeText: (text: string) => setDraft({ ...draft, [name]: text }),
-      onBlur: () => saveNotes.run(),
+      onBlur: () => saveNotes.run(draft),
     };
   }
 
