@@ -15,6 +15,7 @@ const CALL_TIME = '2027-01-10T01:12:00+01:00';
 async function deployVehiclesInSectors(page) {
   for (const callSign of CALL_SIGNS) {
     await pressButton(page, `${callSign} hinzufügen`);
+    await expect(page.getByRole('button', { name: `${callSign} Noch kein Auftrag` })).toBeAttached();
   }
   await pressButton(page, 'Fahndung öffnen');
   await pressButton(page, 'Auf 6 Fahrzeuge aufteilen');

@@ -13,14 +13,19 @@ interface RecentCallSignChipsProps {
   onAdd(callSign: string): void;
 }
 
-/** An added call sign keeps its position until the next mount, so that a double tap cannot add its neighbour. */
+/** A tapped call sign keeps its position until the next mount, so that a double tap cannot add its neighbour. */
 export function RecentCallSignChips({ deployed, filterText = '', onAdd }: RecentCallSignChipsProps) {
   const { t } = useTranslation();
   const { preferences } = useServices().operations;
   const isDeployed = (callSign: string) => deployed.some((vehicle) => isSameCallSign(vehicle.callSign, callSign));
-  const [callSigns] = useState(() =>
-    preferences.getState().recentCallSigns.filter((callSign) => !isDeployed(callSign)),
-  );
+  const [recentCallSigns] = useState(() => preferences.getState().recentCallSigns);
+  const [tappedCallSigns, setTappedCallSigns] = useState<string[]>([]);
+  const callSigns = recentCallSigns.filter((callSign) => !isDeployed(callSign) || tappedCallSigns.includes(callSign));
+
+  function handlePress(callSign: string): void {
+    setTappedCallSigns([...tappedCallSigns, callSign]);
+    onAdd(callSign);
+  }
 
   return filterCallSigns(callSigns, filterText).map((callSign) => (
     <Chip
@@ -29,7 +34,7 @@ export function RecentCallSignChips({ deployed, filterText = '', onAdd }: Recent
       accessibilityLabel={t('operations.vehicles.addNamed', { callSign })}
       icon={isDeployed(callSign) ? Check : undefined}
       isDisabled={isDeployed(callSign)}
-      onPress={() => onAdd(callSign)}
+      onPress={() => handlePress(callSign)}
     />
   ));
 }
