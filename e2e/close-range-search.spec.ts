@@ -108,7 +108,8 @@ test('a robbery with two suspects runs from the call to the report', async ({ pa
   for (const expected of [
     'Raub',
     '01:07',
-    'rote Jacke',
+    'Rote Jacke',
+    'Eintreffzeit: 10.01.2027, 01:15:16',
     'Täter 2',
     'Abschnitt',
     'Sperrlinie',

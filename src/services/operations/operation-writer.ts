@@ -44,8 +44,11 @@ export interface OperationWriter {
   runLoggedWrite: RunLoggedWrite;
   /** The same for notes and deletions of personal data, which a closed operation allows. */
   runNoteWrite: RunLoggedWrite;
-  /** Advances the operation's clock to the present, and logs it if the device clock was set back. */
-  readLogClock(transaction: SqlExecutor, state: OperationState): Promise<LogClock>;
+  /**
+   * Advances the operation's clock, and logs it if the device clock was set back. Read `deviceTimeMs` when queueing
+   * the transaction: a busy database then delays no logged time, and the times arrive in order.
+   */
+  readLogClock(transaction: SqlExecutor, state: OperationState, deviceTimeMs: number): Promise<LogClock>;
   publishOperation(operation: Operation): void;
 }
 
@@ -64,8 +67,12 @@ export function createOperationWriter({ database, clock, random }: ServiceContex
     }
   }
 
-  async function readLogClock(transaction: SqlExecutor, state: OperationState): Promise<LogClock> {
-    const logClock = advanceLogClock(state.clock, clock.getNow().getTime());
+  async function readLogClock(
+    transaction: SqlExecutor,
+    state: OperationState,
+    deviceTimeMs: number,
+  ): Promise<LogClock> {
+    const logClock = advanceLogClock(state.clock, deviceTimeMs);
     if (state.operation.status !== 'closed' && wasClockSetBack(state.clock, logClock)) {
       await insertEvent(transaction, {
         id: random.createId(),
@@ -73,19 +80,20 @@ export function createOperationWriter({ database, clock, random }: ServiceContex
         kind: 'clockSetBack',
         occurredAt: new Date(logClock.lastLoggedMs).toISOString(),
       });
-      return advanceLogClock(logClock, clock.getNow().getTime());
+      return advanceLogClock(logClock, deviceTimeMs);
     }
     return logClock;
   }
 
   const runNoteWrite: RunLoggedWrite = async (operationId, task) => {
+    const deviceTimeMs = clock.getNow().getTime();
     let savedOperation: Operation | null = null;
     const result = await database.runTransaction(async (transaction) => {
       const state = await findOperationState(transaction, operationId);
       if (state === null) {
         throw new UserError(`No operation with id "${operationId}"`, t('operations.errors.notFound'));
       }
-      const logClock = await readLogClock(transaction, state);
+      const logClock = await readLogClock(transaction, state, deviceTimeMs);
       await commitRevision(transaction, operationId, logClock);
       return task({
         transaction,

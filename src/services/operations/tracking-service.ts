@@ -60,12 +60,12 @@ export function createTrackingService(
   let pendingFixes: LocationFix[] = [];
 
   // All state comes from the database, because Android may deliver each batch to a new JavaScript runtime.
-  async function writeFixes(transaction: SqlExecutor, fixes: LocationFix[]) {
+  async function writeFixes(transaction: SqlExecutor, fixes: LocationFix[], deviceTimeMs: number) {
     const previous = await findActiveOperationState(transaction);
     if (previous === null) {
       return null;
     }
-    const clock = await writer.readLogClock(transaction, previous);
+    const clock = await writer.readLogClock(transaction, previous, deviceTimeMs);
     const batch = applyFixes(previous.operation, previous.tracking, toLoggedFixes(fixes, clock));
     const state = { operation: batch.operation, tracking: batch.tracking, clock };
     const hasArrived = batch.operation.status !== previous.operation.status;
@@ -92,8 +92,9 @@ export function createTrackingService(
       return;
     }
     pendingFixes = [];
+    const deviceTimeMs = context.clock.getNow().getTime();
     const result = await context.database
-      .runTransaction((transaction) => writeFixes(transaction, fixes))
+      .runTransaction((transaction) => writeFixes(transaction, fixes, deviceTimeMs))
       .catch(() => 'failed' as const);
     if (result === 'failed') {
       pendingFixes = [...fixes, ...pendingFixes].slice(-MAX_PENDING_FIX_COUNT);

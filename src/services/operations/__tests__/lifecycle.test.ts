@@ -26,6 +26,17 @@ it('keeps the first arrival time after a second tap', async () => {
   expect(getTravelDurationMs(await operations.getOperation(id))).toBe(MINUTE_MS);
 });
 
+it('logs the time of the tap, not the time at which the database is free', async () => {
+  const { operations, fakes, id } = await startTestOperation();
+  fakes.clock.advanceTime(MINUTE_MS);
+
+  const arrival = operations.recordArrival(id);
+  fakes.clock.advanceTime(MINUTE_MS);
+  await arrival;
+
+  expect(getTravelDurationMs(await operations.getOperation(id))).toBe(MINUTE_MS);
+});
+
 it('copies the staging positions of the template at the address', async () => {
   const { templates, operations } = (await startTestApp()).services;
   const address = DEMO_ADDRESSES.osterstrasse12;
