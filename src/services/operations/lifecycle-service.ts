@@ -16,7 +16,7 @@ import { type OperationParts, releaseActiveOperation } from './operation-parts';
 
 export interface OperationStart {
   address: AddressRef;
-  /** The operation gets copies of this template's staging positions. Defaults to the template at `address`. */
+  /** The operation gets copies of this template's notes and staging positions. Defaults to the template at `address`. */
   templateId?: string | null;
 }
 
@@ -51,7 +51,7 @@ export function createLifecycleService(
       address: addressRefSchema.parse(address),
       templateId: template?.id ?? null,
     };
-    const operation = startOperation(draft, startedAt);
+    const operation = { ...startOperation(draft, startedAt), notes: template?.notes ?? '' };
     await database.runTransaction(async (transaction) => {
       const active = await findActiveOperationState(transaction);
       if (active !== null) {

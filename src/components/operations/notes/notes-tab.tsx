@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { Banner } from '@/components/common/banner';
 import { PanelScrollView, PanelTextField, TimedRow } from '@/components/operations/active/panel-parts';
 import { Section } from '@/components/ui/section';
 import { useDraft } from '@/hooks/operations/use-draft';
-import { useTemplates } from '@/hooks/templates/use-templates';
 import { useServices } from '@/hooks/use-app';
 import { useCommand } from '@/hooks/use-command';
 import type { OperationNotes } from '@/models/operations/operation';
@@ -24,7 +22,6 @@ export function NotesTab({ record: { operation, events } }: NotesTabProps) {
   const { t } = useTranslation();
   const [draft, setDraft] = useDraft('notes');
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const template = useTemplates().data?.find(({ id }) => id === operation.templateId);
   // The draft is the command's input only so that a changed draft does not count as a repeated call.
   const saveNotes = useCommand<typeof draft>(useServices().operations.saveNoteDraft);
 
@@ -64,7 +61,6 @@ export function NotesTab({ record: { operation, events } }: NotesTabProps) {
         placeholder={t('operations.notes.placeholder')}
         maxLength={MAX_TEXT_LENGTHS.notes}
       />
-      {template?.notes ? <Banner tone="info" message={`${template.name}: ${template.notes}`} /> : null}
       {events.length > 0 ? (
         <View className="mt-2">
           <Section title={t('operations.notes.events')}>

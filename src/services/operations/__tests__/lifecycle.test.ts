@@ -37,19 +37,22 @@ it('logs the time of the tap, not the time at which the database is free', async
   expect(getTravelDurationMs(await operations.getOperation(id))).toBe(MINUTE_MS);
 });
 
-it('copies the staging positions of the template at the address', async () => {
+it('copies the notes and staging positions of the template at the address', async () => {
   const { templates, operations } = (await startTestApp()).services;
   const address = DEMO_ADDRESSES.osterstrasse12;
   await templates.saveTemplate({
     name: 'Kaufhaus',
     address,
-    notes: '',
+    notes: 'Drei Ausgänge',
     stagingPositions: [{ label: 'Hof', ...DEMO_START_POSITION }],
   });
 
   const { id } = await operations.startOperation({ address });
 
-  expect((await operations.getOperationRecord(id)).shapes).toMatchObject([{ kind: 'staging', label: 'Hof' }]);
+  expect(await operations.getOperationRecord(id)).toMatchObject({
+    operation: { notes: 'Drei Ausgänge' },
+    shapes: [{ kind: 'staging', label: 'Hof' }],
+  });
 });
 
 it('refuses a time of offence in the future', async () => {
