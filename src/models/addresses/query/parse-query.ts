@@ -119,10 +119,9 @@ function createPhrase(text: string, span: TokenSpan, isCompoundStem: boolean): P
   return { ...span, text, isCompoundStem, maxEditCount, soundKey: maxEditCount > 0 ? getSoundKey(text) : '' };
 }
 
-/** Returns whether a sign or a connector word between two names stands before the token at `index`. */
+/** Returns whether a sign or a connector word after a name stands before the token at `index`. */
 function isPhraseBoundary(tokens: Token[], index: number): boolean {
-  const isConnector = (position: number) =>
-    position > 0 && position < tokens.length - 1 && CONNECTOR_WORDS.has(tokens[position].text);
+  const isConnector = (position: number) => position > 0 && CONNECTOR_WORDS.has(tokens[position].text);
   return PHRASE_BOUNDARY.test(tokens[index].separator) || isConnector(index) || isConnector(index - 1);
 }
 
