@@ -1,8 +1,7 @@
 import { type AddressRef, createAddressRef } from '@/models/addresses/address-ref';
-import { transcribeText } from '@/models/addresses/matching/indexed-name';
-import { matchHouseNumber } from '@/models/addresses/matching/match-house-number';
 import { COSTS, getDistanceCost } from '@/models/addresses/matching/costs';
 import { describeMatch, isPlausible } from '@/models/addresses/matching/describe-match';
+import { transcribeText } from '@/models/addresses/matching/indexed-name';
 import {
   interpretAsFeature,
   interpretAsIntersection,
@@ -10,8 +9,8 @@ import {
   interpretQuery,
   type QueryContext,
 } from '@/models/addresses/matching/interpret-query';
+import { matchHouseNumber } from '@/models/addresses/matching/match-house-number';
 import type { SearchQuery } from '@/models/addresses/query/parse-query';
-
 import type { FeatureAddress, FeatureLocation, Intersection, SearchFeature } from '@/models/addresses/search-feature';
 import type { RankedResult } from '@/models/addresses/search-result';
 import { type Coordinates, getDistanceMeters } from '@/models/maps/coordinates';
