@@ -27,6 +27,7 @@ const ES_MODULE_PACKAGES = [
   'robust-predicates',
   '@turf',
   '@mapbox',
+  '@rnmapbox',
 ];
 
 const shared = {
