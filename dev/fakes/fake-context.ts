@@ -42,7 +42,7 @@ export interface FakeHost {
   restartApp(): Promise<void>;
 }
 
-export const SYSTEM_SETTINGS_URL = 'app-settings:';
+const SYSTEM_SETTINGS_URL = 'app-settings:';
 
 function createFakeLifecycle(host: FakeHost): FakeContext['appLifecycle'] {
   const changes = createEmitter<boolean>();

@@ -5,7 +5,7 @@ import { type NodeConnection, openNodeConnection } from '../../tools/lib/node-da
 import type { FakeHost } from '../fakes/fake-context';
 import { nodeCryptography } from './node-cryptography';
 
-export function createMemoryStorage(): SettingsStorage {
+function createMemoryStorage(): SettingsStorage {
   const items = new Map<string, string>();
   return {
     getItem: (key) => items.get(key) ?? null,

@@ -1,7 +1,7 @@
 import NativePicker from '@react-native-community/datetimepicker';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { Platform } from 'react-native';
 
 import type { DateTimePicker, DateTimePickerProps } from '@/api/date-time-picker';
@@ -11,6 +11,19 @@ const IS_IOS = Platform.OS === 'ios';
 // The native picker works in the device's time zone. Only its wall-clock fields are read, so the zone cancels out.
 function Picker({ mode, label, value, onChange, onCancel }: DateTimePickerProps) {
   const date = useMemo(() => parseISO(mode === 'date' ? `${value}T12:00` : `2000-01-15T${value}`), [mode, value]);
+
+  // On Android, a handler with a new identity resets the open dialog to `value`.
+  const handlers = useRef({ onChange, onCancel });
+  useEffect(() => {
+    handlers.current = { onChange, onCancel };
+  });
+  const handleValueChange = useCallback(
+    (_event: unknown, pickedDate: Date) =>
+      handlers.current.onChange(lightFormat(pickedDate, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm')),
+    [mode],
+  );
+  const handleDismiss = useCallback(() => handlers.current.onCancel(), []);
+
   return (
     <NativePicker
       mode={mode}
@@ -19,10 +32,8 @@ function Picker({ mode, label, value, onChange, onCancel }: DateTimePickerProps)
       locale="de-DE"
       is24Hour
       accessibilityLabel={label}
-      onValueChange={(_event, pickedDate) =>
-        onChange(lightFormat(pickedDate, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm'))
-      }
-      onDismiss={onCancel}
+      onValueChange={handleValueChange}
+      onDismiss={handleDismiss}
     />
   );
 }

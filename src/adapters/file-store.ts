@@ -1,11 +1,15 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 import { type ByteRange, type FileStore, type StoredFile, TEMPORARY_DIRECTORY } from '@/api/files';
 import { StorageFullError } from '@/lib/errors';
 
 /** Left free so that the database can still grow. */
 const RESERVED_BYTE_COUNT = 20_000_000;
+
+/** Where Expo's modules leave users' files. The rest of the cache holds assets and files of the system. */
+const MODULE_CACHE_NAMES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print'];
 
 // expo-file-system has no error code for a full disk, so space is checked first and the size afterwards.
 function assertFreeSpace(byteCount: number): void {
@@ -32,7 +36,9 @@ function readRange(file: File, { offset, length }: ByteRange): Uint8Array {
 
 function listDirectory(directory: Directory, path: string): StoredFile[] {
   return directory.list().flatMap((entry) => {
-    const entryPath = path ? `${path}/${entry.name}` : entry.name;
+    // iOS lists names in NFD, and rows hold them in NFC.
+    const name = entry.name.normalize('NFC');
+    const entryPath = path ? `${path}/${name}` : name;
     return entry instanceof Directory ? listDirectory(entry, entryPath) : [{ path: entryPath, byteCount: entry.size }];
   });
 }
@@ -88,7 +94,9 @@ export function createFileStore(): FileStore {
       }
     },
     async clearCache() {
-      Paths.cache.list().forEach((entry) => entry.delete());
+      const directories = MODULE_CACHE_NAMES.map((name) => new Directory(Paths.cache, name));
+      directories.filter((directory) => directory.exists).forEach((directory) => directory.delete());
+      await Image.clearDiskCache();
     },
   };
 }

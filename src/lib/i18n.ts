@@ -1,7 +1,7 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
 
-import { createInstance, type ParseKeys } from 'i18next';
+import { createInstance } from 'i18next';
 
 import { de } from '@/translations/de';
 
@@ -10,8 +10,6 @@ declare module 'i18next' {
     resources: { translation: typeof de };
   }
 }
-
-export type TranslationKey = ParseKeys;
 
 export const i18n = createInstance();
 

@@ -1,4 +1,4 @@
-export class TimeoutError extends Error {}
+class TimeoutError extends Error {}
 
 /** Settles like `promise`, or rejects with a TimeoutError after `timeoutMs`. */
 export function applyTimeout<Result>(promise: Promise<Result>, timeoutMs: number): Promise<Result> {

@@ -14,9 +14,3 @@ export async function shareBytes(context: SharingContext, bytes: Uint8Array, inf
   await context.fileStore.writeBytes(sharedPath, bytes);
   await context.sharing.shareFile(sharedPath, info.mimeType);
 }
-
-export async function shareStoredFile(context: SharingContext, path: string, info: SharedFileInfo): Promise<void> {
-  const sharedPath = `${TEMPORARY_DIRECTORY}/${info.fileName}`;
-  await context.fileStore.copyFile(path, sharedPath);
-  await context.sharing.shareFile(sharedPath, info.mimeType);
-}

@@ -77,7 +77,7 @@ export const MAIN_STREETS: StreetPlan[] = [
   planStreet('Hauptmannsweg', 'residential', alongRow(2, 12, 17)),
 ];
 
-export function getBlock(westColumn: number, southRow: number, eastColumn: number, northRow: number): Rectangle {
+function getBlock(westColumn: number, southRow: number, eastColumn: number, northRow: number): Rectangle {
   return { west: COLUMNS[westColumn], south: ROWS[southRow], east: COLUMNS[eastColumn], north: ROWS[northRow] };
 }
 

@@ -1,4 +1,5 @@
 import { Overlay } from '@gluestack-ui/core/overlay/creator';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -16,6 +17,7 @@ export function FullScreenOverlay({ title, onClose, children }: FullScreenOverla
   return (
     <Overlay isOpen onRequestClose={onClose}>
       <View role="dialog" aria-modal aria-label={title} className="absolute top-0 right-0 bottom-0 left-0">
+        <StatusBar style="auto" />
         <ScreenFrame>
           <ScreenHeader title={title} onBack={onClose} />
           {children}

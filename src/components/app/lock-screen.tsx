@@ -1,13 +1,14 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { BackHandler, Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { EmptyState } from '@/components/common/empty-state';
 import { GuidancePanel } from '@/components/navigation/guidance-panel';
 import { useServices } from '@/hooks/use-app';
+import { useBackButton } from '@/hooks/use-back-button';
 
 /** During an approach, the next turn stays visible and the driver gets no prompt. */
 export function LockScreen() {
@@ -17,6 +18,9 @@ export function LockScreen() {
   const { unlockApp } = settings.appLock;
   const operation = useStore(operations.activeStore, (state) => state.operation);
   const isEnRoute = operation?.status === 'enRoute';
+
+  // The back button must not reach the screens and dialogs under the lock.
+  useBackButton(BackHandler.exitApp);
 
   useEffect(() => {
     Keyboard.dismiss();

@@ -53,6 +53,7 @@ export function RootNavigator() {
       </View>
       {isCovered ? (
         <View className="absolute top-0 right-0 bottom-0 left-0 bg-screen">
+          <StatusBar style="auto" />
           {lockStatus === 'locked' ? <LockScreen /> : null}
         </View>
       ) : null}

@@ -1,8 +1,9 @@
 import { Overlay } from '@gluestack-ui/core/overlay/creator';
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/icon-button';
@@ -23,6 +24,12 @@ export function Sheet({ isOpen, title, onClose, children }: DialogProps) {
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
   const { height } = useSafeAreaFrame();
+
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+    }
+  }, [isOpen]);
 
   return isOpen ? (
     <Overlay isOpen onRequestClose={onClose}>

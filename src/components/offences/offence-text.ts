@@ -13,7 +13,7 @@ export function formatFine(cents: number): string {
 }
 
 /** Returns "150 € · 2 Punkte · 1 Monat Fahrverbot". */
-export function formatSanctions({ fineCents, points, drivingBanMonths }: Offence): string {
+function formatSanctions({ fineCents, points, drivingBanMonths }: Offence): string {
   return joinDetails(
     formatFine(fineCents),
     points > 0 && t('offences.row.points', { count: points }),

@@ -20,7 +20,7 @@ export interface SearchAreaOverlay {
 
 const SECTOR_VARIANTS = { open: 'sectorOpen', assigned: 'sectorAssigned', searched: 'sectorSearched' } as const;
 
-function toSectorArea({ sector, status, vehicle }: SectorState): MapArea {
+export function toSectorArea({ sector, status, vehicle }: SectorState): MapArea {
   // The last word of "Peter 23/2" tells the vehicles apart and fits into a sector.
   const detail =
     status === 'assigned'
@@ -37,7 +37,7 @@ function toRadiusArea({ basis, polygons }: SearchArea, hasLabel: boolean): MapAr
   return { id: 'radius', variant: 'radius', polygons, label, labelPosition: northernmost };
 }
 
-function toPin({ lat, lng, seenAt }: Sighting): MapPin {
+export function toSightingPin({ lat, lng, seenAt }: Sighting): MapPin {
   return {
     lat,
     lng,
@@ -59,6 +59,10 @@ export function useSearchAreaOverlay(operation: Operation): SearchAreaOverlay {
     const radiusAreas = area?.polygons.length ? [toRadiusArea(area, sectorStates.length === 0)] : [];
     const areas = [...radiusAreas, ...sectorStates.map(toSectorArea)];
     const points = areas.flatMap(({ polygons }) => polygons.flat(2));
-    return { areas, pins: sightings?.map(toPin) ?? [], bounds: points.length > 0 ? getEnclosingBounds(points) : null };
+    return {
+      areas,
+      pins: sightings?.map(toSightingPin) ?? [],
+      bounds: points.length > 0 ? getEnclosingBounds(points) : null,
+    };
   }, [area, sectorStates, sightings]);
 }

@@ -24,7 +24,7 @@ export const backupRecordSchema = z.discriminatedUnion('type', [
   }),
   z.object({
     type: z.literal('file'),
-    path: z.string().regex(/^[\w-]+(\/[\w-]+)*(\.\w+)?$/),
+    path: z.string().regex(/^[\p{L}\p{N}_-]+(\/[\p{L}\p{N}_-]+)*(\.\w+)?$/u),
     byteCount: z.int().nonnegative(),
   }),
   z.object({ type: z.literal('end') }),

@@ -73,7 +73,7 @@ export function formatApproval(statement: Statement): string {
   return t(`documents.statement.${group}.${statement.content.approval}`);
 }
 
-export function buildAddendumBlocks({ addenda }: Statement): TextBlock[] {
+function buildAddendumBlocks({ addenda }: Statement): TextBlock[] {
   return addenda.flatMap(({ createdAt, text }): TextBlock[] => [
     { kind: 'heading', text: t('documents.statement.addendum.heading', { time: formatDateTime(createdAt) }) },
     { kind: 'note', text: t('documents.statement.addendum.note') },

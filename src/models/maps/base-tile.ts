@@ -5,7 +5,7 @@ import type { Bounds } from '@/models/maps/coordinates';
 import { type LngLat, readPath, writePath } from '@/models/maps/geometry-encoding';
 
 export const AREA_CLASSES = ['site', 'grass', 'forest', 'water', 'building'] as const;
-export const LINE_CLASSES = [
+const LINE_CLASSES = [
   'motorway',
   'ramp',
   'primary',

@@ -67,7 +67,7 @@ export function getViewport({ center, zoom }: CameraPosition, size: Size): Viewp
   };
 }
 
-export function getMetersPerPoint(lat: number, zoom: number): number {
+function getMetersPerPoint(lat: number, zoom: number): number {
   return (40_075_017 * Math.cos((lat * Math.PI) / 180)) / (WORLD_SIZE * 2 ** zoom);
 }
 

@@ -4,7 +4,7 @@ import type { Bounds, Coordinates } from '@/models/maps/coordinates';
  * A grid of level n divides the globe into 2^n rows and 2^n columns and numbers its cells row by row.
  * In Germany the cells are nearly square: about 350 m at level 16, and twice that for each level below.
  */
-export const DEFAULT_GRID_LEVEL = 16;
+const DEFAULT_GRID_LEVEL = 16;
 
 /** Consecutive cells of one row; both ends are inclusive. */
 export interface CellRange {
@@ -24,7 +24,7 @@ export function getGridCell({ lat, lng }: Coordinates, level = DEFAULT_GRID_LEVE
 }
 
 /** Returns one range per row that `bounds` touches. */
-export function getCellRanges(bounds: Bounds, level = DEFAULT_GRID_LEVEL): CellRange[] {
+function getCellRanges(bounds: Bounds, level = DEFAULT_GRID_LEVEL): CellRange[] {
   const firstColumn = getColumn(bounds.west, level);
   const lastColumn = getColumn(bounds.east, level);
   const ranges: CellRange[] = [];

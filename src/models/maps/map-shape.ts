@@ -1,6 +1,6 @@
 import type { Coordinates } from '@/models/maps/coordinates';
 
-export const MAP_SHAPE_KINDS = ['cordon', 'cordonLine', 'searchArea', 'staging', 'marker'] as const;
+const MAP_SHAPE_KINDS = ['cordon', 'cordonLine', 'searchArea', 'staging', 'marker'] as const;
 export type MapShapeKind = (typeof MAP_SHAPE_KINDS)[number];
 
 export type ShapeGeometry = 'area' | 'line' | 'point';

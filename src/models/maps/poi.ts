@@ -23,7 +23,7 @@ export const POI_SEARCH_RADIUS_METERS: Record<PoiKind, number> = {
   hospital: 15_000,
 };
 
-export const MAX_NEARBY_POI_COUNT = 10;
+const MAX_NEARBY_POI_COUNT = 10;
 const DUPLICATE_RADIUS_METERS = 300;
 
 /** Returns the nearest POIs within the radius of their kind. Of namesakes close together, the nearest stands for all. */

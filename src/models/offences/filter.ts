@@ -27,7 +27,7 @@ export const EMPTY_FILTER: OffenceFilter = {
   requiresDrivingBan: false,
 };
 
-export function isFullFineRange({ minCents, maxCents }: FineRange): boolean {
+function isFullFineRange({ minCents, maxCents }: FineRange): boolean {
   return minCents <= FULL_FINE_RANGE.minCents && maxCents >= FULL_FINE_RANGE.maxCents;
 }
 

@@ -81,7 +81,7 @@ export interface Offence {
 }
 
 /** The highest amount that can be settled as a Verwarnungsgeld (§ 56 Abs. 1 OWiG). */
-export const MAX_WARNING_FINE_CENTS = 5500;
+const MAX_WARNING_FINE_CENTS = 5500;
 
 /** A few halved fines for cyclists are this low but carry a point, which takes a Bußgeldbescheid. */
 export function isWarningFine(offence: Offence): boolean {

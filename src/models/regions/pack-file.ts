@@ -4,10 +4,10 @@ import { PACK_APPLICATION_ID, PACK_FORMAT_VERSION } from '@/models/regions/pack-
 
 export const HEADER_BYTES = 100;
 export const CHECKSUM_BYTES = 32;
-export const MAX_PACK_BYTES = 2_000_000_000;
+const MAX_PACK_BYTES = 2_000_000_000;
 
 /** The checksum is the SHA-256 of the SHA-256 values of chunks of this size, so a phone never holds the whole file. */
-export const CHECKSUM_CHUNK_BYTES = 4 * 1024 * 1024;
+const CHECKSUM_CHUNK_BYTES = 4 * 1024 * 1024;
 
 export type HeaderProblem = 'notAPack' | 'formatTooOld' | 'formatTooNew' | 'truncated' | 'corrupt' | 'tooLarge';
 

@@ -14,4 +14,3 @@ const packIndexEntrySchema = packInfoSchema.extend({
 export const packIndexSchema = z.object({ packs: z.array(packIndexEntrySchema) });
 
 export type PackIndexEntry = z.infer<typeof packIndexEntrySchema>;
-export type PackIndex = z.infer<typeof packIndexSchema>;

@@ -14,7 +14,7 @@ import { MAX_SHORT_NAME_LENGTH } from './shift-type';
 export const MAX_NAME_LENGTH = 40;
 export const MAX_PARTNER_LENGTH = 120;
 export const MAX_NOTES_LENGTH = 10_000;
-export const MAX_ABSENCE_DAYS = 366;
+const MAX_ABSENCE_DAYS = 366;
 export const MAX_RULE_COUNT = 20;
 
 const nameSchema = z

@@ -7,7 +7,7 @@ import { createShiftPlan, type ShiftType } from './shift-type';
 /** Returns the fields to change. It receives the shift as stored at the time of the write. */
 export type ShiftEdit = (shift: Shift) => Partial<ShiftRecord>;
 
-export const MAX_MANUAL_OVERTIME_MINUTES = 24 * 60;
+const MAX_MANUAL_OVERTIME_MINUTES = 24 * 60;
 
 function assertNoAbsence({ id, absence }: Shift): void {
   if (absence) {

@@ -1,3 +1,4 @@
+import { TEMPORARY_DIRECTORY } from '@/api/files';
 import { deleteAddenda } from '@/repositories/operations/addenda';
 import { deleteVersions } from '@/repositories/operations/descriptions';
 import { deleteDrafts } from '@/repositories/operations/drafts';
@@ -23,8 +24,10 @@ export function createDeletionService(
   const { writer, recorder, drafts } = parts;
   const isActive = (operationId: string) => writer.activeStore.getState().operation?.id === operationId;
 
-  // Deleted content stays in the write-ahead log until it is truncated.
-  async function truncateWriteAheadLog(): Promise<void> {
+  // Deleted content stays in shared copies, in the system's cache and in the write-ahead log.
+  async function deleteRemainingCopies(): Promise<void> {
+    await fileStore.deletePath(TEMPORARY_DIRECTORY);
+    await fileStore.clearCache();
     await database.runQuery('PRAGMA wal_checkpoint(TRUNCATE)');
   }
 
@@ -43,7 +46,7 @@ export function createDeletionService(
         await recorder.discardRecording();
       }
       await fileStore.deletePath(getOperationDirectory(operationId));
-      await truncateWriteAheadLog();
+      await deleteRemainingCopies();
     },
 
     async deletePersonalData(operationId) {
@@ -58,7 +61,7 @@ export function createDeletionService(
         await recorder.discardRecording();
       }
       await fileStore.deletePath(getAudioDirectory(operationId));
-      await truncateWriteAheadLog();
+      await deleteRemainingCopies();
     },
   };
 }

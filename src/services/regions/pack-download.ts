@@ -1,3 +1,4 @@
+import type { AppLifecycle } from '@/api/device';
 import type { FileStore } from '@/api/files';
 import type { DownloadOptions, PackHost } from '@/api/regions/dependencies';
 import type { PackIndexEntry } from '@/models/regions/pack-index';
@@ -8,7 +9,7 @@ export const STALL_TIMEOUT_MS = 30_000;
 
 /** Downloads the file of `entry` to `path`. Rejects with a PackError, also when `options.signal` aborts. */
 export async function downloadPackFile(
-  { packHost, fileStore }: { packHost: PackHost; fileStore: FileStore },
+  { packHost, fileStore, appLifecycle }: { packHost: PackHost; fileStore: FileStore; appLifecycle: AppLifecycle },
   entry: PackIndexEntry,
   path: string,
   options: DownloadOptions,
@@ -19,13 +20,18 @@ export async function downloadPackFile(
   }
   const controller = new AbortController();
   const abortDownload = () => controller.abort();
-  let stallTimer = setTimeout(abortDownload, STALL_TIMEOUT_MS);
+  let stallTimer: ReturnType<typeof setTimeout> | undefined;
   let receivedBytes = 0;
+
+  // iOS suspends JavaScript in the background while the download continues.
+  function restartStallTimer(): void {
+    clearTimeout(stallTimer);
+    stallTimer = appLifecycle.isInForeground() ? setTimeout(abortDownload, STALL_TIMEOUT_MS) : undefined;
+  }
 
   function handleProgress(receivedByteCount: number): void {
     receivedBytes = receivedByteCount;
-    clearTimeout(stallTimer);
-    stallTimer = setTimeout(abortDownload, STALL_TIMEOUT_MS);
+    restartStallTimer();
     if (receivedBytes > sizeBytes) {
       abortDownload();
     } else {
@@ -33,6 +39,8 @@ export async function downloadPackFile(
     }
   }
 
+  const unsubscribe = appLifecycle.subscribe(restartStallTimer);
+  restartStallTimer();
   options.signal.addEventListener('abort', abortDownload);
   try {
     if (options.signal.aborted) {
@@ -47,6 +55,7 @@ export async function downloadPackFile(
     const isStorageFull = (await fileStore.getFreeByteCount()) <= sizeBytes - receivedBytes;
     throw new PackError(isStorageFull ? 'storageFull' : 'downloadFailed', fileName, { cause });
   } finally {
+    unsubscribe();
     clearTimeout(stallTimer);
   }
 }

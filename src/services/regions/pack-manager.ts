@@ -99,7 +99,7 @@ export function createPackManager(context: ServiceContext, registry: PackRegistr
         const path = createTemporaryPath();
         const onProgress = (byteCount: number) => reportProgress('downloading', byteCount / entry.sizeBytes);
         onProgress(0);
-        const download = () => downloadPackFile({ packHost, fileStore }, entry, path, { signal, onProgress });
+        const download = () => downloadPackFile({ ...context, packHost }, entry, path, { signal, onProgress });
         return installFile(path, download, reportProgress);
       }),
     importPack: () =>

@@ -7,7 +7,7 @@ import type { BackgroundService, ServiceContext } from '@/services/service-conte
 import { createPersistedStore } from '@/stores/create-persisted-store';
 
 /** Long enough for the camera, a picker or the share sheet, which put the app in the background on Android. */
-export const LOCK_DELAY_MS = MINUTE_MS;
+const LOCK_DELAY_MS = MINUTE_MS;
 
 interface LockState {
   /** Whether the device has a passcode; null until it has answered. */

@@ -1,9 +1,12 @@
 import { subMonths } from 'date-fns/subMonths';
 import type { StoreApi } from 'zustand/vanilla';
 
-import { TEMPORARY_DIRECTORY } from '@/api/files';
 import { DAY_MS } from '@/lib/berlin-time';
-import { deleteDocuments, findOperationIdsWithPersonalData } from '@/repositories/settings/personal-data';
+import {
+  clearAddressDetails,
+  deleteDocuments,
+  findOperationIdsWithPersonalData,
+} from '@/repositories/settings/personal-data';
 import type { OperationServices } from '@/services/operations';
 import { getOperationDirectory } from '@/services/operations/operation-files';
 import type { ServiceContext } from '@/services/service-context';
@@ -19,7 +22,7 @@ interface RetentionPreferences {
 
 export interface PersonalDataService {
   preferences: StoreApi<RetentionPreferences>;
-  /** Deletes statements, descriptions, notes, photos, audio and PDFs, and keeps the times. */
+  /** Deletes statements, descriptions, notes, address details, photos, audio and PDFs, and keeps the times. */
   deletePersonalData(operationIds: readonly string[]): Promise<void>;
   /** Returns the operations to ask about now: past the retention period, and not while one is active. */
   findExpiredOperationIds(): Promise<string[]>;
@@ -39,12 +42,13 @@ export function createPersonalDataService(
     preferences,
     async deletePersonalData(operationIds) {
       for (const operationId of operationIds) {
-        await database.runTransaction((transaction) => deleteDocuments(transaction, operationId));
+        await database.runTransaction(async (transaction) => {
+          await deleteDocuments(transaction, operationId);
+          await clearAddressDetails(transaction, operationId);
+        });
         await operations.deletePersonalData(operationId);
         await fileStore.deletePath(getOperationDirectory(operationId));
       }
-      // Copies of PDFs that were shared since the launch.
-      await fileStore.deletePath(TEMPORARY_DIRECTORY);
     },
     async findExpiredOperationIds() {
       const { retentionMonths, postponedUntilMs } = preferences.getState();

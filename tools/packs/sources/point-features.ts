@@ -18,7 +18,7 @@ const geometrySchema = z.discriminatedUnion('type', [
 ]);
 
 /** A GeoJSON collection of points, with the members that WFS and OGC API Features add. */
-export const pointCollectionSchema = z.object({
+const pointCollectionSchema = z.object({
   timeStamp: z.string().optional(),
   numberMatched: z.union([z.number(), z.literal('unknown')]).optional(),
   features: z.array(z.object({ geometry: geometrySchema.nullable(), properties: z.record(z.string(), z.unknown()) })),

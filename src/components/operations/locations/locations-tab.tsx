@@ -98,7 +98,8 @@ export function LocationsTab({ record: { operation, secondaryLocations } }: Loca
         {secondaryLocations.map((location) => (
           <LocationRow key={location.id} location={location} scene={scene} guardRemoval={guardRemoval} />
         ))}
-        <DeparturesRow scene={scene} since={operation.offenceAt} />
+        <DeparturesRow scene={scene} since={null} />
+        {operation.offenceAt === null ? null : <DeparturesRow scene={scene} since={operation.offenceAt} />}
         <ListRow
           icon={ScanEye}
           title={t('operations.locations.details')}

@@ -42,7 +42,10 @@ it('covers the screens at launch on a device with a passcode', async () => {
 it('opens after authentication', async () => {
   const app = await startAppWithPasscode();
   renderApp(app, '/more');
+  const unlockButton = await screen.findByRole('button', { name: 'Entsperren' });
   app.fakes.conditions.setState({ deviceAuthentication: 'succeeds' });
+
+  fireEvent.press(unlockButton);
 
   expect(await screen.findByText('Dienstliche Angaben')).toBeOnTheScreen();
 });

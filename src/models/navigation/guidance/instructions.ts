@@ -5,7 +5,7 @@ import { isArrival, type Manoeuvre } from '../routing/route';
 import { type Announcement, roundGuidanceDistance } from './announcements';
 
 /** Returns "Rechts abbiegen" or "Im Kreisverkehr die zweite Ausfahrt nehmen". */
-export function describeAction({ type, exitNumber }: Manoeuvre): string {
+function describeAction({ type, exitNumber }: Manoeuvre): string {
   const ordinals = t('navigation.voice.ordinals', { returnObjects: true });
   const exit = exitNumber === null ? '' : (ordinals.at(exitNumber - 1) ?? `${exitNumber}.`);
   return t(`navigation.manoeuvres.${type}`, { exit });

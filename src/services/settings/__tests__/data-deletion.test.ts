@@ -28,6 +28,27 @@ describe('personal data', () => {
     expect(await app.fakes.fileStore.listFiles('')).toEqual([]);
   });
 
+  it('clears the detail of the address', async () => {
+    const { operations } = app.services;
+    const { id } = await operations.startOperation({
+      address: { ...DEMO_ADDRESSES.osterstrasse12, detail: 'bei Müller' },
+    });
+    await operations.addSecondaryLocation(id, { ...DEMO_ADDRESSES.osterstrasse40, detail: 'bei Müller' });
+    await operations.endOperation(id);
+
+    await personalData.deletePersonalData([id]);
+
+    expect(JSON.stringify(await readAllRows(app))).not.toContain('Müller');
+  });
+
+  it("empties the system's cache", async () => {
+    app.fakes.fileStore.createCacheFile(Uint8Array.of(1));
+
+    await personalData.deletePersonalData([operationId]);
+
+    expect(app.fakes.fileStore.listCacheUris()).toEqual([]);
+  });
+
   it('keeps the times', async () => {
     const [{ started_at, arrived_at, ended_at }] = (await readAllRows(app)).operations;
 
