@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { Image } from 'expo-image';
 
 import { type ByteRange, type FileStore, type StoredFile, TEMPORARY_DIRECTORY } from '@/api/files';
 import { StorageFullError } from '@/lib/errors';
@@ -96,7 +95,6 @@ export function createFileStore(): FileStore {
     async clearCache() {
       const directories = MODULE_CACHE_NAMES.map((name) => new Directory(Paths.cache, name));
       directories.filter((directory) => directory.exists).forEach((directory) => directory.delete());
-      await Image.clearDiskCache();
     },
   };
 }

@@ -4,10 +4,11 @@ import { DEMO_ADDRESSES, DEMO_LANDMARKS } from '../../dev/demo-region/locations'
 import { expect, fillField, findText, openApp, pressButton, setConditions, test } from '../../e2e/support/app';
 import { driveRoute, getGuidancePanel, getRoute } from '../../e2e/support/navigation';
 import { startOperation } from '../../e2e/support/operations';
-import { installPackFile, removeAllPacks } from '../../e2e/support/packs';
+import { removeAllPacks } from '../../e2e/support/packs';
 import { type AddressRef, createAddressRef } from '../../src/models/addresses/address-ref';
 import type { ManoeuvreType } from '../../src/models/navigation/routing/route';
 import { captureScreen } from './capture';
+import { installReferencePack } from './reference-pack';
 
 const NIGHT_TIME = '2027-01-10T00:12:00Z';
 
@@ -133,10 +134,8 @@ test('search area without a pack', async ({ page }) => {
 });
 
 test('search area at the Neckar', async ({ page }) => {
-  const packPath = process.env.HEIDELBERG_PACK;
-  test.skip(packPath === undefined, 'HEIDELBERG_PACK does not name a pack of Heidelberg');
   await openApp(page, '/', { frozenTime: NIGHT_TIME });
-  await installPackFile(page, packPath!);
+  await installReferencePack(page, 'Heidelberg', 'heidelberg-2020.osm.pbf');
   await openSearch(page, createAddressRef({ kind: 'point', label: 'Marstallstraße', lat: 49.4125, lng: 8.7035 }), 7);
   await chooseMode(page, 'Zu Fuß');
   await captureScreen(page, 'search-area/heidelberg-radius');
