@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { DEMO_LANDMARKS, DEMO_START_POSITION } from '../dev/demo-region/locations';
+import { DEMO_ADDRESSES, DEMO_LANDMARKS, DEMO_START_POSITION } from '../dev/demo-region/locations';
 import { createAddressRef } from '../src/models/addresses/address-ref';
 import { expect, openApp, pressButton, restartApp, test } from './support/app';
 import { driveRoute, getGuidancePanel } from './support/navigation';
@@ -74,10 +74,10 @@ test('opens the system maps without a pack and a connection', async ({ page }) =
   await openApp(page, '/', { conditions: { network: 'offline' } });
   await removeAllPacks(page);
 
-  await startOperation(page, SCENE);
+  await startOperation(page, DEMO_ADDRESSES.hauptstrasse12);
 
   await expect(getGuidancePanel(page)).toContainText('Keine Offline-Region für diese Strecke');
-  expect(await getOpenedUrls(page)).toEqual(['https://maps.apple.com/?daddr=53.611800,10.051200&dirflg=d']);
+  expect(await getOpenedUrls(page)).toEqual(['https://maps.apple.com/?daddr=53.613230,10.038599&dirflg=d']);
   await pressButton(page, 'In Karten-App öffnen');
   expect(await getOpenedUrls(page)).toHaveLength(2);
 });
