@@ -9,7 +9,8 @@ const chromiumPath = process.env.CHROMIUM_PATH ?? execSync(FIND_CHROMIUM, { enco
 
 export default defineConfig({
   testDir: 'e2e',
-  timeout: 180_000,
+  globalSetup: require.resolve('./e2e/support/build-bundle'),
+  timeout: 300_000,
   expect: { timeout: 20_000 },
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),

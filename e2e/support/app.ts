@@ -27,7 +27,7 @@ async function waitForPreview(page: Page) {
   await page.waitForFunction(
     () => (window.preview?.services.startup.store.getState().status ?? 'opening') !== 'opening',
     undefined,
-    { timeout: 170_000 },
+    { timeout: 90_000 },
   );
 }
 
