@@ -1,6 +1,6 @@
+import { DEMO_ADDRESSES, DEMO_START_POSITION } from '../dev/demo-region/locations';
 import { expect, fillField, findText, openApp, openTab, pressButton, test } from './support/app';
 import { addVehicle, driveAlong, endOperation, saveDescription } from './support/operations';
-import { DEMO_ADDRESSES, DEMO_START_POSITION } from '../dev/demo-region/locations';
 
 test('a full operation makes no request beyond the dev server', async ({ page, context, baseURL }) => {
   const urls: string[] = [];

@@ -74,7 +74,7 @@ test('error', async ({ page }) => {
     database.runQuery = () => Promise.reject(new Error('disk I/O error'));
   });
   await typeQuery(page, 'osterstr');
-  await expect(findText(page, 'Erneut versuchen')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Erneut versuchen' })).toBeVisible();
   await captureScreen(page, 'addresses/error');
 });
 

@@ -1,7 +1,6 @@
 import type { Coordinates } from '@/models/maps/coordinates';
 
-const MAP_SHAPE_KINDS = ['cordon', 'cordonLine', 'searchArea', 'staging', 'marker'] as const;
-export type MapShapeKind = (typeof MAP_SHAPE_KINDS)[number];
+export type MapShapeKind = 'cordon' | 'cordonLine' | 'searchArea' | 'staging' | 'marker';
 
 export type ShapeGeometry = 'area' | 'line' | 'point';
 

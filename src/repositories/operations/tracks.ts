@@ -17,14 +17,18 @@ export async function insertTrackPoints(
 }
 
 /** Returns the points, oldest first. The phase follows from the arrival time, which an undo can change. */
-export function findTrackPoints(reader: SqlReader, operationId: string): Promise<TrackPoint[]> {
-  return reader.runQuery<TrackPoint>(
-    `SELECT timestamp_ms AS timestampMs, lat, lng, accuracy_meters AS accuracyMeters, speed_kmh AS speedKmh,
-       iif(timestamp_ms >= (SELECT round(unixepoch(arrived_at, 'subsec') * 1000) FROM operations WHERE id = ?),
-         'onScene', 'approach') AS phase
-     FROM track_points WHERE operation_id = ? ORDER BY timestamp_ms`,
+export async function findTrackPoints(reader: SqlReader, operationId: string): Promise<TrackPoint[]> {
+  // One JSON text crosses into JavaScript faster than tens of thousands of rows.
+  const [{ pointsJson }] = await reader.runQuery<{ pointsJson: string }>(
+    `SELECT json_group_array(json_object(
+       'timestampMs', timestamp_ms, 'lat', lat, 'lng', lng, 'accuracyMeters', accuracy_meters, 'speedKmh', speed_kmh,
+       'phase', iif(timestamp_ms >= (SELECT round(unixepoch(arrived_at, 'subsec') * 1000) FROM operations WHERE id = ?),
+         'onScene', 'approach')
+     )) AS pointsJson
+     FROM (SELECT * FROM track_points WHERE operation_id = ? ORDER BY timestamp_ms)`,
     [operationId, operationId],
   );
+  return JSON.parse(pointsJson);
 }
 
 export async function insertTrackGap(executor: SqlExecutor, operationId: string, gap: TrackGap): Promise<void> {
