@@ -9,7 +9,7 @@ import type {
   SearchFeature,
 } from '@/models/addresses/search-feature';
 import type { Coordinates } from '@/models/maps/coordinates';
-import { LOCALITY_COLUMNS } from '@/repositories/addresses/pack-schema';
+import { LOCALITY_COLUMNS, WHOLE_PACK_AREA_ID } from '@/repositories/addresses/pack-schema';
 
 // Every range scan has a limit, so the work per keystroke does not grow with the size of the pack.
 const TERMS_PER_VARIANT = 8;
@@ -103,24 +103,30 @@ export async function findVocabulary(
   return { corrections: JSON.parse(row.corrections), areas: JSON.parse(row.areas) };
 }
 
+const buildTermScan = (areaId: string | number, isStreet: 0 | 1) => `
+  SELECT feature_id FROM feature_terms
+  WHERE area_id = ${areaId} AND is_street = ${isStreet} AND ${buildPrefixCondition('term', 'prefix')}`;
+
+/** The areas are scanned only if the whole pack has more than `limit` terms with the prefix; otherwise they add none. */
 const buildFeatureIdQuery = (isStreet: 0 | 1, limit: number) => `
-  SELECT id FROM ranges JOIN search_features ON id IN (
-    SELECT feature_id FROM feature_terms
-    WHERE area_id = ranges.area_id AND is_street = ${isStreet} AND ${buildPrefixCondition('term', 'ranges.prefix')}
-    LIMIT ${limit}
-  )`;
+  SELECT id FROM prefixes CROSS JOIN search_features
+  WHERE id IN (${buildTermScan(WHOLE_PACK_AREA_ID, isStreet)} LIMIT ${limit})
+  UNION
+  SELECT id FROM prefixes CROSS JOIN scopes CROSS JOIN search_features
+  WHERE (${buildTermScan(WHOLE_PACK_AREA_ID, isStreet)} LIMIT 1 OFFSET ${limit}) IS NOT NULL
+    AND prefixes.mask & scopes.mask = 0
+    AND id IN (${buildTermScan('scopes.area_id', isStreet)} LIMIT ${limit})`;
 
 const FEATURES_SQL = `
   WITH prefixes AS MATERIALIZED (SELECT value ->> 'prefix' AS prefix, value ->> 'mask' AS mask FROM json_each(?)),
   scopes AS MATERIALIZED (SELECT value ->> 'areaId' AS area_id, value ->> 'mask' AS mask FROM json_each(?)),
-  ranges AS MATERIALIZED (SELECT prefix, area_id FROM prefixes JOIN scopes ON prefixes.mask & scopes.mask = 0),
   ids AS (${buildFeatureIdQuery(1, STREETS_PER_RANGE)} UNION ${buildFeatureIdQuery(0, POIS_PER_RANGE)})
   SELECT json_group_array(
     json_object('id', id, 'category', category, 'words', words, 'areaIds', json(area_ids), 'lat', lat, 'lng', lng)
   ) AS features
   FROM ids CROSS JOIN search_features USING (id)`;
 
-/** Finds the features with a term that begins with one of `prefixes`, in each scope that other tokens name. */
+/** Finds the features with a term that begins with one of `prefixes`, in the whole pack and in each scope that other tokens name. */
 export async function findFeatures(
   database: SqlReader,
   prefixes: TermPrefix[],

@@ -15,7 +15,6 @@ import type { SearchQuery } from '@/models/addresses/query/parse-query';
 import type { RankedResult } from '@/models/addresses/search-result';
 import type { Coordinates } from '@/models/maps/coordinates';
 import { getGridCell } from '@/models/maps/grid';
-import { WHOLE_PACK_AREA_ID } from '@/repositories/addresses/pack-schema';
 import {
   findFeatureAddresses,
   findFeatures,
@@ -112,13 +111,9 @@ export async function searchPack(
 
   const matchName = createNameMatcher(query);
   const context = { query, matchName, origin, areaMatches: matchAreas(query, matchName, areas) };
-  const scopes = [
-    { areaId: WHOLE_PACK_AREA_ID, mask: 0 },
-    ...(await getNearScopes(pack, origin)),
-    ...getNamedScopes(context.areaMatches),
-  ];
+  const scopes = [...(await getNearScopes(pack, origin)), ...getNamedScopes(context.areaMatches)];
   const features = await findFeatures(pack.database, [...lookups, ...corrections], scopes);
 
-  const ranked = rankFeatures(context, features);
+  const ranked = rankFeatures(context, features, corrections);
   return [...(await searchAddresses(pack, context, ranked)), ...(await searchIntersections(pack, context, ranked))];
 }

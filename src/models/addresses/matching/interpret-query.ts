@@ -67,7 +67,7 @@ function findHouseNumber({ numbers }: SearchQuery, name: NameMatch): QueryNumber
   return available.find(({ firstToken }) => firstToken > name.lastToken) ?? available[0] ?? null;
 }
 
-function getUnmatchedCost({ text }: Token, feature: SearchFeature): number {
+export function getUnmatchedCost({ text }: Token, feature: SearchFeature): number {
   if (CONNECTOR_WORDS.has(text) || CATEGORY_WORDS[feature.category].has(text)) {
     return 0;
   }

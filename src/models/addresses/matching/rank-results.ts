@@ -1,6 +1,8 @@
 import { type AddressRef, createAddressRef } from '@/models/addresses/address-ref';
-import { COSTS, getDistanceCost } from '@/models/addresses/matching/costs';
+import { COSTS, getDistanceCost, MAX_COST_ABOVE_BEST } from '@/models/addresses/matching/costs';
 import { describeMatch, isPlausible } from '@/models/addresses/matching/describe-match';
+import { createCostEstimator } from '@/models/addresses/matching/estimate-cost';
+import type { TermPrefix } from '@/models/addresses/matching/index-terms';
 import { transcribeText } from '@/models/addresses/matching/indexed-name';
 import {
   interpretAsFeature,
@@ -30,13 +32,52 @@ function getTotalCost({ origin }: RankingContext, interpretation: Interpretation
   return interpretation.cost + categoryCost + distanceCost * (interpretation.hasArea ? NAMED_AREA_DISTANCE_FACTOR : 1);
 }
 
+/**
+ * Interprets `features` in the order of their estimated cost. Once a street explains the whole query, which rules out
+ * an intersection, it skips the features whose estimate is too high for them to be shown.
+ */
+function interpretFeatures(
+  context: RankingContext,
+  features: SearchFeature[],
+  corrections: TermPrefix[],
+): Interpretation[] {
+  const estimateCost = createCostEstimator(context, corrections);
+  const candidates = features
+    .map((feature) => ({ feature, estimatedCost: estimateCost(feature) }))
+    .sort((first, second) => first.estimatedCost - second.estimatedCost);
+  const interpretations: Interpretation[] = [];
+  let maxCost = Infinity;
+  for (const { feature, estimatedCost } of candidates) {
+    if (estimatedCost > maxCost) {
+      break;
+    }
+    const interpretation = interpretAsFeature(context, feature);
+    if (interpretation === null) {
+      continue;
+    }
+    interpretations.push(interpretation);
+    if (
+      feature.category === 'street' &&
+      interpretation.unmatchedMask === 0 &&
+      context.query.crossStreetStart === null
+    ) {
+      maxCost = Math.min(maxCost, interpretation.cost + MAX_COST_ABOVE_BEST);
+    }
+  }
+  return interpretations;
+}
+
 /** Returns the features that the query can mean, cheapest first. */
-export function rankFeatures(context: RankingContext, features: SearchFeature[]): Interpretation[] {
-  return features
-    .map((feature) => interpretAsFeature(context, feature))
-    .filter((interpretation) => interpretation !== null)
+export function rankFeatures(
+  context: RankingContext,
+  features: SearchFeature[],
+  corrections: TermPrefix[],
+): Interpretation[] {
+  return interpretFeatures(context, features, corrections)
     .map((interpretation) => ({ interpretation, cost: getTotalCost(context, interpretation, interpretation.feature) }))
-    .sort((first, second) => first.cost - second.cost)
+    .sort(
+      (first, second) => first.cost - second.cost || first.interpretation.feature.id - second.interpretation.feature.id,
+    )
     .map(({ interpretation }) => interpretation);
 }
 
