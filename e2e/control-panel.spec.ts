@@ -10,6 +10,8 @@ test('the control panel drives to the scene', async ({ page }) => {
   await expect(getGuidancePanel(page).getByLabel(/^Ankunft/)).toBeVisible();
 
   await pressButton(page, 'Drive there at once');
+  // The button is disabled during the drive, for which the map is drawn in software at every fix.
+  await expect(page.getByRole('button', { name: 'Drive there at once' })).toBeEnabled({ timeout: 200_000 });
 
   await expect(getGuidancePanel(page).getByRole('heading', { name: 'Am Einsatzort' })).toBeVisible();
 });
