@@ -1,5 +1,5 @@
 import { findResults, submitFirstOnlineSearch, typeQuery } from '../../e2e/support/addresses';
-import { expect, findText, openApp, openRoute, pressButton, setConditions, test } from '../../e2e/support/app';
+import { expect, openApp, openRoute, pressButton, setConditions, test } from '../../e2e/support/app';
 import { removeAllPacks } from '../../e2e/support/packs';
 import { captureScreen } from './capture';
 
