@@ -1,8 +1,6 @@
 import { useStore } from 'zustand';
 
-import { getRemainingCoordinates } from '@/models/navigation/routing/route';
-
-import { PanelButton, PanelSection, type SectionProps } from '../controls';
+import { PanelSection, type SectionProps } from '../controls';
 
 function LiveDisplayPreview({ app }: SectionProps) {
   const content = useStore(app.fakes.liveDisplay.store, (state) => state.content);
@@ -30,20 +28,12 @@ function LiveDisplayPreview({ app }: SectionProps) {
 }
 
 export function NavigationSection({ app }: SectionProps) {
-  const { speech, wakeLock, locationProvider } = app.fakes;
+  const { speech, wakeLock } = app.fakes;
   const lastPrompt = useStore(speech.store, (state) => state.spokenTexts.at(-1));
   const isAwake = useStore(wakeLock.store, (state) => state.isAwake);
 
-  function driveRoute(): void {
-    const { guidance } = app.services.navigation.guidanceStore.getState();
-    locationProvider.startDrive(
-      guidance ? getRemainingCoordinates(guidance.route, guidance.progress.offsetMeters) : [],
-    );
-  }
-
   return (
     <PanelSection title="Navigation">
-      <PanelButton app={app} label="Drive along the route" action={driveRoute} />
       <LiveDisplayPreview app={app} />
       <p>Last voice prompt: {lastPrompt ?? 'none'}</p>
       <p>Screen kept awake: {isAwake ? 'yes' : 'no'}</p>

@@ -1,4 +1,5 @@
 import type { SqlReader } from '@/api/database';
+import { groupBy } from '@/lib/group-by';
 
 export interface TableInfo {
   name: string;
@@ -22,8 +23,7 @@ export async function listTables(reader: SqlReader): Promise<TableInfo[]> {
     WHERE tables.schema = 'main' AND tables.type = 'table' AND tables.name NOT LIKE 'sqlite%'
     ORDER BY tables.name, columns.cid`);
 
-  return [...new Set(rows.map((row) => row.tableName))].map((name) => {
-    const columns = rows.filter((row) => row.tableName === name);
+  return [...groupBy(rows, (row) => row.tableName)].map(([name, columns]) => {
     const keyColumns = columns
       .filter((column) => column.primaryKeyIndex > 0)
       .sort((first, second) => first.primaryKeyIndex - second.primaryKeyIndex);
