@@ -1,11 +1,10 @@
-import { type Coordinates } from '@/models/maps/coordinates';
+import { type Coordinates, METERS_PER_DEGREE } from '@/models/maps/coordinates';
 import { MAX_FIX_INTERVAL_MS, splitTrackAtGaps, type TrackPoint } from '@/models/operations/track';
 
 const MAX_SPEED_BAR_COUNT = 90;
 /** Longer than the 5 s between two points, so that an empty bar means missing data. */
 const MIN_SPEED_BAR_DURATION_MS = 6000;
 const SIMPLIFICATION_TOLERANCE_METERS = 3;
-const METERS_PER_DEGREE = 111_195;
 
 export interface ReplayPosition extends Coordinates {
   speedKmh: number | null;

@@ -13,6 +13,8 @@ export interface Bounds {
 
 const EARTH_RADIUS_METERS = 6_371_008.8;
 const RADIANS_PER_DEGREE = Math.PI / 180;
+/** The length of one degree of latitude, and of longitude at the equator. */
+export const METERS_PER_DEGREE = EARTH_RADIUS_METERS * RADIANS_PER_DEGREE;
 
 /** Returns the great-circle distance. */
 export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
@@ -36,10 +38,9 @@ export function getBearingDifference(firstDegrees: number, secondDegrees: number
 
 /** Moves `origin` by the given distances; negative values move west or south. */
 export function offsetCoordinates(origin: Coordinates, eastMeters: number, northMeters: number): Coordinates {
-  const metersPerDegree = EARTH_RADIUS_METERS * RADIANS_PER_DEGREE;
   return {
-    lat: origin.lat + northMeters / metersPerDegree,
-    lng: origin.lng + eastMeters / (metersPerDegree * Math.cos(origin.lat * RADIANS_PER_DEGREE)),
+    lat: origin.lat + northMeters / METERS_PER_DEGREE,
+    lng: origin.lng + eastMeters / (METERS_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE)),
   };
 }
 

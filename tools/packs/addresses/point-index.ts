@@ -1,8 +1,6 @@
 import Flatbush from 'flatbush';
 
-import type { Coordinates } from '@/models/maps/coordinates';
-
-const METERS_PER_DEGREE = 111_195;
+import { type Coordinates, METERS_PER_DEGREE } from '@/models/maps/coordinates';
 
 /** Returns the nearest point within `maxDistanceMeters`, if any. */
 export type NearestLookup<Point> = (center: Coordinates, maxDistanceMeters: number) => Point | undefined;

@@ -1,9 +1,7 @@
 import simplify from 'simplify-js';
 
-import { type Bounds, getEnclosingBounds } from '@/models/maps/coordinates';
+import { type Bounds, getEnclosingBounds, METERS_PER_DEGREE } from '@/models/maps/coordinates';
 import { fromLngLat, type LngLat } from '@/models/maps/geometry-encoding';
-
-const METERS_PER_DEGREE = 111_195;
 
 const getMetersPerLngDegree = (lat: number) => METERS_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
 
