@@ -8,19 +8,16 @@ import { Keyboard } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { ListGroup, ListRow } from '@/components/ui/list';
 import { usePositionDescription } from '@/hooks/addresses/use-position-description';
+import { useIsFixStale } from '@/hooks/operations/use-is-fix-stale';
 import { useLocationAccess, usePosition } from '@/hooks/operations/use-position';
 import { useDependencies, useServices } from '@/hooks/use-app';
 import { useCommand } from '@/hooks/use-command';
-import { useNow } from '@/hooks/use-now';
 import { formatTime } from '@/lib/format';
 import type { AddressRef } from '@/models/addresses/address-ref';
-import { isFixStale } from '@/models/addresses/position-description';
 import { isLocationAvailable } from '@/services/operations/position-service';
 
 import { FullScreenOverlay } from './full-screen-overlay';
 import { MapPointPicker } from './map-point-picker';
-
-const STALENESS_CHECK_INTERVAL_MS = 5000;
 
 interface PositionRowProps {
   onSelect(address: AddressRef): void;
@@ -29,7 +26,7 @@ interface PositionRowProps {
 function CurrentPositionRow({ onSelect }: PositionRowProps) {
   const { t } = useTranslation();
   const fix = usePosition();
-  const now = useNow(STALENESS_CHECK_INTERVAL_MS);
+  const isStale = useIsFixStale(fix);
   const { data: description } = usePositionDescription(fix);
   const title = t('addresses.shortcuts.currentPosition');
   if (fix === null || !description) {
@@ -41,7 +38,7 @@ function CurrentPositionRow({ onSelect }: PositionRowProps) {
       icon={LocateFixed}
       title={title}
       subtitle={description.radioLine}
-      trailing={isFixStale(fix, now.getTime()) ? <Badge tone="warning" label={staleLabel} /> : undefined}
+      trailing={isStale ? <Badge tone="warning" label={staleLabel} /> : undefined}
       onPress={() => onSelect(description.address)}
     />
   );

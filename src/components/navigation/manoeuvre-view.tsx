@@ -17,9 +17,9 @@ import {
   describeRoad,
   describeShortAction,
 } from '@/models/navigation/guidance/instructions';
-import { MAX_FIX_AGE_MS } from '@/models/navigation/guidance/live-content';
 import type { GuidanceStep } from '@/models/navigation/guidance/route-progress';
 import type { Manoeuvre } from '@/models/navigation/routing/route';
+import { isFixStale } from '@/models/operations/location-fix';
 
 import type { GuidancePanelProps } from './guidance-panel';
 import { ManoeuvreArrow } from './manoeuvre-arrow';
@@ -102,7 +102,7 @@ export function ManoeuvreView(props: GuidancePanelProps) {
 
   const { step, fix } = guidance;
   const { manoeuvre, followingManoeuvre } = step;
-  const hasSignal = nowMs - fix.timestampMs <= MAX_FIX_AGE_MS;
+  const hasSignal = !isFixStale(fix.timestampMs, nowMs);
   const isCurrent = hasSignal && !isRerouting;
   const notice = t(isRerouting ? 'navigation.guidance.rerouting' : 'navigation.guidance.paused');
   const distance = describeManoeuvreDistance(step.manoeuvreDistanceMeters);

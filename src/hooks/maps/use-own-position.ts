@@ -1,12 +1,9 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
+import { useIsFixStale } from '@/hooks/operations/use-is-fix-stale';
 import { usePosition } from '@/hooks/operations/use-position';
-import { useDependencies } from '@/hooks/use-app';
-import { isFixStale } from '@/models/addresses/position-description';
 import type { LocationFix } from '@/models/operations/location-fix';
-
-const STALENESS_CHECK_INTERVAL_MS = 2000;
 
 export interface OwnPosition extends LocationFix {
   isStale: boolean;
@@ -24,16 +21,7 @@ function useFocusedFix(): LocationFix | null {
 
 /** Re-renders with every fix, and once more when the latest one becomes stale. */
 export function useOwnPosition(): OwnPosition | null {
-  const { clock } = useDependencies();
   const fix = useFocusedFix();
-  const [staleFix, setStaleFix] = useState<LocationFix | null>(null);
-
-  useEffect(() => {
-    const checkFix = () => setStaleFix(fix && isFixStale(fix, clock.getNow().getTime()) ? fix : null);
-    checkFix();
-    const timer = setInterval(checkFix, STALENESS_CHECK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [clock, fix]);
-
-  return fix && { ...fix, isStale: staleFix === fix };
+  const isStale = useIsFixStale(fix);
+  return fix && { ...fix, isStale };
 }

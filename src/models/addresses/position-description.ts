@@ -13,11 +13,9 @@ import {
   getDistanceMeters,
 } from '@/models/maps/coordinates';
 import { fromLngLat, toLngLat } from '@/models/maps/geometry-encoding';
-import type { LocationFix } from '@/models/operations/location-fix';
 
 /** Streets and house numbers further away than this do not describe a position. */
 export const DESCRIPTION_RADIUS_METERS = 150;
-const STALE_FIX_AGE_MS = 30_000;
 const HOUSE_NUMBER_METERS = 60;
 const CORNER_METERS = 35;
 const CROSS_STREET_METERS = 400;
@@ -61,10 +59,6 @@ export interface StreetPosition {
   distanceMeters: number;
   /** True on the street itself and heading along it, which rules out a motorway beside or below it. */
   isOnStreet: boolean;
-}
-
-export function isFixStale(fix: LocationFix, nowMs: number): boolean {
-  return nowMs - fix.timestampMs > STALE_FIX_AGE_MS;
 }
 
 function measureRoads(position: Position, roads: NearbyRoad[]) {

@@ -7,3 +7,9 @@ export interface LocationFix extends Coordinates {
   speedKmh: number | null;
   headingDegrees: number | null;
 }
+
+export const MAX_FIX_AGE_MS = 30_000;
+
+export function isFixStale(fixTimestampMs: number, nowMs: number): boolean {
+  return nowMs - fixTimestampMs > MAX_FIX_AGE_MS;
+}

@@ -1,7 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Unsubscribe } from '@/lib/emitter';
-import { MAX_FIX_AGE_MS } from '@/models/navigation/guidance/live-content';
 import {
   advanceProgress,
   getGuidanceStep,
@@ -13,7 +12,7 @@ import {
   startProgress,
 } from '@/models/navigation/guidance/route-progress';
 import type { Route } from '@/models/navigation/routing/route';
-import type { LocationFix } from '@/models/operations/location-fix';
+import { isFixStale, type LocationFix } from '@/models/operations/location-fix';
 import type { Operation } from '@/models/operations/operation';
 import type { BackgroundService } from '@/services/service-context';
 
@@ -102,7 +101,7 @@ export function createGuidanceService(context: NavigationContext): GuidanceServi
     const status = operation === null ? 'idle' : isLocationRefused() ? 'noPermission' : 'locating';
     store.setState({ status, guidance: null });
     const { fix } = position.store.getState();
-    if (fix !== null && context.clock.getNow().getTime() - fix.timestampMs <= MAX_FIX_AGE_MS) handleFix(fix);
+    if (fix !== null && !isFixStale(fix.timestampMs, context.clock.getNow().getTime())) handleFix(fix);
   }
 
   function handleOperationChange(): void {

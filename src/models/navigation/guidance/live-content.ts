@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@/lib/berlin-time';
 import { formatDistance, formatTime, joinDetails } from '@/lib/format';
 import { t } from '@/lib/i18n';
+import { isFixStale } from '@/models/operations/location-fix';
 import type { Operation } from '@/models/operations/operation';
 
 import type { ManoeuvreType } from '../routing/route';
@@ -41,23 +42,18 @@ export interface LiveInput {
   isExpiring: boolean;
 }
 
-export const MAX_FIX_AGE_MS = 30_000;
-
 const POSITION_VALIDITY_MS = 90_000;
 const STATUS_VALIDITY_MS = HOUR_MS;
 
 type LiveLines = Omit<LiveContent, 'staleText'>;
 
-function isFixStale({ nowMs, lastFixMs }: LiveInput): boolean {
-  return lastFixMs === null || nowMs - lastFixMs > MAX_FIX_AGE_MS;
-}
-
 function buildOperationLines(operation: NonNullable<LiveInput['operation']>, input: LiveInput): LiveLines {
-  const { step, isAddressHidden } = input;
+  const { step, isAddressHidden, lastFixMs, nowMs } = input;
+  const hasSignal = lastFixMs !== null && !isFixStale(lastFixMs, nowMs);
   const address = isAddressHidden ? '' : operation.addressLabel;
-  if (operation.arrivedAt === null && step !== null && !isFixStale(input)) {
+  if (operation.arrivedAt === null && step !== null && hasSignal) {
     const distance = describeManoeuvreDistance(step.manoeuvreDistanceMeters);
-    const time = formatTime(input.nowMs + step.remainingSeconds * 1000);
+    const time = formatTime(nowMs + step.remainingSeconds * 1000);
     return {
       symbol: step.manoeuvre.type,
       title: joinDetails(distance, describeShortAction(step.manoeuvre)),
@@ -88,7 +84,7 @@ function buildShiftLines(shift: ShiftDisplay, input: LiveInput): LiveLines {
     const subtitle = input.isAddressHidden ? '' : t('navigation.live.addressUnknown');
     return { ...lines, title: t('navigation.live.onDuty'), subtitle, validityMs: STATUS_VALIDITY_MS };
   }
-  const subtitle = isFixStale(input)
+  const subtitle = isFixStale(lastFixMs, input.nowMs)
     ? t('navigation.live.lastFix', { time: formatTime(lastFixMs) })
     : t('navigation.live.currentAddress');
   return { ...lines, title: currentAddressLabel, subtitle, validityMs: POSITION_VALIDITY_MS };
