@@ -1,27 +1,31 @@
-import type { SQLiteDatabase, SQLiteExecuteAsyncResult } from 'expo-sqlite';
+import type { SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
 
 import type { SqlConnection, SqlValue } from '@/api/database';
+import { createStatementCache } from '@/lib/statement-cache';
+
+/** Finalising a failed statement fails too, with a message that would hide the cause. */
+function finalizeStatement(statement: SQLiteStatement): Promise<void> {
+  return statement.finalizeAsync().catch(() => undefined);
+}
 
 export function wrapSqliteDatabase(database: SQLiteDatabase): SqlConnection {
-  async function execute<Row, Result>(
-    sql: string,
-    parameters: readonly SqlValue[],
-    readResult: (result: SQLiteExecuteAsyncResult<Row>) => Result | Promise<Result>,
-  ): Promise<Result> {
-    const statement = await database.prepareAsync(sql);
-    try {
-      return await readResult(await statement.executeAsync<Row>([...parameters]));
-    } finally {
-      // Finalising a failed statement fails too, with a message that would hide the cause.
-      await statement.finalizeAsync().catch(() => undefined);
-    }
-  }
+  const queries = createStatementCache({ prepareStatement: (sql) => database.prepareAsync(sql), finalizeStatement });
 
   return {
     runQuery: <Row>(sql: string, parameters: readonly SqlValue[] = []) =>
-      execute<Row, Row[]>(sql, parameters, (result) => result.getAllAsync()),
-    runStatement: (sql, parameters = []) => execute(sql, parameters, (result) => result.changes),
+      queries.runPrepared(sql, async (statement) => (await statement.executeAsync<Row>([...parameters])).getAllAsync()),
+    async runStatement(sql, parameters = []) {
+      const statement = await database.prepareAsync(sql);
+      try {
+        return (await statement.executeAsync([...parameters])).changes;
+      } finally {
+        await finalizeStatement(statement);
+      }
+    },
     runScript: (sql) => database.execAsync(sql),
-    close: () => database.closeAsync(),
+    async close() {
+      await queries.finalizeStatements();
+      await database.closeAsync();
+    },
   };
 }

@@ -1,6 +1,7 @@
 import Sqlite from 'better-sqlite3-multiple-ciphers';
 
 import type { SqlConnection, SqlValue } from '@/api/database';
+import { createStatementCache } from '@/lib/statement-cache';
 
 export interface NodeConnection extends SqlConnection {
   /** The number of calls so far. On a phone, each one is an asynchronous native call. */
@@ -12,12 +13,13 @@ export function openNodeConnection(source: string | Buffer): NodeConnection {
   const sqlite = new Sqlite(source);
   // better-sqlite3 enables foreign keys by default; expo-sqlite does not.
   sqlite.pragma('foreign_keys = OFF');
+  const queries = createStatementCache({ prepareStatement: (sql) => sqlite.prepare(sql) });
   let callCount = 0;
 
   return {
-    async runQuery<Row>(sql: string, parameters: readonly SqlValue[] = []) {
+    runQuery<Row>(sql: string, parameters: readonly SqlValue[] = []) {
       callCount += 1;
-      return sqlite.prepare(sql).all(parameters) as Row[];
+      return queries.runPrepared(sql, (statement) => statement.all(parameters) as Row[]);
     },
     async runStatement(sql, parameters = []) {
       callCount += 1;
