@@ -4,13 +4,13 @@ import { z } from 'zod';
 import { version } from './package.json';
 
 const ENVIRONMENTS = {
-  development: { name: 'Streifenbuch Dev', identifier: 'de.streifenbuch.app.development' },
-  preview: { name: 'Streifenbuch Test', identifier: 'de.streifenbuch.app.preview' },
-  production: { name: 'Streifenbuch', identifier: 'de.streifenbuch.app' },
+  development: { name: 'Streifenbuch Dev', identifier: 'de.streifenbuch.app.development', scheme: 'streifenbuch-dev' },
+  preview: { name: 'Streifenbuch Test', identifier: 'de.streifenbuch.app.preview', scheme: 'streifenbuch-test' },
+  production: { name: 'Streifenbuch', identifier: 'de.streifenbuch.app', scheme: 'streifenbuch' },
 };
 
 const environment = z.enum(['development', 'preview', 'production']).default('development').parse(process.env.APP_ENV);
-const { name, identifier } = ENVIRONMENTS[environment];
+const { name, identifier, scheme } = ENVIRONMENTS[environment];
 
 const BRAND_COLOR = '#0F172B';
 
@@ -32,6 +32,18 @@ const PERMISSION_TEXTS = {
   faceId: 'Streifenbuch schützt Einsatz- und Zeugendaten mit Face ID.',
 };
 
+/** The codes of Apple's "required reason" APIs that the app and its statically linked libraries call. */
+const IOS_API_REASONS = {
+  // Checking for free space before a write, and showing it to the user.
+  DiskSpace: ['E174.1', '85F4.1'],
+  // Files in the app's container: SQLite, MMKV and the file store.
+  FileTimestamp: ['C617.1'],
+  // Measuring elapsed time.
+  SystemBootTime: ['35F9.1'],
+  // The app's own defaults, and those of the App Group, which hold the layout of the Live Activity.
+  UserDefaults: ['CA92.1', '1C8F.1'],
+};
+
 /** Declared by libraries or the template, and not used by the app. */
 const UNUSED_ANDROID_PERMISSIONS = [
   'ACCESS_NOTIFICATION_POLICY',
@@ -46,13 +58,22 @@ const config: ExpoConfig = {
   name,
   slug: 'streifenbuch',
   version,
-  scheme: 'streifenbuch',
+  scheme,
   platforms: ['ios', 'android'],
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: identifier,
+    // The watch layout needs iOS 18. The widget extension takes its target from this key.
+    deploymentTarget: '18.0',
     supportsTablet: true,
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyAccessedAPITypes: Object.entries(IOS_API_REASONS).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
     infoPlist: {
       CFBundleDevelopmentRegion: 'de',
       // Spoken directions continue while the phone is locked.
@@ -76,6 +97,7 @@ const config: ExpoConfig = {
     ['./plugins/with-notification-icon', './assets/emblem.png'],
     './plugins/without-background-fetch',
     'expo-router',
+    ['expo-dev-client', { addGeneratedScheme: environment === 'development' }],
     ['expo-splash-screen', { image: './assets/adaptive-icon.png', imageWidth: 240, backgroundColor: BRAND_COLOR }],
     [
       'expo-font',
@@ -84,11 +106,8 @@ const config: ExpoConfig = {
         android: { fonts: [{ fontFamily: 'Inter', fontDefinitions: FONTS }] },
       },
     ],
-    // Below Android 10, taking a photo needs a storage permission. The watch layout needs iOS 18.
-    [
-      'expo-build-properties',
-      { android: { minSdkVersion: 29 }, ios: { deploymentTarget: '18.0', enableSceneSupport: true } },
-    ],
+    // Below Android 10, taking a photo needs a storage permission.
+    ['expo-build-properties', { android: { minSdkVersion: 29 }, ios: { enableSceneSupport: true } }],
     ['expo-sqlite', { useSQLCipher: true }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: PERMISSION_TEXTS.faceId }],
     ['expo-local-authentication', { faceIDPermission: PERMISSION_TEXTS.faceId }],

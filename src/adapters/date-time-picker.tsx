@@ -2,11 +2,14 @@ import NativePicker from '@react-native-community/datetimepicker';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { DateTimePicker, DateTimePickerProps } from '@/api/date-time-picker';
 
 const IS_IOS = Platform.OS === 'ios';
+
+// The wheels have a fixed width, which is not that of the dialog.
+const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });
 
 // The native picker works in the device's time zone. Only its wall-clock fields are read, so the zone cancels out.
 function Picker({ mode, label, value, onChange, onCancel }: DateTimePickerProps) {
@@ -31,6 +34,7 @@ function Picker({ mode, label, value, onChange, onCancel }: DateTimePickerProps)
       display={IS_IOS ? 'spinner' : 'default'}
       locale="de-DE"
       is24Hour
+      style={styles.picker}
       accessibilityLabel={label}
       onValueChange={handleValueChange}
       onDismiss={handleDismiss}

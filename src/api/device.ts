@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '@/lib/emitter';
 
+/** `undetermined`: the system would show its prompt. `denied`: only the system settings can grant it. */
 export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
 
 export interface Clock {

@@ -97,7 +97,15 @@ function checkIosProject(): void {
   assert.deepEqual([...info.UIBackgroundModes].sort(), ['audio', 'location']);
   assert.equal(info.NSSupportsLiveActivities, true);
   assert.match(project, /ExpoWidgetsTarget\.appex/);
-  assert.match(readText('ios/Podfile.properties.json'), /"expo\.sqlite\.useSQLCipher": "true"/);
+  assert.match(readText('ios/Streifenbuch/PrivacyInfo.xcprivacy'), /NSPrivacyAccessedAPICategoryDiskSpace/);
+
+  const podProperties = JSON.parse(readText('ios/Podfile.properties.json'));
+  assert.equal(podProperties['expo.sqlite.useSQLCipher'], 'true');
+  // expo-widgets writes the extension's target in quotes.
+  assert(
+    project.includes(`IPHONEOS_DEPLOYMENT_TARGET = "${podProperties['ios.deploymentTarget']}"`),
+    'The widget extension must have the deployment target of the pods that it links',
+  );
   assert.match(runAutolinking('resolve', 'apple'), /BackupExclusionSubscriber/);
 }
 
@@ -111,6 +119,6 @@ export function checkNativeProjects(): void {
     ['ios', 'android'].forEach((directory) => rmSync(directory, { recursive: true }));
   }
   console.log(
-    'Native projects: permissions, background modes, widget target, encryption and backup rules are as expected',
+    'Native projects: permissions, background modes, widget target, privacy manifest, encryption and backup rules are as expected',
   );
 }

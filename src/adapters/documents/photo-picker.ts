@@ -12,6 +12,8 @@ import {
 
 import type { PhotoPicker, PickedPhoto } from '@/api/documents/dependencies';
 
+import { toPermissionStatus } from '../permission-status';
+
 // With quality 1 the picker copies each file instead of decoding and compressing it.
 const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: 'images', quality: 1, exif: true };
 
@@ -30,7 +32,7 @@ export const photoPicker: PhotoPicker = {
     });
     return toPickedPhotos(result);
   },
-  getCameraPermission: async () => (await getCameraPermissionsAsync()).status,
+  getCameraPermission: async () => toPermissionStatus(await getCameraPermissionsAsync()),
   requestCameraPermission: async () => (await requestCameraPermissionsAsync()).granted,
   capturePhoto: async () => toPickedPhotos(await launchCameraAsync(PICKER_OPTIONS)),
   async getPendingPhotos() {

@@ -1,14 +1,12 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as ExpoSpeech from 'expo-speech';
 
 import type { SharedDependencies } from '@/api/dependencies';
 import type { NavigationDependencies } from '@/api/navigation/dependencies';
 
 import { createLiveDisplay } from './live-display';
+import { createWakeLock } from './wake-lock';
 
-const KEEP_AWAKE_TAG = 'guidance';
-
-export function createNavigationAdapters({ platform }: SharedDependencies): NavigationDependencies {
+export function createNavigationAdapters({ platform, appLifecycle }: SharedDependencies): NavigationDependencies {
   // Android reads the whole tag as a language code and would fall back to the device language for "de-DE".
   const language = platform === 'ios' ? 'de-DE' : 'de';
   return {
@@ -21,10 +19,7 @@ export function createNavigationAdapters({ platform }: SharedDependencies): Navi
       },
       stopSpeaking: ExpoSpeech.stop,
     },
-    wakeLock: {
-      setScreenAwake: (isAwake) =>
-        isAwake ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
-    },
+    wakeLock: createWakeLock(appLifecycle),
     liveDisplay: createLiveDisplay(),
   };
 }

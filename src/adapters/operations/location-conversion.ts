@@ -3,6 +3,8 @@ import type { LocationObject, LocationPermissionResponse } from 'expo-location';
 import type { LocationAccess } from '@/api/operations/location-provider';
 import type { LocationFix } from '@/models/operations/location-fix';
 
+import { toPermissionStatus } from '../permission-status';
+
 const KMH_PER_METER_PER_SECOND = 3.6;
 /** Stands for a missing accuracy, so that the fix fails every accuracy check. */
 const UNKNOWN_ACCURACY_METERS = 10_000;
@@ -27,7 +29,7 @@ export function toLocationFix({ coords, timestamp }: LocationObject): LocationFi
 
 export function toLocationAccess(permission: LocationPermissionResponse, areServicesEnabled: boolean): LocationAccess {
   if (!permission.granted) {
-    return permission.status === 'undetermined' ? 'undetermined' : 'denied';
+    return toPermissionStatus(permission);
   }
   if (!areServicesEnabled) {
     return 'servicesDisabled';

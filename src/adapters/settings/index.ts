@@ -5,10 +5,13 @@ import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'exp
 import type { SharedDependencies } from '@/api/dependencies';
 import type { RandomSource } from '@/api/device';
 import type { AppSwitcher, Billing, DeviceAuthentication, SettingsDependencies } from '@/api/settings/dependencies';
+import { t } from '@/lib/i18n';
 
 const deviceAuthentication: DeviceAuthentication = {
   isAvailable: async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
-  authenticate: async (promptMessage) => (await authenticateAsync({ promptMessage })).success,
+  // The library's default label is English.
+  authenticate: async (promptMessage) =>
+    (await authenticateAsync({ promptMessage, cancelLabel: t('common.actions.cancel') })).success,
 };
 
 /** The app links no billing library, so it has no products to offer. */

@@ -29,8 +29,12 @@ it.each([
   ['approximate', { granted: true, ios: { accuracy: 'reduced' } }, true],
   ['approximate', { granted: true, android: { accuracy: 'coarse' } }, true],
   ['servicesDisabled', { granted: true }, false],
-  ['denied', { granted: false, status: 'denied' }, true],
-  ['undetermined', { granted: false, status: 'undetermined' }, true],
+  ['denied', { granted: false, status: 'denied', canAskAgain: false }, true],
+  ['undetermined', { granted: false, status: 'undetermined', canAskAgain: true }, true],
 ])('reports access "%s" for %j', (expected, permission, areServicesEnabled) => {
   expect(toLocationAccess(permission, areServicesEnabled)).toBe(expected);
+});
+
+it('asks again after a one-time permission has expired on Android', () => {
+  expect(toLocationAccess({ granted: false, status: 'denied', canAskAgain: true }, true)).toBe('undetermined');
 });
