@@ -3,6 +3,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import { type ByteRange, type FileStore, type StoredFile, TEMPORARY_DIRECTORY } from '@/api/files';
 import { StorageFullError } from '@/lib/errors';
+import { createYielder, type YieldIfDue } from '@/lib/progress';
 
 /** Left free so that the database can still grow. */
 const RESERVED_BYTE_COUNT = 20_000_000;
@@ -33,13 +34,21 @@ function readRange(file: File, { offset, length }: ByteRange): Uint8Array {
   }
 }
 
-function listDirectory(directory: Directory, path: string): StoredFile[] {
-  return directory.list().flatMap((entry) => {
+// Every call here blocks JavaScript, and an archive holds thousands of files.
+async function listDirectory(directory: Directory, path: string, yieldIfDue: YieldIfDue): Promise<StoredFile[]> {
+  await yieldIfDue();
+  const files: StoredFile[] = [];
+  for (const entry of directory.exists ? directory.list() : []) {
     // iOS lists names in NFD, and rows hold them in NFC.
     const name = entry.name.normalize('NFC');
     const entryPath = path ? `${path}/${name}` : name;
-    return entry instanceof Directory ? listDirectory(entry, entryPath) : [{ path: entryPath, byteCount: entry.size }];
-  });
+    if (entry instanceof Directory) {
+      files.push(...(await listDirectory(entry, entryPath, yieldIfDue)));
+    } else {
+      files.push({ path: entryPath, byteCount: entry.size });
+    }
+  }
+  return files;
 }
 
 export function createFileStore(): FileStore {
@@ -66,10 +75,7 @@ export function createFileStore(): FileStore {
       return file.exists ? file.size : null;
     },
     getFreeByteCount: async () => Math.max(0, Paths.availableDiskSpace - RESERVED_BYTE_COUNT),
-    async listFiles(path) {
-      const directory = new Directory(root, path);
-      return directory.exists ? listDirectory(directory, path) : [];
-    },
+    listFiles: (path) => listDirectory(new Directory(root, path), path, createYielder()),
     readBytes: async (path, range) => (range ? readRange(new File(root, path), range) : new File(root, path).bytes()),
     readBase64: (path) => new File(root, path).base64(),
     writeBytes: (path, bytes) => replaceFile(path, bytes.length, (file) => file.write(bytes)),

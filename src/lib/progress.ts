@@ -1,16 +1,30 @@
-const MAX_BLOCKING_MS = 100;
+const MAX_BLOCKING_MS = 50;
+
+/** Awaited between the steps of a long task. Resolves with true when it has yielded. */
+export type YieldIfDue = () => Promise<boolean>;
 
 /** Awaited between the steps of a long task, with the share that is done, from 0 to 1. */
 export type ReportProgress = (fraction: number) => Promise<void>;
 
-/** Reports at most every 100 ms, and then yields to the event loop so that the screen can draw. */
-export function createProgressReporter(onProgress: (fraction: number) => void): ReportProgress {
-  let lastReportMs = performance.now();
-  return async (fraction) => {
-    if (performance.now() - lastReportMs > MAX_BLOCKING_MS) {
-      onProgress(fraction);
+/** Yields to the event loop after `MAX_BLOCKING_MS` of work, so that the screen can draw and take touches. */
+export function createYielder(): YieldIfDue {
+  let lastYieldMs = performance.now();
+  return async () => {
+    const isDue = performance.now() - lastYieldMs > MAX_BLOCKING_MS;
+    if (isDue) {
       await new Promise((resolve) => setTimeout(resolve, 0));
-      lastReportMs = performance.now();
+      lastYieldMs = performance.now();
+    }
+    return isDue;
+  };
+}
+
+/** Calls `onProgress` only when the task yields, because the screen cannot draw in between. */
+export function createProgressReporter(onProgress: (fraction: number) => void): ReportProgress {
+  const yieldIfDue = createYielder();
+  return async (fraction) => {
+    if (await yieldIfDue()) {
+      onProgress(fraction);
     }
   };
 }

@@ -16,6 +16,7 @@ import { deleteAllData } from './settings/delete-all-data';
 import { createShiftServices } from './shifts';
 import { openEncryptedDatabase } from './startup/open-encrypted-database';
 import { createStartupService } from './startup/startup-service';
+import { trackWrittenPaths } from './startup/tracked-file-store';
 import { createTemplateServices } from './templates';
 
 export type Services = ReturnType<typeof createServices>;
@@ -24,7 +25,8 @@ export type Services = ReturnType<typeof createServices>;
 export function createServices(dependencies: ServiceDependencies) {
   const database = createQueuedDatabase(() => openEncryptedDatabase(dependencies));
   const dataChanges = createEmitter();
-  const context = { ...dependencies, database, notifyDataChanged: dataChanges.emit };
+  const fileStore = trackWrittenPaths(dependencies.fileStore);
+  const context = { ...dependencies, database, fileStore, notifyDataChanged: dataChanges.emit };
 
   const regions = createRegionServices(context);
   const addresses = createAddressServices({ ...context, regions });

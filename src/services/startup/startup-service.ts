@@ -1,14 +1,16 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { type StoredFile, TEMPORARY_DIRECTORY } from '@/api/files';
+import type { SqlReader } from '@/api/database';
+import { TEMPORARY_DIRECTORY } from '@/api/files';
 import { NewerDatabaseError } from '@/repositories/database/migrate-database';
-import type { BackgroundService, ServiceContext } from '@/services/service-context';
+import type { BackgroundService } from '@/services/service-context';
 
 import { DatabaseKeyError } from './open-encrypted-database';
 import { deleteOrphanFiles } from './orphan-files';
+import type { TrackedFileStore } from './tracked-file-store';
 
 export type StartupFailure = 'keyUnavailable' | 'newerDatabase' | 'unreadable';
-export type StartupStatus = 'opening' | 'ready' | StartupFailure;
+type StartupStatus = 'opening' | 'ready' | StartupFailure;
 
 export interface StartupService extends BackgroundService {
   store: StoreApi<{ status: StartupStatus }>;
@@ -21,25 +23,23 @@ function classifyFailure(error: unknown): StartupFailure {
   return error instanceof NewerDatabaseError ? 'newerDatabase' : 'unreadable';
 }
 
-export function createStartupService(context: ServiceContext, services: BackgroundService[]): StartupService {
+export function createStartupService({ database, fileStore }: { database: SqlReader; fileStore: TrackedFileStore }, services: BackgroundService[]): StartupService {
   const store = createStore<{ status: StartupStatus }>(() => ({ status: 'opening' }));
 
   return {
     store,
     async start() {
-      let filesAtLaunch: StoredFile[];
       try {
-        await context.database.runQuery('SELECT 1');
-        await context.fileStore.deletePath(TEMPORARY_DIRECTORY);
-        // Listed before any screen can write, so that a file whose row is about to follow is not among them.
-        filesAtLaunch = await context.fileStore.listFiles('');
+        await database.runQuery('SELECT 1');
+        await fileStore.deletePath(TEMPORARY_DIRECTORY);
       } catch (error) {
         store.setState({ status: classifyFailure(error) });
         return;
       }
       const startedServices = Promise.all(services.map((service) => service.start()));
       store.setState({ status: 'ready' });
-      await Promise.all([startedServices, deleteOrphanFiles(context, filesAtLaunch)]);
+      await startedServices;
+      await deleteOrphanFiles(database, fileStore);
     },
     stop() {
       services.forEach((service) => service.stop());
