@@ -5,7 +5,7 @@ export const NONCE_BYTE_COUNT = 12;
 export const TAG_BYTE_COUNT = 16;
 
 /** AES-256-GCM. A sealed message is a random nonce, the ciphertext and the tag. */
-export interface Cipher {
+interface Cipher {
   encrypt(plaintext: Uint8Array, additionalData: Uint8Array): Promise<Uint8Array>;
   /** Rejects when `sealedMessage` or `additionalData` is not authentic. */
   decrypt(sealedMessage: Uint8Array, additionalData: Uint8Array): Promise<Uint8Array>;

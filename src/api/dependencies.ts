@@ -39,6 +39,6 @@ export type ServiceDependencies = SharedDependencies &
   RegionDependencies &
   SettingsDependencies;
 
-export type ViewDependencies = MapViewDependencies & { dateTimePicker: DateTimePicker };
+type ViewDependencies = MapViewDependencies & { dateTimePicker: DateTimePicker };
 
 export type Dependencies = ServiceDependencies & ViewDependencies;

@@ -25,7 +25,7 @@ export function BackupScreen() {
   const { t } = useTranslation();
   const { backup } = useServices();
   const passwordFieldProps = usePasswordFieldProps();
-  const [progress, setProgress] = useState(0);
+  const [progress, setProgress] = useState<number | null>(null);
   const { control, handleSubmit } = useForm<BackupForm>({
     resolver: zodResolver(backupFormSchema),
     defaultValues: { scope: 'everything', password: '', repeatedPassword: '' },
@@ -33,7 +33,7 @@ export function BackupScreen() {
   const scopeField = useController({ control, name: 'scope' }).field;
 
   const creation = useCommand(({ scope, password }: BackupForm) => {
-    setProgress(0);
+    setProgress(null);
     return backup.shareBackup(scope, password, setProgress);
   });
 

@@ -87,9 +87,7 @@ export function RestoreScreen() {
     },
     { onSuccess: setUnlockedBackup, onError: handleError },
   );
-  const continueButton = (
-    <Button size="large" label={t('common.actions.continue')} isLoading={unlocking.isPending} onPress={unlocking.run} />
-  );
+  const continueButton = <Button size="large" label={t('common.actions.continue')} onPress={unlocking.run} />;
 
   return (
     <Screen title={t('settings.titles.restore')} footer={fileName ? continueButton : null}>
@@ -120,6 +118,7 @@ export function RestoreScreen() {
           action={{ label: t('settings.backup.pick'), onPress: selection.run, isLoading: selection.isPending }}
         />
       )}
+      <ProgressDialog isOpen={unlocking.isPending && !unlockedBackup} title={t('settings.backup.unlocking')} fraction={null} />
       {unlockedBackup ? (
         <RestoreDialogs backup={unlockedBackup} onCancel={() => setUnlockedBackup(null)} onError={handleError} />
       ) : null}

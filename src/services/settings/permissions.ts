@@ -1,7 +1,7 @@
 import type { LocationAccess } from '@/api/operations/location-provider';
 import type { ServiceContext } from '@/services/service-context';
 
-export type PermissionKind = 'location' | 'microphone' | 'camera' | 'liveDisplay';
+type PermissionKind = 'location' | 'microphone' | 'camera' | 'liveDisplay';
 
 export interface PermissionEntry {
   kind: PermissionKind;

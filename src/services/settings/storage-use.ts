@@ -4,7 +4,7 @@ import type { ServiceContext } from '@/services/service-context';
 
 export const STORAGE_CATEGORIES = ['database', 'media', 'pdfs', 'regions', 'temporary'] as const;
 
-export type StorageCategory = (typeof STORAGE_CATEGORIES)[number];
+type StorageCategory = (typeof STORAGE_CATEGORIES)[number];
 
 export interface StorageUse {
   byteCounts: Record<StorageCategory, number>;
