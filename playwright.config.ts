@@ -1,11 +1,8 @@
-import { execSync } from 'node:child_process';
-
 import { defineConfig } from '@playwright/test';
 
+import { findChromium } from './dev/preview/find-chromium';
+
 const port = process.env.PREVIEW_PORT ?? '8081';
-// The headless shell needs about half the processor time of the full browser.
-const FIND_CHROMIUM = 'command -v chromium-headless-shell || command -v chromium';
-const chromiumPath = process.env.CHROMIUM_PATH ?? execSync(FIND_CHROMIUM, { encoding: 'utf8' }).trim();
 
 export default defineConfig({
   testDir: 'e2e',
@@ -22,7 +19,7 @@ export default defineConfig({
     timezoneId: 'Europe/Berlin',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: chromiumPath },
+    launchOptions: { executablePath: findChromium() },
   },
   webServer: {
     command: `npm run dev -- --port ${port}`,

@@ -1,17 +1,25 @@
-import type { AddressFakes } from './addresses';
+import { type AddressFakes, createAddressFakes } from './addresses';
 import type { DocumentFakes } from './documents/fakes';
-import type { FakeContext } from './fake-context';
-import type { MapFakes } from './maps';
-import type { NavigationFakes } from './navigation';
+import { createFakeContext, type FakeContext, type FakeHost } from './fake-context';
+import { createMapFakes, type MapFakes } from './maps';
+import { createNavigationFakes, type NavigationFakes } from './navigation';
 import type { OperationFakes } from './operations/fakes';
 import type { RegionFakes } from './regions/fakes';
-import type { SettingsFakes } from './settings';
+import { createSettingsFakes, type SettingsFakes } from './settings';
 
-export type Fakes = FakeContext &
-  AddressFakes &
-  DocumentFakes &
-  MapFakes &
-  NavigationFakes &
-  OperationFakes &
-  RegionFakes &
-  SettingsFakes;
+/** The fakes that differ between the browser and Node. */
+type HostFakes = DocumentFakes & OperationFakes & RegionFakes;
+
+export type Fakes = FakeContext & AddressFakes & MapFakes & NavigationFakes & SettingsFakes & HostFakes;
+
+export function assembleFakes(host: FakeHost, createHostFakes: (context: FakeContext) => HostFakes): Fakes {
+  const context = createFakeContext(host);
+  return {
+    ...context,
+    ...createAddressFakes(context),
+    ...createMapFakes(context),
+    ...createNavigationFakes(context),
+    ...createSettingsFakes(context),
+    ...createHostFakes(context),
+  };
+}

@@ -1,12 +1,12 @@
-const { execFileSync } = require('node:child_process');
 const { text: readText } = require('node:stream/consumers');
+
+const { findChromium } = require('./find-chromium');
 
 const POINTS_PER_INCH = 72;
 
 async function printHtml(html, widthPoints, heightPoints) {
   const { chromium } = require('@playwright/test');
-  const executablePath = process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
     await page.setContent(html);

@@ -1,23 +1,13 @@
-import { createAddressFakes } from '../fakes/addresses';
 import { createTestDocumentFakes } from '../fakes/documents/test';
-import { createFakeContext, type FakeHost } from '../fakes/fake-context';
-import type { Fakes } from '../fakes/fakes';
-import { createMapFakes } from '../fakes/maps';
-import { createNavigationFakes } from '../fakes/navigation';
+import type { FakeHost } from '../fakes/fake-context';
+import { assembleFakes, type Fakes } from '../fakes/fakes';
 import { createTestOperationFakes } from '../fakes/operations/test';
 import { createTestRegionFakes } from '../fakes/regions/test';
-import { createSettingsFakes } from '../fakes/settings';
 
 export function createTestFakes(host: FakeHost): Fakes {
-  const context = createFakeContext(host);
-  return {
-    ...context,
-    ...createAddressFakes(context),
-    ...createMapFakes(context),
-    ...createNavigationFakes(context),
-    ...createSettingsFakes(context),
+  return assembleFakes(host, (context) => ({
     ...createTestDocumentFakes(context),
     ...createTestOperationFakes(context),
     ...createTestRegionFakes(context),
-  };
+  }));
 }

@@ -118,7 +118,11 @@ export function RestoreScreen() {
           action={{ label: t('settings.backup.pick'), onPress: selection.run, isLoading: selection.isPending }}
         />
       )}
-      <ProgressDialog isOpen={unlocking.isPending && !unlockedBackup} title={t('settings.backup.unlocking')} fraction={null} />
+      <ProgressDialog
+        isOpen={unlocking.isPending && !unlockedBackup}
+        title={t('settings.backup.unlocking')}
+        fraction={null}
+      />
       {unlockedBackup ? (
         <RestoreDialogs backup={unlockedBackup} onCancel={() => setUnlockedBackup(null)} onError={handleError} />
       ) : null}

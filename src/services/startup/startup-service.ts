@@ -23,7 +23,10 @@ function classifyFailure(error: unknown): StartupFailure {
   return error instanceof NewerDatabaseError ? 'newerDatabase' : 'unreadable';
 }
 
-export function createStartupService({ database, fileStore }: { database: SqlReader; fileStore: TrackedFileStore }, services: BackgroundService[]): StartupService {
+export function createStartupService(
+  { database, fileStore }: { database: SqlReader; fileStore: TrackedFileStore },
+  services: BackgroundService[],
+): StartupService {
   const store = createStore<{ status: StartupStatus }>(() => ({ status: 'opening' }));
 
   return {
