@@ -27,7 +27,7 @@ const referenceRows = readCsv('offences/offence-reference.csv').filter(
   ({ code, status }) => /^\d{6}$/.test(code) && status === 'active',
 );
 const catalogue = buildCatalogue(createGroupDefinitions());
-const search = createOffenceSearch(catalogue);
+const search = createOffenceSearch(catalogue, () => '2027-01-10');
 
 function getFacts({ code, fineCents, points, drivingBanMonths, probationCategory, signIds, legalBasis }: Offence) {
   return { code, fineCents, points, drivingBanMonths, probationCategory, signIds, legalBasis };

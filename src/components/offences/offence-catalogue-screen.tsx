@@ -25,6 +25,7 @@ import { CriminalOffenceNotice } from './criminal-offence-notice';
 import { EditionNote } from './edition-note';
 import { OffenceFilterPanel } from './offence-filter-panel';
 import { LIST_COLUMN_CLASS_NAME, OffenceList } from './offence-list';
+import { SpeedNote } from './speed-note';
 
 interface ResultHeadingProps {
   title: string;
@@ -126,7 +127,8 @@ export function OffenceCatalogueScreen() {
     count: offences.length,
     formattedCount: formatDecimal(offences.length),
   });
-  const isSpeedResult = /\d/.test(query) && offences.length > 0 && findOption(offences[0], 'excess') !== null;
+  const isSpeedResult =
+    /\b\d{2,3}(?!\d)/.test(query) && offences.length > 0 && findOption(offences[0], 'excess') !== null;
   const header = (
     <View className="gap-3 pb-2">
       {result?.criminalOffences.map((match) => (
@@ -141,11 +143,7 @@ export function OffenceCatalogueScreen() {
           onResetFilter={isFilterActive(filter) ? handleResetFilter : undefined}
         />
       ) : null}
-      {isSpeedResult ? (
-        <Text variant="secondary" className="-mt-2">
-          {t('offences.search.toleranceNote')}
-        </Text>
-      ) : null}
+      {result && isSpeedResult ? <SpeedNote measures={result.measures} /> : null}
     </View>
   );
 

@@ -58,7 +58,10 @@ export const CRIMINAL_OFFENCES: readonly CriminalOffence[] = [
   },
   {
     title: 'Fahren ohne Haftpflichtversicherung',
-    provisions: [{ law: 'PflVG', section: '30' }],
+    provisions: [
+      { law: 'PflVG', section: '6' },
+      { law: 'PflVG', section: '30' },
+    ],
     note: 'Wenn kein Versicherungsvertrag besteht, auch bei Mofa und E-Scooter. Fehlt nur das Kennzeichen oder die Plakette, ist es eine Ordnungswidrigkeit.',
     phrases: 'Pflichtversicherungsgesetz, PflVG',
     hints: 'ohne Versicherung, Versicherungskennzeichen abgelaufen',

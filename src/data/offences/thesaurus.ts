@@ -82,7 +82,7 @@ export const THESAURUS: readonly string[] = [
   'dicht, eng, knapp, nah, nahe, näher',
   'auffahren, aufgefahren, draufgefahren, hinten drauf, reingefahren',
   'Gegenverkehr, entgegenkommend, Entgegenkommender',
-  'entgegen, gegen, verkehrt, verkehrt herum, falsch herum, falschrum, falschherum, verkehrtherum, Gegenrichtung, entgegengesetzt, falsche Richtung',
+  'entgegen, gegen, gg, entg, verkehrt, verkehrt herum, falsch herum, falschrum, falschherum, verkehrtherum, Gegenrichtung, entgegengesetzt, falsche Richtung',
   'Richtung, Fahrtrichtung',
   'links, linke, linken, linker, linksseitig',
   'rechts, rechte, rechten, rechter, rechtsseitig',
@@ -100,7 +100,7 @@ export const THESAURUS: readonly string[] = [
   'grundlos, ohne Grund, unnötig, unnütz, sinnlos, missbräuchlich, missbraucht, Missbrauch, ohne Anlass',
 
   // Consequences
-  'Unfall, Unfälle, VU, Verkehrsunfall, Crash, Kollision, kollidiert, Zusammenstoß, zusammengestoßen, gekracht, Sachschaden, Blechschaden, Schaden, Sachbeschädigung, Schädigung, verunfallt, gerammt, angefahren, Folgeunfall, gestürzt, Sturz',
+  'Unfall, Unfälle, VU, VKU, VUS, VUP, Verkehrsunfall, Crash, Kollision, kollidiert, Zusammenstoß, zusammengestoßen, gekracht, Sachschaden, Blechschaden, Schaden, Sachbeschädigung, Schädigung, verunfallt, gerammt, angefahren, Folgeunfall, gestürzt, Sturz',
   'Behinderung, behindert, behindern, behinderndes, blockiert, versperrt, im Weg, kommt nicht durch, kommt nicht vorbei, kommen nicht vorbei',
   'Gefährdung, gefährdet, Gefahr, Beinaheunfall, beinahe Unfall, fast Unfall, fast angefahren, fast umgefahren, fast überfahren, Notbremsung, musste bremsen, musste ausweichen, beinahe, fast',
   'gestreift, streift, streifte, touchiert, berührt, geschrammt, angerempelt',
@@ -229,7 +229,7 @@ export const THESAURUS: readonly string[] = [
 
 /** Entries like those of THESAURUS. Queries often name who was involved just in passing, so these count for less. */
 export const ROAD_USER_THESAURUS: readonly string[] = [
-  'Fahrrad, Fahrräder, Rad, Radfahrer, Radfahrerin, Radfahrende, Fahrradfahrer, Fahrradfahrerin, Radler, Radlerin, radeln, geradelt, Radfahren, Radverkehr, Bike, E-Bike, Ebike, Pedelec, Rennrad, Rennradfahrer, Mountainbike, Lastenrad, Velo, Drahtesel, Fahrradkurier',
+  'Fahrrad, Fahrräder, Rad, Radfahrer, RF, Radf, Radfahrerin, Radfahrende, Fahrradfahrer, Fahrradfahrerin, Radler, Radlerin, radeln, geradelt, Radfahren, Radverkehr, Bike, E-Bike, Ebike, Pedelec, Rennrad, Rennradfahrer, Mountainbike, Lastenrad, Velo, Drahtesel, Fahrradkurier',
   'E-Scooter, Escooter, Scooter, E-Roller, Eroller, Elektroroller, Elektrotretroller, E-Tretroller, Tretroller, Elektrokleinstfahrzeug, eKF, Segway, Leihroller, Elektroscooter, Scooterfahrer',
   'Mofa, Moped, Roller, Rollerfahrer, Mofafahrer, Mopedfahrer, Motorroller, Kleinkraftrad, KKR, Mokick, Vespa, Simson, Mopped',
   'Motorrad, Motorräder, Krad, Kraftrad, Kradfahrer, Motorradfahrer, Biker, Leichtkraftrad, Roller, Rollerfahrer, Moped, Motorroller',
@@ -247,7 +247,7 @@ export const ROAD_USER_THESAURUS: readonly string[] = [
   'Einsatzfahrzeug, Rettungsfahrzeug, Rettungswagen, Krankenwagen, RTW, NEF, Notarzt, Rettungsdienst, Löschfahrzeug, Feuerwehrauto, Feuerwehrfahrzeug, Rettungskräfte, Einsatzkräfte, Einsatzwagen, Feuerwehr, Streifenwagen',
   'Elektrofahrzeug, Elektroauto, E-Auto, E-Fahrzeug, Stromer, Elektro',
   'Gefahrgut, gefährliche Güter, kennzeichnungspflichtig, ADR, Gefahrguttransport, Gefahrguttransporter, Tanklaster, Tankwagen, Tankzug, GGVSEB',
-  'Fußgänger, Fußgängerin, zu Fuß, Passant, Passantin, Passanten, Jogger, Spaziergänger',
+  'Fußgänger, FG, Fußg, Fußgängerin, zu Fuß, Passant, Passantin, Passanten, Jogger, Spaziergänger',
   'Kind, Kinder, Kleinkind, Baby, Säugling, Kids, Schulkind, Sohn, Tochter, Mädchen',
   'Ältere, Senior, Senioren, Seniorin, Rentner, Rentnerin, Oma, Opa',
   'Person, Personen, Leute, Menschen, Insassen, Mitfahrer, Beifahrer, Beifahrerin, Sozius, Sozia, Passagier, Kumpel, Freund, Freundin',
@@ -255,7 +255,7 @@ export const ROAD_USER_THESAURUS: readonly string[] = [
   'Halter, Halters, Halterin, Fahrzeughalter, Eigentümer, Chef, Firma, Spedition, Unternehmer, Disponent, Arbeitgeber, Halterverantwortung, Halteranzeige, Halterverstoß',
   'Polizei, Polizist, Polizistin, Polizeibeamter, Beamter, Beamte, Kollege, Kollegen, PVB, Streife, polizeilich',
   'Probezeit, Fahranfänger, Fahranfängerin, Führerscheinneuling, Anfänger, auf Probe',
-  'Schwerbehinderte, Schwerbehindert, Behinderte, Behinderten, Gehbehinderte, Rolli, Handicap',
+  'Schwerbehinderte, SB, Schwerbehindert, Behinderte, Behinderten, Gehbehinderte, Rolli, Handicap',
   'Bewohner, Anwohner',
   'Inlineskates, Inliner, Inlineskater, Skater, Skates, skaten, Rollschuhe, Rollerblades, Inline',
   'Tier, Tiere, Hund, Katze, Pferd, Kuh, Kühe, Schaf, Vieh, Rinder',
@@ -263,7 +263,7 @@ export const ROAD_USER_THESAURUS: readonly string[] = [
 
 /** Entries like those of THESAURUS, for words that say little about which offence is meant. They count for little. */
 export const WEAK_THESAURUS: readonly string[] = [
-  'ohne, kein, keine, keinen, keiner, keinem, nicht, nix, nichts, fehlt, fehlen, fehlend',
+  'ohne, o, kein, keine, keinen, keiner, keinem, nicht, nix, nichts, fehlt, fehlen, fehlend',
   'Fahrzeug, Kfz, Kraftfahrzeug, Auto, Autos, Pkw, Personenkraftwagen, Wagen, Fzg, Fz, Karre, SUV, Autofahrer, Autofahrerin',
   'fahren, gefahren, fährt, fuhr, Fahrt, Fahrer, Fahrerin, Fahrzeugführer, Führer, Inbetriebnahme, befahren, geführt, führen, unterwegs, Steuer, Lenkrad',
   'benutzen, genutzt, nutzen, Nutzung, verwenden, bedienen',

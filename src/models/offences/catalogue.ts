@@ -33,7 +33,7 @@ export function buildCatalogue(definitions: Record<OffenceTopic, OffenceGroupDef
   function buildGroup(topic: OffenceTopic, { rows, ...description }: OffenceGroupDefinition): OffenceGroup {
     const group: OffenceGroup = { topic, ...description, offences: [] };
     group.offences = rows.map(
-      ([code, variant, fineCents, points, drivingBanMonths, probationCategory, signIds, legalBasis]) => ({
+      ([code, variant, fineCents, points, drivingBanMonths, probationCategory, signIds, legalBasisParts]) => ({
         code,
         group,
         options: getOptions(variant),
@@ -42,7 +42,7 @@ export function buildCatalogue(definitions: Record<OffenceTopic, OffenceGroupDef
         drivingBanMonths,
         probationCategory,
         signIds,
-        legalBasis,
+        legalBasis: legalBasisParts.join('; '),
       }),
     );
     return group;

@@ -1,4 +1,4 @@
-export interface Provision {
+interface Provision {
   law: string;
   section: string;
 }

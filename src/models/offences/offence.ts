@@ -36,9 +36,9 @@ export type OffenceTopic = (typeof OFFENCE_TOPICS)[number];
 export type OffenceFrequency = 'common' | 'occasional' | 'rare';
 
 /** During the probationary period, one A offence or two B offences lead to measures (§ 2a StVG). */
-export type ProbationCategory = 'A' | 'B';
+type ProbationCategory = 'A' | 'B';
 
-export type OffenceRow = [
+type OffenceRow = [
   code: string,
   variant: OffenceVariant,
   fineCents: number,
@@ -46,7 +46,8 @@ export type OffenceRow = [
   drivingBanMonths: number,
   probationCategory: ProbationCategory | null,
   signIds: string[],
-  legalBasis: string,
+  /** The legal basis, split at its semicolons: the bundle then stores each recurring part once. */
+  legalBasisParts: string[],
 ];
 
 /** The format of the files in src/data/offences/groups. The first row is the basic offence. */

@@ -1,7 +1,7 @@
 import type { Offence } from './offence';
 import { VARIANT_DIMENSIONS, type VariantDimension, type VariantOption } from './variants';
 
-export interface VariantChoice {
+interface VariantChoice {
   /** Null for the offences that have no option in the dimension. */
   option: VariantOption | null;
   /** The offence with this option that is most like the current one. */

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand';
 
 import { createGroupDefinitions } from '@/data/offences/groups';
+import { getBerlinDate } from '@/lib/berlin-time';
 import { buildCatalogue, type OffenceCatalogue } from '@/models/offences/catalogue';
 import type { Offence } from '@/models/offences/offence';
 import { createOffenceSearch, type OffenceSearch } from '@/models/offences/search/offence-search';
@@ -29,7 +30,10 @@ export interface OffenceServices {
 }
 
 /** The catalogue and the index are built on first use, not at app start. */
-export function createOffenceServices({ settingsStorage }: Pick<ServiceContext, 'settingsStorage'>): OffenceServices {
+export function createOffenceServices({
+  settingsStorage,
+  clock,
+}: Pick<ServiceContext, 'settingsStorage' | 'clock'>): OffenceServices {
   const preferences = createPersistedStore<OffencePreferences>(settingsStorage, 'offence-preferences', {
     favouriteCodes: [],
     recentCodes: [],
@@ -43,7 +47,7 @@ export function createOffenceServices({ settingsStorage }: Pick<ServiceContext, 
   }
 
   function getSearch(): OffenceSearch {
-    search ??= createOffenceSearch(getCatalogue());
+    search ??= createOffenceSearch(getCatalogue(), () => getBerlinDate(clock.getNow()));
     return search;
   }
 

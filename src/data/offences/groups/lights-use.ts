@@ -8,10 +8,10 @@ export function createLightsUseGroups(): OffenceGroupDefinition[] {
       frequency: 'common',
       synonyms: ['ohne Licht bei Dunkelheit', 'nachts ohne Licht', 'Licht nicht eingeschaltet', 'Licht ausgeschaltet', 'Licht vergessen', 'Dämmerung', 'nur mit Tagfahrlicht', 'Abblendlicht aus', 'im Dunkeln ohne Licht', 'Scheinwerfer nicht eingeschaltet', 'Licht nicht an'],
       rows: [
-        ['117100', {}, 2000, 0, 0, null, [], '§ 17 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 73 BKat'],
-        ['117101', { consequence: 'danger' }, 2500, 0, 0, null, [], '§ 17 Abs. 1, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 73.1 BKat; § 19 OWiG'],
-        ['117102', { consequence: 'accident' }, 3500, 0, 0, null, [], '§ 17 Abs. 1, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 73.2 BKat; § 19 OWiG'],
-        ['117103', { vehicle: 'bicycle' }, 1500, 0, 0, null, [], '§ 17 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 73 BKat; § 2 Abs. 4 BKatV'],
+        ['117100', {}, 2000, 0, 0, null, [], ['§ 17 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '73 BKat']],
+        ['117101', { consequence: 'danger' }, 2500, 0, 0, null, [], ['§ 17 Abs. 1, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '73.1 BKat', '§ 19 OWiG']],
+        ['117102', { consequence: 'accident' }, 3500, 0, 0, null, [], ['§ 17 Abs. 1, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '73.2 BKat', '§ 19 OWiG']],
+        ['117103', { vehicle: 'bicycle' }, 1500, 0, 0, null, [], ['§ 17 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '73 BKat', '§ 2 Abs. 4 BKatV']],
       ],
     },
     {
@@ -19,9 +19,9 @@ export function createLightsUseGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: [],
       rows: [
-        ['117124', {}, 1000, 0, 0, null, [], '§ 17 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 74 BKat'],
-        ['117125', { consequence: 'danger' }, 1500, 0, 0, null, [], '§ 17 Abs. 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 74.1 BKat; § 19 OWiG'],
-        ['117126', { consequence: 'accident' }, 3500, 0, 0, null, [], '§ 17 Abs. 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 74.2 BKat; § 19 OWiG'],
+        ['117124', {}, 1000, 0, 0, null, [], ['§ 17 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '74 BKat']],
+        ['117125', { consequence: 'danger' }, 1500, 0, 0, null, [], ['§ 17 Abs. 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '74.1 BKat', '§ 19 OWiG']],
+        ['117126', { consequence: 'accident' }, 3500, 0, 0, null, [], ['§ 17 Abs. 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '74.2 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -29,12 +29,12 @@ export function createLightsUseGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['mit Fernlicht geblendet', 'Fernlicht angelassen', 'Gegenverkehr geblendet', 'Fernlicht nicht ausgemacht', 'mit Fernlicht bei Gegenverkehr', 'Aufblendlicht'],
       rows: [
-        ['117112', { situation: 'bei Gegenverkehr' }, 2000, 0, 0, null, [], '§ 17 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 73 BKat'],
-        ['117113', { situation: 'bei Gegenverkehr', consequence: 'danger' }, 2500, 0, 0, null, [], '§ 17 Abs. 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 73.1 BKat; § 19 OWiG'],
-        ['117114', { situation: 'bei Gegenverkehr', consequence: 'accident' }, 3500, 0, 0, null, [], '§ 17 Abs. 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 73.2 BKat; § 19 OWiG'],
-        ['117118', { situation: 'dicht hinter einem Fahrzeug' }, 2000, 0, 0, null, [], '§ 17 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 73 BKat'],
-        ['117119', { situation: 'dicht hinter einem Fahrzeug', consequence: 'danger' }, 2500, 0, 0, null, [], '§ 17 Abs. 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 73.1 BKat; § 19 OWiG'],
-        ['117120', { situation: 'dicht hinter einem Fahrzeug', consequence: 'accident' }, 3500, 0, 0, null, [], '§ 17 Abs. 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 73.2 BKat; § 19 OWiG'],
+        ['117112', { situation: 'bei Gegenverkehr' }, 2000, 0, 0, null, [], ['§ 17 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '73 BKat']],
+        ['117113', { situation: 'bei Gegenverkehr', consequence: 'danger' }, 2500, 0, 0, null, [], ['§ 17 Abs. 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '73.1 BKat', '§ 19 OWiG']],
+        ['117114', { situation: 'bei Gegenverkehr', consequence: 'accident' }, 3500, 0, 0, null, [], ['§ 17 Abs. 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '73.2 BKat', '§ 19 OWiG']],
+        ['117118', { situation: 'dicht hinter einem Fahrzeug' }, 2000, 0, 0, null, [], ['§ 17 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '73 BKat']],
+        ['117119', { situation: 'dicht hinter einem Fahrzeug', consequence: 'danger' }, 2500, 0, 0, null, [], ['§ 17 Abs. 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '73.1 BKat', '§ 19 OWiG']],
+        ['117120', { situation: 'dicht hinter einem Fahrzeug', consequence: 'accident' }, 3500, 0, 0, null, [], ['§ 17 Abs. 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '73.2 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -42,9 +42,9 @@ export function createLightsUseGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Fernlicht innerorts'],
       rows: [
-        ['117130', {}, 1000, 0, 0, null, [], '§ 17 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 74 BKat'],
-        ['117131', { consequence: 'danger' }, 1500, 0, 0, null, [], '§ 17 Abs. 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 74.1 BKat; § 19 OWiG'],
-        ['117132', { consequence: 'accident' }, 3500, 0, 0, null, [], '§ 17 Abs. 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 74.2 BKat; § 19 OWiG'],
+        ['117130', {}, 1000, 0, 0, null, [], ['§ 17 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '74 BKat']],
+        ['117131', { consequence: 'danger' }, 1500, 0, 0, null, [], ['§ 17 Abs. 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '74.1 BKat', '§ 19 OWiG']],
+        ['117132', { consequence: 'accident' }, 3500, 0, 0, null, [], ['§ 17 Abs. 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '74.2 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -52,9 +52,9 @@ export function createLightsUseGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['Nebelscheinwerfer ohne Nebel', 'Nebelscheinwerfer eingeschaltet bei klarer Sicht', 'Nebelscheinwerfer bei Sonne oder gutem Wetter'],
       rows: [
-        ['117142', {}, 2000, 0, 0, null, [], '§ 17 Abs. 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 73 BKat'],
-        ['117143', { consequence: 'danger' }, 2500, 0, 0, null, [], '§ 17 Abs. 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 73.1 BKat; § 19 OWiG'],
-        ['117144', { consequence: 'accident' }, 3500, 0, 0, null, [], '§ 17 Abs. 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 73.2 BKat; § 19 OWiG'],
+        ['117142', {}, 2000, 0, 0, null, [], ['§ 17 Abs. 3, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '73 BKat']],
+        ['117143', { consequence: 'danger' }, 2500, 0, 0, null, [], ['§ 17 Abs. 3, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '73.1 BKat', '§ 19 OWiG']],
+        ['117144', { consequence: 'accident' }, 3500, 0, 0, null, [], ['§ 17 Abs. 3, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '73.2 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -62,9 +62,9 @@ export function createLightsUseGroups(): OffenceGroupDefinition[] {
       frequency: 'common',
       synonyms: ['Nebelschlussleuchte ohne Nebel', 'Nebelschlussleuchte eingeschaltet bei klarer Sicht oder Regen'],
       rows: [
-        ['117148', {}, 2000, 0, 0, null, [], '§ 17 Abs. 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 73 BKat'],
-        ['117149', { consequence: 'danger' }, 2500, 0, 0, null, [], '§ 17 Abs. 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 73.1 BKat; § 19 OWiG'],
-        ['117150', { consequence: 'accident' }, 3500, 0, 0, null, [], '§ 17 Abs. 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 73.2 BKat; § 19 OWiG'],
+        ['117148', {}, 2000, 0, 0, null, [], ['§ 17 Abs. 3, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '73 BKat']],
+        ['117149', { consequence: 'danger' }, 2500, 0, 0, null, [], ['§ 17 Abs. 3, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '73.1 BKat', '§ 19 OWiG']],
+        ['117150', { consequence: 'accident' }, 3500, 0, 0, null, [], ['§ 17 Abs. 3, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '73.2 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -72,11 +72,11 @@ export function createLightsUseGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['ohne Licht bei Nebel', 'ohne Licht bei Regen', 'schlechte Sicht'],
       rows: [
-        ['117154', { area: 'urban' }, 2500, 0, 0, null, [], '§ 17 Abs. 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 75 BKat'],
-        ['117155', { area: 'urban', consequence: 'accident' }, 3500, 0, 0, null, [], '§ 17 Abs. 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 75.1 BKat; § 19 OWiG'],
-        ['117600', { area: 'rural' }, 6000, 1, 0, 'B', [], '§ 17 Abs. 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 76 BKat'],
-        ['117601', { area: 'rural', consequence: 'danger' }, 7500, 1, 0, 'B', [], '§ 17 Abs. 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 76 BKat; § 3 Abs. 3 BKatV; § 19 OWiG'],
-        ['117602', { area: 'rural', consequence: 'accident' }, 9000, 1, 0, 'B', [], '§ 17 Abs. 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 76 BKat; § 3 Abs. 3 BKatV; § 19 OWiG'],
+        ['117154', { area: 'urban' }, 2500, 0, 0, null, [], ['§ 17 Abs. 3, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '75 BKat']],
+        ['117155', { area: 'urban', consequence: 'accident' }, 3500, 0, 0, null, [], ['§ 17 Abs. 3, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '75.1 BKat', '§ 19 OWiG']],
+        ['117600', { area: 'rural' }, 6000, 1, 0, 'B', [], ['§ 17 Abs. 3, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '76 BKat']],
+        ['117601', { area: 'rural', consequence: 'danger' }, 7500, 1, 0, 'B', [], ['§ 17 Abs. 3, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '76 BKat', '§ 3 Abs. 3 BKatV', '§ 19 OWiG']],
+        ['117602', { area: 'rural', consequence: 'accident' }, 9000, 1, 0, 'B', [], ['§ 17 Abs. 3, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '76 BKat', '§ 3 Abs. 3 BKatV', '§ 19 OWiG']],
       ],
     },
     {
@@ -84,9 +84,9 @@ export function createLightsUseGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['ohne Licht im Tunnel'],
       rows: [
-        ['142148', {}, 1000, 0, 0, null, ['327'], '§ 42 Abs. 2 iVm Anlage 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 159a BKat'],
-        ['142149', { consequence: 'danger' }, 1500, 0, 0, null, ['327'], '§ 42 Abs. 2 iVm Anlage 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 159a.1 BKat; § 19 OWiG'],
-        ['142150', { consequence: 'accident' }, 3500, 0, 0, null, ['327'], '§ 42 Abs. 2 iVm Anlage 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 159a.2 BKat; § 19 OWiG'],
+        ['142148', {}, 1000, 0, 0, null, ['327'], ['§ 42 Abs. 2 iVm Anlage 3, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '159a BKat']],
+        ['142149', { consequence: 'danger' }, 1500, 0, 0, null, ['327'], ['§ 42 Abs. 2 iVm Anlage 3, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '159a.1 BKat', '§ 19 OWiG']],
+        ['142150', { consequence: 'accident' }, 3500, 0, 0, null, ['327'], ['§ 42 Abs. 2 iVm Anlage 3, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '159a.2 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -94,9 +94,9 @@ export function createLightsUseGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['Motorrad ohne Licht', 'Roller ohne Licht'],
       rows: [
-        ['117136', {}, 1000, 0, 0, null, [], '§ 17 Abs. 2a, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 74 BKat'],
-        ['117137', { consequence: 'danger' }, 1500, 0, 0, null, [], '§ 17 Abs. 2a, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 74.1 BKat; § 19 OWiG'],
-        ['117138', { consequence: 'accident' }, 3500, 0, 0, null, [], '§ 17 Abs. 2a, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 74.2 BKat; § 19 OWiG'],
+        ['117136', {}, 1000, 0, 0, null, [], ['§ 17 Abs. 2a, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '74 BKat']],
+        ['117137', { consequence: 'danger' }, 1500, 0, 0, null, [], ['§ 17 Abs. 2a, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '74.1 BKat', '§ 19 OWiG']],
+        ['117138', { consequence: 'accident' }, 3500, 0, 0, null, [], ['§ 17 Abs. 2a, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '74.2 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -104,9 +104,9 @@ export function createLightsUseGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Scheinwerfer verschmutzt', 'Rücklicht verdeckt', 'Leuchten zugeschneit'],
       rows: [
-        ['117106', {}, 2000, 0, 0, null, [], '§ 17 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 73 BKat'],
-        ['117107', { consequence: 'danger' }, 2500, 0, 0, null, [], '§ 17 Abs. 1, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 73.1 BKat; § 19 OWiG'],
-        ['117108', { consequence: 'accident' }, 3500, 0, 0, null, [], '§ 17 Abs. 1, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 73.2 BKat; § 19 OWiG'],
+        ['117106', {}, 2000, 0, 0, null, [], ['§ 17 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '73 BKat']],
+        ['117107', { consequence: 'danger' }, 2500, 0, 0, null, [], ['§ 17 Abs. 1, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '73.1 BKat', '§ 19 OWiG']],
+        ['117108', { consequence: 'accident' }, 3500, 0, 0, null, [], ['§ 17 Abs. 1, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '73.2 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -114,9 +114,9 @@ export function createLightsUseGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['117184', {}, 2000, 0, 0, null, [], '§ 17 Abs. 6, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 73 BKat'],
-        ['117185', { consequence: 'danger' }, 2500, 0, 0, null, [], '§ 17 Abs. 6, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 73.1 BKat; § 19 OWiG'],
-        ['117186', { consequence: 'accident' }, 3500, 0, 0, null, [], '§ 17 Abs. 6, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 73.2 BKat; § 19 OWiG'],
+        ['117184', {}, 2000, 0, 0, null, [], ['§ 17 Abs. 6, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '73 BKat']],
+        ['117185', { consequence: 'danger' }, 2500, 0, 0, null, [], ['§ 17 Abs. 6, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '73.1 BKat', '§ 19 OWiG']],
+        ['117186', { consequence: 'accident' }, 3500, 0, 0, null, [], ['§ 17 Abs. 6, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '73.2 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -124,7 +124,7 @@ export function createLightsUseGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['352118', {}, 1500, 0, 0, null, [], '§ 52 Abs. 7, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 222.4 BKat'],
+        ['352118', {}, 1500, 0, 0, null, [], ['§ 52 Abs. 7, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '222.4 BKat']],
       ],
     },
     {
@@ -132,8 +132,8 @@ export function createLightsUseGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['ohne Licht geparkt', 'Parklicht'],
       rows: [
-        ['117160', {}, 2000, 0, 0, null, [], '§ 17 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 77 BKat'],
-        ['117161', { consequence: 'accident' }, 3500, 0, 0, null, [], '§ 17 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 77.1 BKat; § 19 OWiG'],
+        ['117160', {}, 2000, 0, 0, null, [], ['§ 17 Abs. 4, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '77 BKat']],
+        ['117161', { consequence: 'accident' }, 3500, 0, 0, null, [], ['§ 17 Abs. 4, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '77.1 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -141,8 +141,8 @@ export function createLightsUseGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['ohne Licht geparkt'],
       rows: [
-        ['117178', {}, 2000, 0, 0, null, [], '§ 17 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 77 BKat'],
-        ['117179', { consequence: 'accident' }, 3500, 0, 0, null, [], '§ 17 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 77.1 BKat; § 19 OWiG'],
+        ['117178', {}, 2000, 0, 0, null, [], ['§ 17 Abs. 4, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '77 BKat']],
+        ['117179', { consequence: 'accident' }, 3500, 0, 0, null, [], ['§ 17 Abs. 4, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '77.1 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -150,8 +150,8 @@ export function createLightsUseGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Lkw unbeleuchtet abgestellt', 'Anhänger unbeleuchtet abgestellt'],
       rows: [
-        ['117166', {}, 2000, 0, 0, null, [], '§ 17 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 77 BKat'],
-        ['117167', { consequence: 'accident' }, 3500, 0, 0, null, [], '§ 17 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 77.1 BKat; § 19 OWiG'],
+        ['117166', {}, 2000, 0, 0, null, [], ['§ 17 Abs. 4, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '77 BKat']],
+        ['117167', { consequence: 'accident' }, 3500, 0, 0, null, [], ['§ 17 Abs. 4, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '77.1 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -159,8 +159,8 @@ export function createLightsUseGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Parklicht', 'keine Straßenbeleuchtung'],
       rows: [
-        ['117172', {}, 2000, 0, 0, null, [], '§ 17 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 77 BKat'],
-        ['117173', { consequence: 'accident' }, 3500, 0, 0, null, [], '§ 17 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 77.1 BKat; § 19 OWiG'],
+        ['117172', {}, 2000, 0, 0, null, [], ['§ 17 Abs. 4, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '77 BKat']],
+        ['117173', { consequence: 'accident' }, 3500, 0, 0, null, [], ['§ 17 Abs. 4, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '77.1 BKat', '§ 19 OWiG']],
       ],
     },
   ];

@@ -8,12 +8,12 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
       frequency: 'common',
       synonyms: ['Ladungssicherung mangelhaft', 'Ladung ungesichert', 'keine Spanngurte', 'nicht verzurrt', 'Ladung verloren', 'Ladung verrutscht', 'Anhänger ohne Netz', 'lose Ladung', 'Zurrgurte', 'Dachlast', 'Paletten', 'Ladung fällt herunter', 'Ladung nicht festgebunden', 'nicht festgezurrt', 'Kies oder Sand oder Schotter fällt vom Lkw', 'Sofa oder Matratze oder Möbel auf dem Dach', 'Grünschnitt oder Bauschutt ohne Plane', 'Werkzeug lose im Transporter', 'Antirutschmatten', 'Formschluss', 'Ladung fliegt weg', 'Bretter nicht gesichert', 'Kisten ungesichert', 'Weihnachtsbaum auf dem Dach'],
       rows: [
-        ['122100', {}, 3500, 0, 0, null, [], '§ 22 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 102.2 BKat'],
-        ['122608', { consequence: 'danger' }, 6000, 1, 0, 'B', [], '§ 22 Abs. 1, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 102.2.1 BKat; § 19 OWiG'],
-        ['122609', { consequence: 'accident' }, 7500, 1, 0, 'B', [], '§ 22 Abs. 1, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 102.2.1 BKat; § 3 Abs. 3 BKatV; § 19 OWiG'],
-        ['122600', { vehicle: 'truckOrBus' }, 6000, 1, 0, 'B', [], '§ 22 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 102.1 BKat'],
-        ['122602', { vehicle: 'truckOrBus', consequence: 'danger' }, 7500, 1, 0, 'B', [], '§ 22 Abs. 1, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 102.1.1 BKat; § 19 OWiG'],
-        ['122603', { vehicle: 'truckOrBus', consequence: 'accident' }, 10000, 1, 0, 'B', [], '§ 22 Abs. 1, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 102.1.1 BKat; § 3 Abs. 3 BKatV; § 19 OWiG'],
+        ['122100', {}, 3500, 0, 0, null, [], ['§ 22 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '102.2 BKat']],
+        ['122608', { consequence: 'danger' }, 6000, 1, 0, 'B', [], ['§ 22 Abs. 1, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '102.2.1 BKat', '§ 19 OWiG']],
+        ['122609', { consequence: 'accident' }, 7500, 1, 0, 'B', [], ['§ 22 Abs. 1, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '102.2.1 BKat', '§ 3 Abs. 3 BKatV', '§ 19 OWiG']],
+        ['122600', { vehicle: 'truckOrBus' }, 6000, 1, 0, 'B', [], ['§ 22 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '102.1 BKat']],
+        ['122602', { vehicle: 'truckOrBus', consequence: 'danger' }, 7500, 1, 0, 'B', [], ['§ 22 Abs. 1, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '102.1.1 BKat', '§ 19 OWiG']],
+        ['122603', { vehicle: 'truckOrBus', consequence: 'accident' }, 10000, 1, 0, 'B', [], ['§ 22 Abs. 1, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '102.1.1 BKat', '§ 3 Abs. 3 BKatV', '§ 19 OWiG']],
       ],
     },
     {
@@ -21,8 +21,8 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: [],
       rows: [
-        ['123606', {}, 8000, 1, 0, 'B', [], '§ 23 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 108 BKat'],
-        ['123607', { consequence: 'accident' }, 12000, 1, 0, 'B', [], '§ 23 Abs. 1, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 108 BKat; § 3 Abs. 3 BKatV; § 19 OWiG'],
+        ['123606', {}, 8000, 1, 0, 'B', [], ['§ 23 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '108 BKat']],
+        ['123607', { consequence: 'accident' }, 12000, 1, 0, 'B', [], ['§ 23 Abs. 1, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '108 BKat', '§ 3 Abs. 3 BKatV', '§ 19 OWiG']],
       ],
     },
     {
@@ -30,8 +30,8 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['Hund ungesichert im Auto', 'Hund frei im Auto', 'Hund auf dem Schoß', 'Hund ohne Box'],
       rows: [
-        ['123118', {}, 2500, 0, 0, null, [], '§ 23 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 107.2 BKat'],
-        ['123119', { situation: 'Verkehrssicherheit beeinträchtigt' }, 2500, 0, 0, null, [], '§ 23 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 107.2 BKat'],
+        ['123118', {}, 2500, 0, 0, null, [], ['§ 23 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '107.2 BKat']],
+        ['123119', { situation: 'Verkehrssicherheit beeinträchtigt' }, 2500, 0, 0, null, [], ['§ 23 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '107.2 BKat']],
       ],
     },
     {
@@ -39,15 +39,15 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Halter Ladungssicherung'],
       rows: [
-        ['331630', { role: 'ownerPermitting' }, 13500, 1, 0, 'B', [], '§ 31 Abs. 2, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 189.3.2 BKat'],
-        ['331631', { role: 'ownerPermitting', consequence: 'danger' }, 16500, 1, 0, 'B', [], '§ 31 Abs. 2, § 69a StVZO; § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 189.3.2 BKat; § 3 Abs. 3 BKatV; § 19 OWiG'],
-        ['331632', { role: 'ownerPermitting', consequence: 'accident' }, 20000, 1, 0, 'B', [], '§ 31 Abs. 2, § 69a StVZO; § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 189.3.2 BKat; § 3 Abs. 3 BKatV; § 19 OWiG'],
-        ['331618', { vehicle: 'truckOrBus', role: 'ownerPermitting' }, 27000, 1, 0, 'B', [], '§ 31 Abs. 2, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 189.3.1 BKat'],
-        ['331619', { vehicle: 'truckOrBus', role: 'ownerPermitting', consequence: 'danger' }, 32500, 1, 0, 'B', [], '§ 31 Abs. 2, § 69a StVZO; § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 189.3.1 BKat; § 3 Abs. 3 BKatV; § 19 OWiG'],
-        ['331620', { vehicle: 'truckOrBus', role: 'ownerPermitting', consequence: 'accident' }, 39000, 1, 0, 'B', [], '§ 31 Abs. 2, § 69a StVZO; § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 189.3.1 BKat; § 3 Abs. 3 BKatV; § 19 OWiG'],
-        ['331624', { vehicle: 'hazmatOrCoach', role: 'ownerPermitting' }, 40500, 1, 0, 'B', [], '§ 31 Abs. 2, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 189.3.1 BKat; § 3 Abs. 4 BKatV'],
-        ['331625', { vehicle: 'hazmatOrCoach', role: 'ownerPermitting', consequence: 'danger' }, 48750, 1, 0, 'B', [], '§ 31 Abs. 2, § 69a StVZO; § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 189.3.1 BKat; § 3 Abs. 3, 4 BKatV; § 19 OWiG'],
-        ['331626', { vehicle: 'hazmatOrCoach', role: 'ownerPermitting', consequence: 'accident' }, 58500, 1, 0, 'B', [], '§ 31 Abs. 2, § 69a StVZO; § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 189.3.1 BKat; § 3 Abs. 3, 4 BKatV; § 19 OWiG'],
+        ['331630', { role: 'ownerPermitting' }, 13500, 1, 0, 'B', [], ['§ 31 Abs. 2, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '189.3.2 BKat']],
+        ['331631', { role: 'ownerPermitting', consequence: 'danger' }, 16500, 1, 0, 'B', [], ['§ 31 Abs. 2, § 69a StVZO', '§ 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '189.3.2 BKat', '§ 3 Abs. 3 BKatV', '§ 19 OWiG']],
+        ['331632', { role: 'ownerPermitting', consequence: 'accident' }, 20000, 1, 0, 'B', [], ['§ 31 Abs. 2, § 69a StVZO', '§ 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '189.3.2 BKat', '§ 3 Abs. 3 BKatV', '§ 19 OWiG']],
+        ['331618', { vehicle: 'truckOrBus', role: 'ownerPermitting' }, 27000, 1, 0, 'B', [], ['§ 31 Abs. 2, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '189.3.1 BKat']],
+        ['331619', { vehicle: 'truckOrBus', role: 'ownerPermitting', consequence: 'danger' }, 32500, 1, 0, 'B', [], ['§ 31 Abs. 2, § 69a StVZO', '§ 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '189.3.1 BKat', '§ 3 Abs. 3 BKatV', '§ 19 OWiG']],
+        ['331620', { vehicle: 'truckOrBus', role: 'ownerPermitting', consequence: 'accident' }, 39000, 1, 0, 'B', [], ['§ 31 Abs. 2, § 69a StVZO', '§ 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '189.3.1 BKat', '§ 3 Abs. 3 BKatV', '§ 19 OWiG']],
+        ['331624', { vehicle: 'hazmatOrCoach', role: 'ownerPermitting' }, 40500, 1, 0, 'B', [], ['§ 31 Abs. 2, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '189.3.1 BKat', '§ 3 Abs. 4 BKatV']],
+        ['331625', { vehicle: 'hazmatOrCoach', role: 'ownerPermitting', consequence: 'danger' }, 48750, 1, 0, 'B', [], ['§ 31 Abs. 2, § 69a StVZO', '§ 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '189.3.1 BKat', '§ 3 Abs. 3, 4 BKatV', '§ 19 OWiG']],
+        ['331626', { vehicle: 'hazmatOrCoach', role: 'ownerPermitting', consequence: 'accident' }, 58500, 1, 0, 'B', [], ['§ 31 Abs. 2, § 69a StVZO', '§ 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '189.3.1 BKat', '§ 3 Abs. 3, 4 BKatV', '§ 19 OWiG']],
       ],
     },
     {
@@ -55,7 +55,7 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Ladung klappert', 'scheppert'],
       rows: [
-        ['122106', {}, 1000, 0, 0, null, [], '§ 22 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 103 BKat'],
+        ['122106', {}, 1000, 0, 0, null, [], ['§ 22 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '103 BKat']],
       ],
     },
     {
@@ -63,8 +63,8 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['Ladung zu hoch', 'Überhöhe'],
       rows: [
-        ['122112', {}, 2000, 0, 0, null, [], '§ 22 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 105 BKat'],
-        ['122606', { situation: 'über 4,20 m' }, 6000, 1, 0, 'B', [], '§ 22 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 104 BKat'],
+        ['122112', {}, 2000, 0, 0, null, [], ['§ 22 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '105 BKat']],
+        ['122606', { situation: 'über 4,20 m' }, 6000, 1, 0, 'B', [], ['§ 22 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '104 BKat']],
       ],
     },
     {
@@ -72,8 +72,8 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['Ladung zu breit', 'Überbreite'],
       rows: [
-        ['122118', {}, 2000, 0, 0, null, [], '§ 22 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 105 BKat'],
-        ['122124', { situation: 'Land- oder Forstwirtschaft' }, 2000, 0, 0, null, [], '§ 22 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 105 BKat'],
+        ['122118', {}, 2000, 0, 0, null, [], ['§ 22 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '105 BKat']],
+        ['122124', { situation: 'Land- oder Forstwirtschaft' }, 2000, 0, 0, null, [], ['§ 22 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '105 BKat']],
       ],
     },
     {
@@ -81,7 +81,7 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Ladung zu lang', 'Überlänge'],
       rows: [
-        ['122148', {}, 2000, 0, 0, null, [], '§ 22 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 105 BKat'],
+        ['122148', {}, 2000, 0, 0, null, [], ['§ 22 Abs. 4, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '105 BKat']],
       ],
     },
     {
@@ -89,8 +89,8 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['Ladung steht hinten über', 'Überstand', 'Bretter ragen raus', 'Ladung zu lang'],
       rows: [
-        ['122136', { situation: 'über 3 m bei Strecke bis 100 km' }, 2000, 0, 0, null, [], '§ 22 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 105 BKat'],
-        ['122142', { situation: 'über 1,5 m bei Strecke über 100 km' }, 2000, 0, 0, null, [], '§ 22 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 105 BKat'],
+        ['122136', { situation: 'über 3 m bei Strecke bis 100 km' }, 2000, 0, 0, null, [], ['§ 22 Abs. 4, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '105 BKat']],
+        ['122142', { situation: 'über 1,5 m bei Strecke über 100 km' }, 2000, 0, 0, null, [], ['§ 22 Abs. 4, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '105 BKat']],
       ],
     },
     {
@@ -98,7 +98,7 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Ladung steht vorne über'],
       rows: [
-        ['122130', {}, 2000, 0, 0, null, [], '§ 22 Abs. 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 105 BKat'],
+        ['122130', {}, 2000, 0, 0, null, [], ['§ 22 Abs. 3, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '105 BKat']],
       ],
     },
     {
@@ -106,8 +106,8 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['rote Fahne fehlt', 'Ladung nicht gekennzeichnet', 'Ladung ragt raus ohne Fahne', 'Bretter ragen hinten raus ohne Kennzeichnung', 'Warntafel fehlt'],
       rows: [
-        ['122154', {}, 2500, 0, 0, null, [], '§ 22 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 106 BKat'],
-        ['122160', { situation: 'in vorgeschriebener Höhe bei über 1 m Überstand' }, 2500, 0, 0, null, [], '§ 22 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 106 BKat'],
+        ['122154', {}, 2500, 0, 0, null, [], ['§ 22 Abs. 4, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '106 BKat']],
+        ['122160', { situation: 'in vorgeschriebener Höhe bei über 1 m Überstand' }, 2500, 0, 0, null, [], ['§ 22 Abs. 4, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '106 BKat']],
       ],
     },
     {
@@ -115,7 +115,7 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['122166', {}, 2500, 0, 0, null, [], '§ 22 Abs. 5, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 106 BKat'],
+        ['122166', {}, 2500, 0, 0, null, [], ['§ 22 Abs. 5, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '106 BKat']],
       ],
     },
     {
@@ -123,7 +123,7 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Stangen', 'Latten'],
       rows: [
-        ['122172', {}, 2500, 0, 0, null, [], '§ 22 Abs. 5, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 106 BKat'],
+        ['122172', {}, 2500, 0, 0, null, [], ['§ 22 Abs. 5, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '106 BKat']],
       ],
     },
     {
@@ -131,7 +131,7 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Lkw zu lang', 'Fahrzeug zu hoch', 'Fahrzeug zu breit', 'Überlänge', 'Überbreite'],
       rows: [
-        ['332600', {}, 6000, 1, 0, 'B', [], '§ 32 Abs. 1, 2, 3, 4, § 31d Abs. 1, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 192 BKat'],
+        ['332600', {}, 6000, 1, 0, 'B', [], ['§ 32 Abs. 1, 2, 3, 4, § 31d Abs. 1, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '192 BKat']],
       ],
     },
     {
@@ -139,9 +139,9 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['331660', { situation: 'Breite', role: 'ownerPermitting' }, 7500, 1, 0, 'B', [], '§ 31 Abs. 2, § 32 Abs. 1, 2, 3, 4, § 31d Abs. 1, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 193 BKat'],
-        ['331666', { situation: 'Höhe', role: 'ownerPermitting' }, 7500, 1, 0, 'B', [], '§ 31 Abs. 2, § 32 Abs. 1, 2, 3, 4, § 31d Abs. 1, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 193 BKat'],
-        ['331672', { situation: 'Länge', role: 'ownerPermitting' }, 7500, 1, 0, 'B', [], '§ 31 Abs. 2, § 32 Abs. 1, 2, 3, 4, § 31d Abs. 1, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 193 BKat'],
+        ['331660', { situation: 'Breite', role: 'ownerPermitting' }, 7500, 1, 0, 'B', [], ['§ 31 Abs. 2, § 32 Abs. 1, 2, 3, 4, § 31d Abs. 1, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '193 BKat']],
+        ['331666', { situation: 'Höhe', role: 'ownerPermitting' }, 7500, 1, 0, 'B', [], ['§ 31 Abs. 2, § 32 Abs. 1, 2, 3, 4, § 31d Abs. 1, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '193 BKat']],
+        ['331672', { situation: 'Länge', role: 'ownerPermitting' }, 7500, 1, 0, 'B', [], ['§ 31 Abs. 2, § 32 Abs. 1, 2, 3, 4, § 31d Abs. 1, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '193 BKat']],
       ],
     },
     {
@@ -149,8 +149,8 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Kurvenlaufeigenschaften', 'Wendekreis'],
       rows: [
-        ['332606', {}, 6000, 1, 0, 'B', [], '§ 32d Abs. 1, 2, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 195 BKat'],
-        ['331678', { role: 'ownerPermitting' }, 7500, 1, 0, 'B', [], '§ 31 Abs. 2, § 32d Abs. 1, 2, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 196 BKat'],
+        ['332606', {}, 6000, 1, 0, 'B', [], ['§ 32d Abs. 1, 2, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '195 BKat']],
+        ['331678', { role: 'ownerPermitting' }, 7500, 1, 0, 'B', [], ['§ 31 Abs. 2, § 32d Abs. 1, 2, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '196 BKat']],
       ],
     },
     {
@@ -158,7 +158,7 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Schwertransport ohne Genehmigung', 'Sondertransport'],
       rows: [
-        ['129606', {}, 6000, 1, 0, 'A', [], '§ 29 Abs. 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 116 BKat'],
+        ['129606', {}, 6000, 1, 0, 'A', [], ['§ 29 Abs. 3, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '116 BKat']],
       ],
     },
     {
@@ -166,7 +166,7 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['129612', {}, 6000, 1, 0, 'A', [], '§ 29 Abs. 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 116 BKat'],
+        ['129612', {}, 6000, 1, 0, 'A', [], ['§ 29 Abs. 3, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '116 BKat']],
       ],
     },
     {
@@ -174,8 +174,8 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Anhänger Stützlast zu hoch'],
       rows: [
-        ['344006', { situation: 'bis 50 %' }, 2500, 0, 0, null, [], '§ 44 Abs. 3, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG'],
-        ['344600', { situation: 'um mehr als 50 %' }, 6000, 1, 0, 'B', [], '§ 44 Abs. 3, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 217 BKat'],
+        ['344006', { situation: 'bis 50 %' }, 2500, 0, 0, null, [], ['§ 44 Abs. 3, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
+        ['344600', { situation: 'um mehr als 50 %' }, 6000, 1, 0, 'B', [], ['§ 44 Abs. 3, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '217 BKat']],
       ],
     },
     {
@@ -183,8 +183,8 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Anhänger Stützlast zu gering'],
       rows: [
-        ['344012', { situation: 'bis 50 %' }, 2500, 0, 0, null, [], '§ 44 Abs. 3, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG'],
-        ['344606', { situation: 'um mehr als 50 %' }, 6000, 1, 0, 'B', [], '§ 44 Abs. 3, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 217 BKat'],
+        ['344012', { situation: 'bis 50 %' }, 2500, 0, 0, null, [], ['§ 44 Abs. 3, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
+        ['344606', { situation: 'um mehr als 50 %' }, 6000, 1, 0, 'B', [], ['§ 44 Abs. 3, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '217 BKat']],
       ],
     },
     {
@@ -192,7 +192,7 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['342160', {}, 2500, 0, 0, null, [], '§ 42 Abs. 2, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 215 BKat'],
+        ['342160', {}, 2500, 0, 0, null, [], ['§ 42 Abs. 2, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '215 BKat']],
       ],
     },
     {
@@ -200,7 +200,7 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Verwiegung', 'Waage'],
       rows: [
-        ['331994', {}, 5000, 0, 0, null, [], '§ 31c, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 254 BKat'],
+        ['331994', {}, 5000, 0, 0, null, [], ['§ 31c, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '254 BKat']],
       ],
     },
     {
@@ -208,7 +208,7 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Entladung verweigert'],
       rows: [
-        ['331998', {}, 5000, 0, 0, null, [], '§ 31c, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 254 BKat'],
+        ['331998', {}, 5000, 0, 0, null, [], ['§ 31c, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '254 BKat']],
       ],
     },
     {
@@ -216,8 +216,8 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['Gefahrgut Ladungssicherung', 'Versandstücke', 'Gasflaschen ungesichert', 'Fässer', 'Kanister'],
       rows: [
-        ['529512', { situation: 'als Fahrer' }, 30000, 1, 0, 'B', [], '§ 29 Abs. 1 GGVSEB; Unterabschnitt 7.5.7.1 ADR iVm § 37 Abs. 1 Nr. 21a GGVSEB; § 10 Abs. 1 Nr. 1 GGBefG; 250.3 RSEB'],
-        ['529500', { situation: 'als Verlader' }, 50000, 1, 0, 'B', [], '§ 29 Abs. 1 GGVSEB; Unterabschnitt 7.5.7.1 ADR iVm § 37 Abs. 1 Nr. 21a GGVSEB; § 10 Abs. 1 Nr. 1 GGBefG; 124.3 RSEB'],
+        ['529512', { situation: 'als Fahrer' }, 30000, 1, 0, 'B', [], ['§ 29 Abs. 1 GGVSEB', 'Unterabschnitt 7.5.7.1 ADR iVm § 37 Abs. 1 Nr. 21a GGVSEB', '§ 10 Abs. 1 Nr. 1 GGBefG', '250.3 RSEB']],
+        ['529500', { situation: 'als Verlader' }, 50000, 1, 0, 'B', [], ['§ 29 Abs. 1 GGVSEB', 'Unterabschnitt 7.5.7.1 ADR iVm § 37 Abs. 1 Nr. 21a GGVSEB', '§ 10 Abs. 1 Nr. 1 GGBefG', '124.3 RSEB']],
       ],
     },
     {
@@ -225,8 +225,8 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['529518', { situation: 'als Fahrer' }, 30000, 1, 0, 'B', [], '§ 29 Abs. 1 GGVSEB; Unterabschnitt 7.5.7.1 ADR iVm § 37 Abs. 1 Nr. 21a GGVSEB; § 10 Abs. 1 Nr. 1 GGBefG; 250.3 RSEB'],
-        ['529506', { situation: 'als Verlader' }, 50000, 1, 0, 'B', [], '§ 29 Abs. 1 GGVSEB; Unterabschnitt 7.5.7.1 ADR iVm § 37 Abs. 1 Nr. 21a GGVSEB; § 10 Abs. 1 Nr. 1 GGBefG; 124.3 RSEB'],
+        ['529518', { situation: 'als Fahrer' }, 30000, 1, 0, 'B', [], ['§ 29 Abs. 1 GGVSEB', 'Unterabschnitt 7.5.7.1 ADR iVm § 37 Abs. 1 Nr. 21a GGVSEB', '§ 10 Abs. 1 Nr. 1 GGBefG', '250.3 RSEB']],
+        ['529506', { situation: 'als Verlader' }, 50000, 1, 0, 'B', [], ['§ 29 Abs. 1 GGVSEB', 'Unterabschnitt 7.5.7.1 ADR iVm § 37 Abs. 1 Nr. 21a GGVSEB', '§ 10 Abs. 1 Nr. 1 GGBefG', '124.3 RSEB']],
       ],
     },
     {
@@ -234,7 +234,7 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['519500', {}, 80000, 1, 0, 'B', [], '§ 19 Abs. 2 GGVSEB; Unterabschnitt 7.5.7.1 ADR iVm § 37 Abs. 1 Nr. 6o GGVSEB; § 10 Abs. 1 Nr. 1 GGBefG; 51 RSEB'],
+        ['519500', {}, 80000, 1, 0, 'B', [], ['§ 19 Abs. 2 GGVSEB', 'Unterabschnitt 7.5.7.1 ADR iVm § 37 Abs. 1 Nr. 6o GGVSEB', '§ 10 Abs. 1 Nr. 1 GGBefG', '51 RSEB']],
       ],
     },
     {
@@ -242,8 +242,8 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Nebel'],
       rows: [
-        ['102690', {}, 14000, 1, 0, 'B', [], '§ 2 Abs. 3a, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 6 BKat'],
-        ['102691', { consequence: 'accident' }, 20500, 1, 0, 'B', [], '§ 2 Abs. 3a, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 6 BKat; § 19 OWiG; § 3 Abs. 3 BKatV'],
+        ['102690', {}, 14000, 1, 0, 'B', [], ['§ 2 Abs. 3a, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '6 BKat']],
+        ['102691', { consequence: 'accident' }, 20500, 1, 0, 'B', [], ['§ 2 Abs. 3a, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '6 BKat', '§ 19 OWiG', '§ 3 Abs. 3 BKatV']],
       ],
     },
     {
@@ -251,7 +251,7 @@ export function createLoadGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Nebel'],
       rows: [
-        ['102696', {}, 14000, 1, 0, 'B', [], '§ 2 Abs. 3a, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 6 BKat'],
+        ['102696', {}, 14000, 1, 0, 'B', [], ['§ 2 Abs. 3a, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '6 BKat']],
       ],
     },
   ];

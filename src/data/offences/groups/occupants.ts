@@ -8,7 +8,7 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
       frequency: 'common',
       synonyms: ['Gurt nicht angelegt', 'nicht angeschnallt', 'ohne Gurt', 'Gurtpflicht', 'Gurtmuffel', 'Gurtverstoß', 'Beifahrer nicht angeschnallt', 'Mitfahrer auf der Rückbank ohne Gurt', 'Gurt vergessen', 'Gurt falsch angelegt', 'Gurt unter dem Arm', 'Gurt hinter dem Rücken', 'Gurtadapter', 'Gurt nicht um'],
       rows: [
-        ['121172', {}, 3000, 0, 0, null, [], '§ 21a Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 100 BKat'],
+        ['121172', {}, 3000, 0, 0, null, [], ['§ 21a Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '100 BKat']],
       ],
     },
     {
@@ -16,8 +16,8 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
       frequency: 'common',
       synonyms: ['Kind nicht angeschnallt', 'Kind ungesichert im Auto', 'Kind auf dem Schoß', 'Kind ohne Gurt und Kindersitz', 'Kind steht im Auto', 'Kind turnt auf der Rückbank', 'Kind auf dem Arm'],
       rows: [
-        ['121600', { situation: 'ein Kind' }, 6000, 1, 0, 'B', [], '§ 21 Abs. 1a, § 21a Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 99.1 BKat'],
-        ['121606', { situation: 'mehrere Kinder' }, 7000, 1, 0, 'B', [], '§ 21 Abs. 1a, § 21a Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 99.2 BKat'],
+        ['121600', { situation: 'ein Kind' }, 6000, 1, 0, 'B', [], ['§ 21 Abs. 1a, § 21a Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '99.1 BKat']],
+        ['121606', { situation: 'mehrere Kinder' }, 7000, 1, 0, 'B', [], ['§ 21 Abs. 1a, § 21a Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '99.2 BKat']],
       ],
     },
     {
@@ -25,8 +25,8 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
       frequency: 'common',
       synonyms: ['Kind ohne Kindersitz', 'kein Kindersitz', 'falscher Kindersitz', 'Kind nur mit Gurt', 'Sitzerhöhung fehlt', 'Kind falsch angeschnallt', 'Kind ohne Sitz', 'Kind zu klein', 'Kindersitz nicht befestigt', 'Kind angeschnallt aber ohne Kindersitz'],
       rows: [
-        ['121118', { situation: 'ein Kind' }, 3000, 0, 0, null, [], '§ 21 Abs. 1a, § 21a Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 98.1 BKat'],
-        ['121124', { situation: 'mehrere Kinder' }, 3500, 0, 0, null, [], '§ 21 Abs. 1a, § 21a Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 98.2 BKat'],
+        ['121118', { situation: 'ein Kind' }, 3000, 0, 0, null, [], ['§ 21 Abs. 1a, § 21a Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '98.1 BKat']],
+        ['121124', { situation: 'mehrere Kinder' }, 3500, 0, 0, null, [], ['§ 21 Abs. 1a, § 21a Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '98.2 BKat']],
       ],
     },
     {
@@ -34,7 +34,7 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
       frequency: 'common',
       synonyms: ['ohne Helm', 'Helmpflicht', 'Motorrad ohne Helm', 'Roller oder Mofa ohne Helm', 'Sozius ohne Helm', 'Quad ohne Helm', 'Helm nicht auf', 'Helm offen', 'Kinnriemen', 'Braincap', 'falscher Helm', 'Fahrradhelm auf dem Roller'],
       rows: [
-        ['121178', {}, 1500, 0, 0, null, [], '§ 21a Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 101 BKat'],
+        ['121178', {}, 1500, 0, 0, null, [], ['§ 21a Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '101 BKat']],
       ],
     },
     {
@@ -42,8 +42,8 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['Kind auf dem Roller ohne Helm'],
       rows: [
-        ['121612', { situation: 'ein Kind' }, 6000, 1, 0, 'B', [], '§ 21a Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 99.1 BKat'],
-        ['121618', { situation: 'mehrere Kinder' }, 7000, 1, 0, 'B', [], '§ 21a Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 99.2 BKat'],
+        ['121612', { situation: 'ein Kind' }, 6000, 1, 0, 'B', [], ['§ 21a Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '99.1 BKat']],
+        ['121618', { situation: 'mehrere Kinder' }, 7000, 1, 0, 'B', [], ['§ 21a Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '99.2 BKat']],
       ],
     },
     {
@@ -51,7 +51,7 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['zu viele Personen im Auto', 'überbesetzt', 'zu viele Mitfahrer', 'zu sechst im Auto', 'sechs Personen im Auto', 'sieben Personen im Auto', 'vier Personen auf der Rückbank', 'mehr Insassen als Sitze', 'Auto überfüllt', 'Fünfsitzer', 'eine Person zu viel'],
       rows: [
-        ['121101', {}, 500, 0, 0, null, [], '§ 21 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 97 BKat'],
+        ['121101', {}, 500, 0, 0, null, [], ['§ 21 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '97 BKat']],
       ],
     },
     {
@@ -59,7 +59,7 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['zu viele Personen', 'überbesetzt'],
       rows: [
-        ['121102', {}, 500, 0, 0, null, [], '§ 21 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 97 BKat'],
+        ['121102', {}, 500, 0, 0, null, [], ['§ 21 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '97 BKat']],
       ],
     },
     {
@@ -67,7 +67,7 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['Person im Kofferraum', 'Mitfahrer hinten im Transporter', 'Pritsche'],
       rows: [
-        ['121130', {}, 500, 0, 0, null, [], '§ 21 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 97 BKat'],
+        ['121130', {}, 500, 0, 0, null, [], ['§ 21 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '97 BKat']],
       ],
     },
     {
@@ -75,7 +75,7 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Ladefläche des Anhängers'],
       rows: [
-        ['121136', {}, 500, 0, 0, null, [], '§ 21 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 97 BKat'],
+        ['121136', {}, 500, 0, 0, null, [], ['§ 21 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '97 BKat']],
       ],
     },
     {
@@ -83,7 +83,7 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['121142', {}, 500, 0, 0, null, [], '§ 21 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 97 BKat'],
+        ['121142', {}, 500, 0, 0, null, [], ['§ 21 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '97 BKat']],
       ],
     },
     {
@@ -91,8 +91,8 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['121148', { situation: 'selbst gestanden' }, 500, 0, 0, null, [], '§ 21 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 97 BKat'],
-        ['121154', { situation: 'Stehen zugelassen' }, 500, 0, 0, null, [], '§ 21 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 97 BKat'],
+        ['121148', { situation: 'selbst gestanden' }, 500, 0, 0, null, [], ['§ 21 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '97 BKat']],
+        ['121154', { situation: 'Stehen zugelassen' }, 500, 0, 0, null, [], ['§ 21 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '97 BKat']],
       ],
     },
     {
@@ -100,7 +100,7 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['121112', {}, 500, 0, 0, null, [], '§ 21 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 97 BKat'],
+        ['121112', {}, 500, 0, 0, null, [], ['§ 21 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '97 BKat']],
       ],
     },
     {
@@ -108,7 +108,7 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Mitfahrer auf dem Traktor'],
       rows: [
-        ['121106', {}, 500, 0, 0, null, [], '§ 21 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 97 BKat'],
+        ['121106', {}, 500, 0, 0, null, [], ['§ 21 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '97 BKat']],
       ],
     },
     {
@@ -116,7 +116,7 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['zu zweit auf dem Mofa', 'Sozius ohne Sitz', 'zu dritt auf dem Roller'],
       rows: [
-        ['121100', {}, 500, 0, 0, null, [], '§ 21 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 97 BKat'],
+        ['121100', {}, 500, 0, 0, null, [], ['§ 21 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '97 BKat']],
       ],
     },
     {
@@ -124,7 +124,7 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['335012', {}, 500, 0, 0, null, [], '§ 35a Abs. 9, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['335012', {}, 500, 0, 0, null, [], ['§ 35a Abs. 9, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
       ],
     },
     {
@@ -132,7 +132,7 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Sozius ohne Haltegriff oder Fußrasten'],
       rows: [
-        ['361000', {}, 500, 0, 0, null, [], '§ 61 Abs. 1, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['361000', {}, 500, 0, 0, null, [], ['§ 61 Abs. 1, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
       ],
     },
     {
@@ -140,7 +140,7 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Gurt defekt', 'Gurt ausgebaut'],
       rows: [
-        ['335000', {}, 2000, 0, 0, null, [], '§ 35a Abs. 5, 7, 8, 9, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['335000', {}, 2000, 0, 0, null, [], ['§ 35a Abs. 5, 7, 8, 9, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
       ],
     },
     {
@@ -148,7 +148,7 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['Babyschale auf dem Beifahrersitz', 'Airbag nicht abgeschaltet', 'Reboarder'],
       rows: [
-        ['335100', {}, 2500, 0, 0, null, [], '§ 35a Abs. 8, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 203.1 BKat'],
+        ['335100', {}, 2500, 0, 0, null, [], ['§ 35a Abs. 8, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '203.1 BKat']],
       ],
     },
     {
@@ -156,7 +156,7 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Aufkleber'],
       rows: [
-        ['335106', {}, 500, 0, 0, null, [], '§ 35a Abs. 8, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 203.2 BKat'],
+        ['335106', {}, 500, 0, 0, null, [], ['§ 35a Abs. 8, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '203.2 BKat']],
       ],
     },
     {
@@ -164,7 +164,7 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Babyschale in Fahrtrichtung'],
       rows: [
-        ['335109', {}, 2500, 0, 0, null, [], '§ 35a Abs. 13, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 203.3 BKat'],
+        ['335109', {}, 2500, 0, 0, null, [], ['§ 35a Abs. 13, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '203.3 BKat']],
       ],
     },
     {
@@ -172,7 +172,7 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Rollstuhlfahrer nicht angeschnallt'],
       rows: [
-        ['121175', {}, 3000, 0, 0, null, [], '§ 21a Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 100.1 BKat'],
+        ['121175', {}, 3000, 0, 0, null, [], ['§ 21a Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '100.1 BKat']],
       ],
     },
     {
@@ -180,8 +180,8 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['335130', {}, 3500, 0, 0, null, [], '§ 35a Abs. 4a, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 203b BKat'],
-        ['331154', { role: 'ownerPermitting' }, 3500, 0, 0, null, [], '§ 31 Abs. 2, § 35a Abs. 4a, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 203a BKat'],
+        ['335130', {}, 3500, 0, 0, null, [], ['§ 35a Abs. 4a, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '203b BKat']],
+        ['331154', { role: 'ownerPermitting' }, 3500, 0, 0, null, [], ['§ 31 Abs. 2, § 35a Abs. 4a, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '203a BKat']],
       ],
     },
     {
@@ -189,8 +189,8 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['335136', {}, 3000, 0, 0, null, [], '§ 35a Abs. 4a, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 203d BKat'],
-        ['331160', { role: 'ownerPermitting' }, 3000, 0, 0, null, [], '§ 31 Abs. 2, § 35a Abs. 4a, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 203c BKat'],
+        ['335136', {}, 3000, 0, 0, null, [], ['§ 35a Abs. 4a, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '203d BKat']],
+        ['331160', { role: 'ownerPermitting' }, 3000, 0, 0, null, [], ['§ 31 Abs. 2, § 35a Abs. 4a, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '203c BKat']],
       ],
     },
     {
@@ -198,8 +198,8 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Rollstuhl falsch gesichert'],
       rows: [
-        ['335142', {}, 3000, 0, 0, null, [], '§ 35a Abs. 4a, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 203e BKat'],
-        ['331164', { role: 'owner' }, 3000, 0, 0, null, [], '§ 31 Abs. 2, § 35a Abs. 4a, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 203f BKat'],
+        ['335142', {}, 3000, 0, 0, null, [], ['§ 35a Abs. 4a, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '203e BKat']],
+        ['331164', { role: 'owner' }, 3000, 0, 0, null, [], ['§ 31 Abs. 2, § 35a Abs. 4a, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '203f BKat']],
       ],
     },
     {
@@ -207,8 +207,8 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Bus überfüllt', 'zu viele Fahrgäste'],
       rows: [
-        ['334852', {}, 6000, 1, 0, 'B', [], '§ 34a Abs. 1, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 201 BKat'],
-        ['331684', { role: 'ownerPermitting' }, 7500, 1, 0, 'B', [], '§ 31 Abs. 2, § 34a Abs. 1, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 202 BKat'],
+        ['334852', {}, 6000, 1, 0, 'B', [], ['§ 34a Abs. 1, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '201 BKat']],
+        ['331684', { role: 'ownerPermitting' }, 7500, 1, 0, 'B', [], ['§ 31 Abs. 2, § 34a Abs. 1, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '202 BKat']],
       ],
     },
     {
@@ -216,7 +216,7 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['334858', {}, 6000, 1, 0, 'B', [], '§ 34a Abs. 1, § 69a StVZO; § 24 Abs. 1, 3 Nr. 5 StVG; 201 BKat'],
+        ['334858', {}, 6000, 1, 0, 'B', [], ['§ 34a Abs. 1, § 69a StVZO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '201 BKat']],
       ],
     },
     {
@@ -224,8 +224,8 @@ export function createOccupantsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['überbesetzt'],
       rows: [
-        ['123612', {}, 8000, 1, 0, 'B', [], '§ 23 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 108 BKat'],
-        ['123613', { consequence: 'accident' }, 12000, 1, 0, 'B', [], '§ 23 Abs. 1, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 108 BKat; § 3 Abs. 3 BKatV; § 19 OWiG'],
+        ['123612', {}, 8000, 1, 0, 'B', [], ['§ 23 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '108 BKat']],
+        ['123613', { consequence: 'accident' }, 12000, 1, 0, 'B', [], ['§ 23 Abs. 1, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '108 BKat', '§ 3 Abs. 3 BKatV', '§ 19 OWiG']],
       ],
     },
   ];

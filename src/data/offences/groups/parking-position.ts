@@ -8,10 +8,10 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
       frequency: 'common',
       synonyms: ['entgegen der Fahrtrichtung geparkt', 'in falscher Richtung geparkt', 'links geparkt', 'linker Seitenstreifen', 'gegen die Fahrtrichtung geparkt', 'auf der falschen Seite geparkt', 'Linksparker'],
       rows: [
-        ['112042', {}, 1500, 0, 0, null, [], '§ 12 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
-        ['112043', { consequence: 'obstruction' }, 2500, 0, 0, null, [], '§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
-        ['112044', { duration: 'over60' }, 2500, 0, 0, null, [], '§ 12 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
-        ['112045', { duration: 'over60', consequence: 'obstruction' }, 3500, 0, 0, null, [], '§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+        ['112042', {}, 1500, 0, 0, null, [], ['§ 12 Abs. 4, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
+        ['112043', { consequence: 'obstruction' }, 2500, 0, 0, null, [], ['§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '§ 19 OWiG']],
+        ['112044', { duration: 'over60' }, 2500, 0, 0, null, [], ['§ 12 Abs. 4, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
+        ['112045', { duration: 'over60', consequence: 'obstruction' }, 3500, 0, 0, null, [], ['§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '§ 19 OWiG']],
       ],
     },
     {
@@ -19,8 +19,8 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['entgegen der Fahrtrichtung gehalten', 'linker Seitenstreifen'],
       rows: [
-        ['112040', {}, 1000, 0, 0, null, [], '§ 12 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
-        ['112041', { consequence: 'obstruction' }, 1500, 0, 0, null, [], '§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+        ['112040', {}, 1000, 0, 0, null, [], ['§ 12 Abs. 4, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
+        ['112041', { consequence: 'obstruction' }, 1500, 0, 0, null, [], ['§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '§ 19 OWiG']],
       ],
     },
     {
@@ -28,7 +28,7 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['in der Einbahnstraße in falscher Richtung geparkt'],
       rows: [
-        ['112076', {}, 1500, 0, 0, null, [], '§ 12 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['112076', {}, 1500, 0, 0, null, [], ['§ 12 Abs. 4, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
       ],
     },
     {
@@ -36,10 +36,10 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['mitten auf der Straße geparkt', 'zu weit vom Bordstein'],
       rows: [
-        ['112062', {}, 1500, 0, 0, null, [], '§ 12 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
-        ['112063', { consequence: 'obstruction' }, 2500, 0, 0, null, [], '§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
-        ['112064', { duration: 'over60' }, 2500, 0, 0, null, [], '§ 12 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
-        ['112065', { duration: 'over60', consequence: 'obstruction' }, 3500, 0, 0, null, [], '§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+        ['112062', {}, 1500, 0, 0, null, [], ['§ 12 Abs. 4, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
+        ['112063', { consequence: 'obstruction' }, 2500, 0, 0, null, [], ['§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '§ 19 OWiG']],
+        ['112064', { duration: 'over60' }, 2500, 0, 0, null, [], ['§ 12 Abs. 4, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
+        ['112065', { duration: 'over60', consequence: 'obstruction' }, 3500, 0, 0, null, [], ['§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '§ 19 OWiG']],
       ],
     },
     {
@@ -47,8 +47,8 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['mitten auf der Straße gehalten'],
       rows: [
-        ['112060', {}, 1000, 0, 0, null, [], '§ 12 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
-        ['112061', { consequence: 'obstruction' }, 1500, 0, 0, null, [], '§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+        ['112060', {}, 1000, 0, 0, null, [], ['§ 12 Abs. 4, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
+        ['112061', { consequence: 'obstruction' }, 1500, 0, 0, null, [], ['§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '§ 19 OWiG']],
       ],
     },
     {
@@ -56,7 +56,7 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['auf dem Grünstreifen geparkt'],
       rows: [
-        ['112030', {}, 5500, 0, 0, null, [], '§ 12 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['112030', {}, 5500, 0, 0, null, [], ['§ 12 Abs. 4, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
       ],
     },
     {
@@ -64,7 +64,7 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['112020', {}, 5500, 0, 0, null, [], '§ 12 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['112020', {}, 5500, 0, 0, null, [], ['§ 12 Abs. 4, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
       ],
     },
     {
@@ -72,7 +72,7 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['auf schraffierter Fläche geparkt'],
       rows: [
-        ['141245', {}, 2500, 0, 0, null, ['298'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 156 BKat'],
+        ['141245', {}, 2500, 0, 0, null, ['298'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '156 BKat']],
       ],
     },
     {
@@ -80,10 +80,10 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['auf der Zickzacklinie geparkt'],
       rows: [
-        ['141026', {}, 1000, 0, 0, null, ['299'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
-        ['141027', { consequence: 'obstruction' }, 1500, 0, 0, null, ['299'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
-        ['141028', { duration: 'over180' }, 2000, 0, 0, null, ['299'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
-        ['141029', { duration: 'over180', consequence: 'obstruction' }, 3000, 0, 0, null, ['299'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+        ['141026', {}, 1000, 0, 0, null, ['299'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
+        ['141027', { consequence: 'obstruction' }, 1500, 0, 0, null, ['299'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '§ 19 OWiG']],
+        ['141028', { duration: 'over180' }, 2000, 0, 0, null, ['299'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
+        ['141029', { duration: 'over180', consequence: 'obstruction' }, 3000, 0, 0, null, ['299'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '§ 19 OWiG']],
       ],
     },
     {
@@ -91,10 +91,10 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['auf der Zickzacklinie geparkt'],
       rows: [
-        ['141352', {}, 2500, 0, 0, null, ['299'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52 BKat'],
-        ['141353', { consequence: 'obstruction' }, 4000, 0, 0, null, ['299'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52.1 BKat; § 19 OWiG'],
-        ['141354', { duration: 'over60' }, 4000, 0, 0, null, ['299'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52.2 BKat'],
-        ['141355', { duration: 'over60', consequence: 'obstruction' }, 5000, 0, 0, null, ['299'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52.2.1 BKat; § 19 OWiG'],
+        ['141352', {}, 2500, 0, 0, null, ['299'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '52 BKat']],
+        ['141353', { consequence: 'obstruction' }, 4000, 0, 0, null, ['299'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '52.1 BKat', '§ 19 OWiG']],
+        ['141354', { duration: 'over60' }, 4000, 0, 0, null, ['299'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '52.2 BKat']],
+        ['141355', { duration: 'over60', consequence: 'obstruction' }, 5000, 0, 0, null, ['299'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '52.2.1 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -102,8 +102,8 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['141350', {}, 2000, 0, 0, null, ['299'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 51 BKat'],
-        ['141351', { consequence: 'obstruction' }, 3500, 0, 0, null, ['299'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 51.1 BKat; § 19 OWiG'],
+        ['141350', {}, 2000, 0, 0, null, ['299'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '51 BKat']],
+        ['141351', { consequence: 'obstruction' }, 3500, 0, 0, null, ['299'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '51.1 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -111,10 +111,10 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['141412', {}, 1000, 0, 0, null, ['295', '296'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54 BKat'],
-        ['141413', { consequence: 'obstruction' }, 1500, 0, 0, null, ['295', '296'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.1 BKat; § 19 OWiG'],
-        ['141414', { duration: 'over180' }, 2000, 0, 0, null, ['295', '296'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.2 BKat'],
-        ['141415', { duration: 'over180', consequence: 'obstruction' }, 3000, 0, 0, null, ['295', '296'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.2.1 BKat; § 19 OWiG'],
+        ['141412', {}, 1000, 0, 0, null, ['295', '296'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54 BKat']],
+        ['141413', { consequence: 'obstruction' }, 1500, 0, 0, null, ['295', '296'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.1 BKat', '§ 19 OWiG']],
+        ['141414', { duration: 'over180' }, 2000, 0, 0, null, ['295', '296'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.2 BKat']],
+        ['141415', { duration: 'over180', consequence: 'obstruction' }, 3000, 0, 0, null, ['295', '296'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.2.1 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -122,10 +122,10 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Randlinie'],
       rows: [
-        ['141332', {}, 2500, 0, 0, null, ['295'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52 BKat'],
-        ['141333', { consequence: 'obstruction' }, 4000, 0, 0, null, ['295'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52.1 BKat; § 19 OWiG'],
-        ['141334', { duration: 'over60' }, 4000, 0, 0, null, ['295'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52.2 BKat'],
-        ['141335', { duration: 'over60', consequence: 'obstruction' }, 5000, 0, 0, null, ['295'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52.2.1 BKat; § 19 OWiG'],
+        ['141332', {}, 2500, 0, 0, null, ['295'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '52 BKat']],
+        ['141333', { consequence: 'obstruction' }, 4000, 0, 0, null, ['295'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '52.1 BKat', '§ 19 OWiG']],
+        ['141334', { duration: 'over60' }, 4000, 0, 0, null, ['295'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '52.2 BKat']],
+        ['141335', { duration: 'over60', consequence: 'obstruction' }, 5000, 0, 0, null, ['295'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '52.2.1 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -133,8 +133,8 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Randlinie'],
       rows: [
-        ['141330', {}, 2000, 0, 0, null, ['295'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 51 BKat'],
-        ['141331', { consequence: 'obstruction' }, 3500, 0, 0, null, ['295'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 51.1 BKat, § 19 OWiG'],
+        ['141330', {}, 2000, 0, 0, null, ['295'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '51 BKat']],
+        ['141331', { consequence: 'obstruction' }, 3500, 0, 0, null, ['295'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '51.1 BKat, § 19 OWiG']],
       ],
     },
     {
@@ -142,10 +142,10 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['auf der Abbiegespur geparkt'],
       rows: [
-        ['141342', {}, 2500, 0, 0, null, ['297'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52 BKat'],
-        ['141343', { consequence: 'obstruction' }, 4000, 0, 0, null, ['297'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52.1 BKat; § 19 OWiG'],
-        ['141344', { duration: 'over60' }, 4000, 0, 0, null, ['297'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52.2 BKat'],
-        ['141345', { duration: 'over60', consequence: 'obstruction' }, 5000, 0, 0, null, ['297'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52.2.1 BKat; § 19 OWiG'],
+        ['141342', {}, 2500, 0, 0, null, ['297'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '52 BKat']],
+        ['141343', { consequence: 'obstruction' }, 4000, 0, 0, null, ['297'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '52.1 BKat', '§ 19 OWiG']],
+        ['141344', { duration: 'over60' }, 4000, 0, 0, null, ['297'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '52.2 BKat']],
+        ['141345', { duration: 'over60', consequence: 'obstruction' }, 5000, 0, 0, null, ['297'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '52.2.1 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -153,8 +153,8 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['auf der Abbiegespur gehalten'],
       rows: [
-        ['141340', {}, 2000, 0, 0, null, ['297'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 51 BKat'],
-        ['141341', { consequence: 'obstruction' }, 3500, 0, 0, null, ['297'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 51.1 BKat; § 19 OWiG'],
+        ['141340', {}, 2000, 0, 0, null, ['297'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '51 BKat']],
+        ['141341', { consequence: 'obstruction' }, 3500, 0, 0, null, ['297'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '51.1 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -162,8 +162,8 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Beschleunigungsstreifen', 'Verzögerungsstreifen'],
       rows: [
-        ['112120', {}, 2000, 0, 0, null, [], '§ 12 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 51 BKat'],
-        ['112121', { consequence: 'obstruction' }, 3500, 0, 0, null, [], '§ 12 Abs. 1, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 51.1 BKat; § 19 OWiG'],
+        ['112120', {}, 2000, 0, 0, null, [], ['§ 12 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '51 BKat']],
+        ['112121', { consequence: 'obstruction' }, 3500, 0, 0, null, [], ['§ 12 Abs. 1, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '51.1 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -171,8 +171,8 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['auf den Gleisen geparkt', 'Straßenbahn zugeparkt'],
       rows: [
-        ['112428', {}, 5500, 0, 0, null, [], '§ 12 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 60 BKat'],
-        ['112618', { consequence: 'obstruction' }, 7000, 0, 0, null, [], '§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 60.1 BKat; § 19 OWiG'],
+        ['112428', {}, 5500, 0, 0, null, [], ['§ 12 Abs. 4, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '60 BKat']],
+        ['112618', { consequence: 'obstruction' }, 7000, 0, 0, null, [], ['§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '60.1 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -180,8 +180,8 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['auf den Gleisen gehalten', 'Straßenbahn'],
       rows: [
-        ['112426', {}, 2000, 0, 0, null, [], '§ 12 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 59 BKat'],
-        ['112427', { consequence: 'obstruction' }, 3000, 0, 0, null, [], '§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 59.1 BKat; § 19 OWiG'],
+        ['112426', {}, 2000, 0, 0, null, [], ['§ 12 Abs. 4, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '59 BKat']],
+        ['112427', { consequence: 'obstruction' }, 3000, 0, 0, null, [], ['§ 12 Abs. 4, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '59.1 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -189,8 +189,8 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['außerhalb der Markierung geparkt', 'über zwei Parkplätze', 'schief oder quer geparkt'],
       rows: [
-        ['141015', {}, 1000, 0, 0, null, [], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
-        ['141018', { consequence: 'obstruction' }, 1500, 0, 0, null, [], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+        ['141015', {}, 1000, 0, 0, null, [], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
+        ['141018', { consequence: 'obstruction' }, 1500, 0, 0, null, [], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '§ 19 OWiG']],
       ],
     },
     {
@@ -198,10 +198,10 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Parkbucht zugeparkt'],
       rows: [
-        ['112282', {}, 1000, 0, 0, null, [], '§ 12 Abs. 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54 BKat'],
-        ['112283', { consequence: 'obstruction' }, 1500, 0, 0, null, [], '§ 12 Abs. 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.1 BKat; § 19 OWiG'],
-        ['112284', { duration: 'over180' }, 2000, 0, 0, null, [], '§ 12 Abs. 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.2 BKat'],
-        ['112285', { duration: 'over180', consequence: 'obstruction' }, 3000, 0, 0, null, [], '§ 12 Abs. 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.2.1 BKat; § 19 OWiG'],
+        ['112282', {}, 1000, 0, 0, null, [], ['§ 12 Abs. 3, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54 BKat']],
+        ['112283', { consequence: 'obstruction' }, 1500, 0, 0, null, [], ['§ 12 Abs. 3, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.1 BKat', '§ 19 OWiG']],
+        ['112284', { duration: 'over180' }, 2000, 0, 0, null, [], ['§ 12 Abs. 3, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.2 BKat']],
+        ['112285', { duration: 'over180', consequence: 'obstruction' }, 3000, 0, 0, null, [], ['§ 12 Abs. 3, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.2.1 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -209,7 +209,7 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['zwei Parkplätze belegt', 'Platz verschwendet'],
       rows: [
-        ['112456', {}, 1000, 0, 0, null, [], '§ 12 Abs. 6, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 62 BKat'],
+        ['112456', {}, 1000, 0, 0, null, [], ['§ 12 Abs. 6, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '62 BKat']],
       ],
     },
     {
@@ -217,7 +217,7 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['eingeparkt', 'kann nicht wegfahren', 'kommt nicht aus der Parklücke'],
       rows: [
-        ['101024', {}, 2000, 0, 0, null, [], '§ 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['101024', {}, 2000, 0, 0, null, [], ['§ 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
       ],
     },
     {
@@ -225,7 +225,7 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['101060', {}, 2000, 0, 0, null, [], '§ 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['101060', {}, 2000, 0, 0, null, [], ['§ 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
       ],
     },
     {
@@ -233,7 +233,7 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['Parklücke weggeschnappt', 'Parkplatz geklaut', 'Parkplatz weggenommen', 'vorgedrängelt'],
       rows: [
-        ['112446', {}, 1000, 0, 0, null, [], '§ 12 Abs. 5, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 61 BKat'],
+        ['112446', {}, 1000, 0, 0, null, [], ['§ 12 Abs. 5, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '61 BKat']],
       ],
     },
     {
@@ -241,7 +241,7 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
       frequency: 'common',
       synonyms: ['Anhänger abgestellt', 'Wohnwagen steht seit Wochen', '14 Tage', 'Werbeanhänger', 'abgekoppelt', 'Anhänger steht seit Monaten am Straßenrand', 'Wohnwagen abgestellt', 'Dauerparker'],
       rows: [
-        ['112398', {}, 2000, 0, 0, null, [], '§ 12 Abs. 3b, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 57 BKat'],
+        ['112398', {}, 2000, 0, 0, null, [], ['§ 12 Abs. 3b, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '57 BKat']],
       ],
     },
     {
@@ -249,7 +249,7 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['Lkw parkt nachts im Wohngebiet', 'Lkw parkt sonntags im Wohngebiet'],
       rows: [
-        ['112396', {}, 3000, 0, 0, null, [], '§ 12 Abs. 3a, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 56 BKat'],
+        ['112396', {}, 3000, 0, 0, null, [], ['§ 12 Abs. 3a, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '56 BKat']],
       ],
     },
     {
@@ -257,7 +257,7 @@ export function createParkingPositionGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Anhänger nachts im Wohngebiet'],
       rows: [
-        ['112397', {}, 3000, 0, 0, null, [], '§ 12 Abs. 3a, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 56 BKat'],
+        ['112397', {}, 3000, 0, 0, null, [], ['§ 12 Abs. 3a, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '56 BKat']],
       ],
     },
   ];

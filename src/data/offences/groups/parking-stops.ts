@@ -8,14 +8,14 @@ export function createParkingStopsGroups(): OffenceGroupDefinition[] {
       frequency: 'common',
       synonyms: ['an der Bushaltestelle geparkt', 'Haltestelle zugeparkt', 'Busbucht'],
       rows: [
-        ['141402', {}, 5500, 0, 0, null, ['224'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.4 BKat'],
-        ['141818', { consequence: 'obstruction' }, 7000, 0, 0, null, ['224'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.4.1 BKat; § 19 OWiG'],
-        ['141819', { consequence: 'danger' }, 8000, 0, 0, null, ['224'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.4.2 BKat; § 19 OWiG'],
-        ['141820', { consequence: 'accident' }, 10000, 0, 0, null, ['224'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.4.3 BKat; § 19 OWiG'],
-        ['141821', { duration: 'over180' }, 7000, 0, 0, null, ['224'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.4.4 BKat'],
-        ['141822', { duration: 'over180', consequence: 'obstruction' }, 8000, 0, 0, null, ['224'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.4.4.1 BKat; § 19 OWiG'],
-        ['141823', { duration: 'over180', consequence: 'danger' }, 8000, 0, 0, null, ['224'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.4.4.2 BKat; § 19 OWiG'],
-        ['141824', { duration: 'over180', consequence: 'accident' }, 10000, 0, 0, null, ['224'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.4.4.3 BKat; § 19 OWiG'],
+        ['141402', {}, 5500, 0, 0, null, ['224'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4 BKat']],
+        ['141818', { consequence: 'obstruction' }, 7000, 0, 0, null, ['224'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.1 BKat', '§ 19 OWiG']],
+        ['141819', { consequence: 'danger' }, 8000, 0, 0, null, ['224'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.2 BKat', '§ 19 OWiG']],
+        ['141820', { consequence: 'accident' }, 10000, 0, 0, null, ['224'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.3 BKat', '§ 19 OWiG']],
+        ['141821', { duration: 'over180' }, 7000, 0, 0, null, ['224'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.4 BKat']],
+        ['141822', { duration: 'over180', consequence: 'obstruction' }, 8000, 0, 0, null, ['224'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.4.1 BKat', '§ 19 OWiG']],
+        ['141823', { duration: 'over180', consequence: 'danger' }, 8000, 0, 0, null, ['224'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.4.2 BKat', '§ 19 OWiG']],
+        ['141824', { duration: 'over180', consequence: 'accident' }, 10000, 0, 0, null, ['224'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.4.3 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -23,14 +23,14 @@ export function createParkingStopsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['141421', {}, 5500, 0, 0, null, ['299', '224', '245'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.4 BKat'],
-        ['141842', { consequence: 'obstruction' }, 7000, 0, 0, null, ['299', '224', '245'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.4.1BKat; § 19 OWiG'],
-        ['141843', { consequence: 'danger' }, 8000, 0, 0, null, ['299', '224', '245'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.4.2BKat; § 19 OWiG'],
-        ['141844', { consequence: 'accident' }, 10000, 0, 0, null, ['299', '224', '245'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.4.3BKat; § 19 OWiG'],
-        ['141845', { duration: 'over180' }, 7000, 0, 0, null, ['299', '224', '245'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.4.4 BKat'],
-        ['141846', { duration: 'over180', consequence: 'obstruction' }, 8000, 0, 0, null, ['299', '224', '245'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.4.4.1 BKat'],
-        ['141847', { duration: 'over180', consequence: 'danger' }, 8000, 0, 0, null, ['299', '224', '245'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.4.4.2 BKat'],
-        ['141848', { duration: 'over180', consequence: 'accident' }, 10000, 0, 0, null, ['299', '224', '245'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.4.4.3 BKat'],
+        ['141421', {}, 5500, 0, 0, null, ['299', '224', '245'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4 BKat']],
+        ['141842', { consequence: 'obstruction' }, 7000, 0, 0, null, ['299', '224', '245'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.1BKat', '§ 19 OWiG']],
+        ['141843', { consequence: 'danger' }, 8000, 0, 0, null, ['299', '224', '245'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.2BKat', '§ 19 OWiG']],
+        ['141844', { consequence: 'accident' }, 10000, 0, 0, null, ['299', '224', '245'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.3BKat', '§ 19 OWiG']],
+        ['141845', { duration: 'over180' }, 7000, 0, 0, null, ['299', '224', '245'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.4 BKat']],
+        ['141846', { duration: 'over180', consequence: 'obstruction' }, 8000, 0, 0, null, ['299', '224', '245'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.4.1 BKat']],
+        ['141847', { duration: 'over180', consequence: 'danger' }, 8000, 0, 0, null, ['299', '224', '245'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.4.2 BKat']],
+        ['141848', { duration: 'over180', consequence: 'accident' }, 10000, 0, 0, null, ['299', '224', '245'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.4.3 BKat']],
       ],
     },
     {
@@ -38,14 +38,14 @@ export function createParkingStopsGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: [],
       rows: [
-        ['141125', {}, 5500, 0, 0, null, ['245'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.4 BKat'],
-        ['141828', { consequence: 'obstruction' }, 7000, 0, 0, null, ['245'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.4.1 BKat; § 19 OWiG'],
-        ['141829', { consequence: 'danger' }, 8000, 0, 0, null, ['245'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.4.2 BKat; § 19 OWiG'],
-        ['141830', { consequence: 'accident' }, 10000, 0, 0, null, ['245'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.4.3 BKat; § 19 OWiG'],
-        ['141831', { duration: 'over180' }, 7000, 0, 0, null, ['245'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.4.4 BKat'],
-        ['141832', { duration: 'over180', consequence: 'obstruction' }, 8000, 0, 0, null, ['245'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.4.4.1 BKat; § 19 OWiG'],
-        ['141833', { duration: 'over180', consequence: 'danger' }, 8000, 0, 0, null, ['245'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.4.4.2 BKat; § 19 OWiG'],
-        ['141834', { duration: 'over180', consequence: 'accident' }, 10000, 0, 0, null, ['245'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.4.4.3 BKat; § 19 OWiG'],
+        ['141125', {}, 5500, 0, 0, null, ['245'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4 BKat']],
+        ['141828', { consequence: 'obstruction' }, 7000, 0, 0, null, ['245'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.1 BKat', '§ 19 OWiG']],
+        ['141829', { consequence: 'danger' }, 8000, 0, 0, null, ['245'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.2 BKat', '§ 19 OWiG']],
+        ['141830', { consequence: 'accident' }, 10000, 0, 0, null, ['245'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.3 BKat', '§ 19 OWiG']],
+        ['141831', { duration: 'over180' }, 7000, 0, 0, null, ['245'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.4 BKat']],
+        ['141832', { duration: 'over180', consequence: 'obstruction' }, 8000, 0, 0, null, ['245'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.4.1 BKat', '§ 19 OWiG']],
+        ['141833', { duration: 'over180', consequence: 'danger' }, 8000, 0, 0, null, ['245'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.4.2 BKat', '§ 19 OWiG']],
+        ['141834', { duration: 'over180', consequence: 'accident' }, 10000, 0, 0, null, ['245'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.4.3 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -53,10 +53,10 @@ export function createParkingStopsGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: [],
       rows: [
-        ['141120', {}, 5500, 0, 0, null, ['245'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.3 BKat'],
-        ['141825', { consequence: 'obstruction' }, 7000, 0, 0, null, ['245'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.3.1 BKat; § 19 OWiG'],
-        ['141826', { consequence: 'danger' }, 8000, 0, 0, null, ['245'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.3.2 BKat; § 19 OWiG'],
-        ['141827', { consequence: 'accident' }, 10000, 0, 0, null, ['245'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.3.3 BKat; § 19 OWiG'],
+        ['141120', {}, 5500, 0, 0, null, ['245'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.3 BKat']],
+        ['141825', { consequence: 'obstruction' }, 7000, 0, 0, null, ['245'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.3.1 BKat', '§ 19 OWiG']],
+        ['141826', { consequence: 'danger' }, 8000, 0, 0, null, ['245'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.3.2 BKat', '§ 19 OWiG']],
+        ['141827', { consequence: 'accident' }, 10000, 0, 0, null, ['245'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.3.3 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -64,10 +64,10 @@ export function createParkingStopsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['141123', {}, 5500, 0, 0, null, ['299', '245'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.3 BKat'],
-        ['141622', { consequence: 'obstruction' }, 7000, 0, 0, null, ['299', '245'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.3.1 BKat; § 19 OWiG'],
-        ['141623', { consequence: 'danger' }, 8000, 0, 0, null, ['299', '245'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.3.2 BKat; § 19 OWiG'],
-        ['141624', { consequence: 'accident' }, 10000, 0, 0, null, ['299', '245'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.3.3 BKat; § 19 OWiG'],
+        ['141123', {}, 5500, 0, 0, null, ['299', '245'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.3 BKat']],
+        ['141622', { consequence: 'obstruction' }, 7000, 0, 0, null, ['299', '245'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.3.1 BKat', '§ 19 OWiG']],
+        ['141623', { consequence: 'danger' }, 8000, 0, 0, null, ['299', '245'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.3.2 BKat', '§ 19 OWiG']],
+        ['141624', { consequence: 'accident' }, 10000, 0, 0, null, ['299', '245'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.3.3 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -75,10 +75,10 @@ export function createParkingStopsGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: [],
       rows: [
-        ['141382', {}, 2500, 0, 0, null, ['229'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52 BKat'],
-        ['141383', { consequence: 'obstruction' }, 4000, 0, 0, null, ['229'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52.1 BKat; § 19 OWiG'],
-        ['141384', { duration: 'over60' }, 4000, 0, 0, null, ['229'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52.2 BKat'],
-        ['141385', { duration: 'over60', consequence: 'obstruction' }, 5000, 0, 0, null, ['229'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52.2.1 BKat; § 19 OWiG'],
+        ['141382', {}, 2500, 0, 0, null, ['229'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '52 BKat']],
+        ['141383', { consequence: 'obstruction' }, 4000, 0, 0, null, ['229'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '52.1 BKat', '§ 19 OWiG']],
+        ['141384', { duration: 'over60' }, 4000, 0, 0, null, ['229'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '52.2 BKat']],
+        ['141385', { duration: 'over60', consequence: 'obstruction' }, 5000, 0, 0, null, ['229'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '52.2.1 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -86,8 +86,8 @@ export function createParkingStopsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['141380', {}, 2000, 0, 0, null, ['229'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 51 BKat'],
-        ['141381', { consequence: 'obstruction' }, 3500, 0, 0, null, ['229'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 51.1 BKat; § 19 OWiG'],
+        ['141380', {}, 2000, 0, 0, null, ['229'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '51 BKat']],
+        ['141381', { consequence: 'obstruction' }, 3500, 0, 0, null, ['229'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '51.1 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -95,10 +95,10 @@ export function createParkingStopsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['auf der Landstraße geparkt'],
       rows: [
-        ['142242', {}, 1000, 0, 0, null, ['306'], '§ 42 Abs. 2 iVm Anlage 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54 BKat'],
-        ['142243', { consequence: 'obstruction' }, 1500, 0, 0, null, ['306'], '§ 42 Abs. 2 iVm Anlage 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.1 BKat; § 19 OWiG'],
-        ['142244', { duration: 'over180' }, 2000, 0, 0, null, ['306'], '§ 42 Abs. 2 iVm Anlage 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.2 BKat'],
-        ['142245', { duration: 'over180', consequence: 'obstruction' }, 3000, 0, 0, null, ['306'], '§ 42 Abs. 2 iVm Anlage 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 54.2.1 BKat; § 19 OWiG'],
+        ['142242', {}, 1000, 0, 0, null, ['306'], ['§ 42 Abs. 2 iVm Anlage 3, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54 BKat']],
+        ['142243', { consequence: 'obstruction' }, 1500, 0, 0, null, ['306'], ['§ 42 Abs. 2 iVm Anlage 3, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.1 BKat', '§ 19 OWiG']],
+        ['142244', { duration: 'over180' }, 2000, 0, 0, null, ['306'], ['§ 42 Abs. 2 iVm Anlage 3, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.2 BKat']],
+        ['142245', { duration: 'over180', consequence: 'obstruction' }, 3000, 0, 0, null, ['306'], ['§ 42 Abs. 2 iVm Anlage 3, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.2.1 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -106,10 +106,10 @@ export function createParkingStopsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['141432', {}, 2500, 0, 0, null, ['215'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52 BKat'],
-        ['141433', { consequence: 'obstruction' }, 4000, 0, 0, null, ['215'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52.1 BKat; § 19 OWiG'],
-        ['141434', { duration: 'over60' }, 4000, 0, 0, null, ['215'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52.2 BKat'],
-        ['141435', { duration: 'over60', consequence: 'obstruction' }, 5000, 0, 0, null, ['215'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52.2.1 BKat; § 19 OWiG'],
+        ['141432', {}, 2500, 0, 0, null, ['215'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '52 BKat']],
+        ['141433', { consequence: 'obstruction' }, 4000, 0, 0, null, ['215'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '52.1 BKat', '§ 19 OWiG']],
+        ['141434', { duration: 'over60' }, 4000, 0, 0, null, ['215'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '52.2 BKat']],
+        ['141435', { duration: 'over60', consequence: 'obstruction' }, 5000, 0, 0, null, ['215'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '52.2.1 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -117,8 +117,8 @@ export function createParkingStopsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['141430', {}, 2000, 0, 0, null, ['215'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 51 BKat'],
-        ['141431', { consequence: 'obstruction' }, 3500, 0, 0, null, ['215'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 51.1 BKat; § 19 OWiG'],
+        ['141430', {}, 2000, 0, 0, null, ['215'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '51 BKat']],
+        ['141431', { consequence: 'obstruction' }, 3500, 0, 0, null, ['215'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '51.1 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -126,7 +126,7 @@ export function createParkingStopsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['142160', {}, 2500, 0, 0, null, ['328'], '§ 42 Abs. 2 iVm Anlage 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 159c.2 BKat'],
+        ['142160', {}, 2500, 0, 0, null, ['328'], ['§ 42 Abs. 2 iVm Anlage 3, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '159c.2 BKat']],
       ],
     },
     {
@@ -134,7 +134,7 @@ export function createParkingStopsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['142154', {}, 2000, 0, 0, null, ['328'], '§ 42 Abs. 2 iVm Anlage 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 159c.1 BKat'],
+        ['142154', {}, 2000, 0, 0, null, ['328'], ['§ 42 Abs. 2 iVm Anlage 3, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '159c.1 BKat']],
       ],
     },
     {
@@ -142,10 +142,10 @@ export function createParkingStopsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Verkehrszeichen zugeparkt', 'Stoppschild verdeckt'],
       rows: [
-        ['141362', {}, 2500, 0, 0, null, ['201', '205', '206'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52 BKat'],
-        ['141363', { consequence: 'obstruction' }, 4000, 0, 0, null, ['201', '205', '206'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52.1 BKat; § 19 OWiG'],
-        ['141364', { duration: 'over60' }, 4000, 0, 0, null, ['201', '205', '206'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52.2 BKat'],
-        ['141365', { duration: 'over60', consequence: 'obstruction' }, 5000, 0, 0, null, ['201', '205', '206'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 52.2.1 BKat; § 19 OWiG'],
+        ['141362', {}, 2500, 0, 0, null, ['201', '205', '206'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '52 BKat']],
+        ['141363', { consequence: 'obstruction' }, 4000, 0, 0, null, ['201', '205', '206'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '52.1 BKat', '§ 19 OWiG']],
+        ['141364', { duration: 'over60' }, 4000, 0, 0, null, ['201', '205', '206'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '52.2 BKat']],
+        ['141365', { duration: 'over60', consequence: 'obstruction' }, 5000, 0, 0, null, ['201', '205', '206'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '52.2.1 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -153,8 +153,8 @@ export function createParkingStopsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Stoppschild verdeckt'],
       rows: [
-        ['141360', {}, 2000, 0, 0, null, ['201', '205', '206'], '§ 41 Abs. 1 iVm Anlage 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 51 BKat'],
-        ['141361', { consequence: 'obstruction' }, 3500, 0, 0, null, ['201', '205', '206'], '§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 51.1 BKat; § 19 OWiG'],
+        ['141360', {}, 2000, 0, 0, null, ['201', '205', '206'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '51 BKat']],
+        ['141361', { consequence: 'obstruction' }, 3500, 0, 0, null, ['201', '205', '206'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '51.1 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -162,10 +162,10 @@ export function createParkingStopsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['137012', {}, 1500, 0, 0, null, [], '§ 37 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
-        ['137013', { consequence: 'obstruction' }, 2500, 0, 0, null, [], '§ 37 Abs. 1, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
-        ['137014', { duration: 'over60' }, 2500, 0, 0, null, [], '§ 37 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
-        ['137015', { duration: 'over60', consequence: 'obstruction' }, 3500, 0, 0, null, [], '§ 37 Abs. 1, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+        ['137012', {}, 1500, 0, 0, null, [], ['§ 37 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
+        ['137013', { consequence: 'obstruction' }, 2500, 0, 0, null, [], ['§ 37 Abs. 1, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '§ 19 OWiG']],
+        ['137014', { duration: 'over60' }, 2500, 0, 0, null, [], ['§ 37 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
+        ['137015', { duration: 'over60', consequence: 'obstruction' }, 3500, 0, 0, null, [], ['§ 37 Abs. 1, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '§ 19 OWiG']],
       ],
     },
     {
@@ -173,8 +173,8 @@ export function createParkingStopsGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['137010', {}, 1000, 0, 0, null, [], '§ 37 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
-        ['137011', { consequence: 'obstruction' }, 1500, 0, 0, null, [], '§ 37 Abs. 1, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+        ['137010', {}, 1000, 0, 0, null, [], ['§ 37 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
+        ['137011', { consequence: 'obstruction' }, 1500, 0, 0, null, [], ['§ 37 Abs. 1, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '§ 19 OWiG']],
       ],
     },
   ];

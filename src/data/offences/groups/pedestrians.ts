@@ -8,8 +8,8 @@ export function createPedestriansGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['Fußgänger läuft über die Straße', 'ohne zu schauen auf die Straße gelaufen', 'über die Straße gerannt', 'zwischen Autos auf die Fahrbahn getreten', 'neben der Ampel überquert'],
       rows: [
-        ['125112', { consequence: 'danger' }, 500, 0, 0, null, [], '§ 25 Abs. 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 112.1 BKat; § 19 OWiG'],
-        ['125113', { consequence: 'accident' }, 1000, 0, 0, null, [], '§ 25 Abs. 3, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 112.2 BKat; § 19 OWiG'],
+        ['125112', { consequence: 'danger' }, 500, 0, 0, null, [], ['§ 25 Abs. 3, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '112.1 BKat', '§ 19 OWiG']],
+        ['125113', { consequence: 'accident' }, 1000, 0, 0, null, [], ['§ 25 Abs. 3, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '112.2 BKat', '§ 19 OWiG']],
       ],
     },
     {
@@ -17,7 +17,7 @@ export function createPedestriansGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['Fußgänger auf der Fahrbahn', 'Fußgänger läuft auf der Straße'],
       rows: [
-        ['125100', {}, 500, 0, 0, null, [], '§ 25 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 111 BKat'],
+        ['125100', {}, 500, 0, 0, null, [], ['§ 25 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '111 BKat']],
       ],
     },
     {
@@ -25,7 +25,7 @@ export function createPedestriansGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Fußgänger auf der Landstraße'],
       rows: [
-        ['125106', {}, 500, 0, 0, null, [], '§ 25 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 111 BKat'],
+        ['125106', {}, 500, 0, 0, null, [], ['§ 25 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '111 BKat']],
       ],
     },
     {
@@ -33,8 +33,8 @@ export function createPedestriansGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Fußgänger über Geländer geklettert'],
       rows: [
-        ['125006', {}, 500, 0, 0, null, [], '§ 25 Abs. 4, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
-        ['125007', { consequence: 'accident' }, 1000, 0, 0, null, [], '§ 25 Abs. 4, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+        ['125006', {}, 500, 0, 0, null, [], ['§ 25 Abs. 4, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
+        ['125007', { consequence: 'accident' }, 1000, 0, 0, null, [], ['§ 25 Abs. 4, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '§ 19 OWiG']],
       ],
     },
     {
@@ -42,7 +42,7 @@ export function createPedestriansGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['142000', {}, 500, 0, 0, null, ['325.1', '325.2'], '§ 42 Abs. 2 iVm Anlage 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['142000', {}, 500, 0, 0, null, ['325.1', '325.2'], ['§ 42 Abs. 2 iVm Anlage 3, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
       ],
     },
     {
@@ -50,10 +50,10 @@ export function createPedestriansGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['Inliner auf der Straße'],
       rows: [
-        ['131100', {}, 1000, 0, 0, null, [], '§ 31 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 120a BKat'],
-        ['131101', { consequence: 'obstruction' }, 1500, 0, 0, null, [], '§ 31 Abs. 1, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 120a.1 BKat; § 19 OWiG'],
-        ['131102', { consequence: 'danger' }, 2000, 0, 0, null, [], '§ 31 Abs. 1, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 120a.2 BKat; § 19 OWiG'],
-        ['131000', { consequence: 'accident' }, 3500, 0, 0, null, [], '§ 31 Abs. 1, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+        ['131100', {}, 1000, 0, 0, null, [], ['§ 31 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '120a BKat']],
+        ['131101', { consequence: 'obstruction' }, 1500, 0, 0, null, [], ['§ 31 Abs. 1, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '120a.1 BKat', '§ 19 OWiG']],
+        ['131102', { consequence: 'danger' }, 2000, 0, 0, null, [], ['§ 31 Abs. 1, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '120a.2 BKat', '§ 19 OWiG']],
+        ['131000', { consequence: 'accident' }, 3500, 0, 0, null, [], ['§ 31 Abs. 1, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '§ 19 OWiG']],
       ],
     },
     {
@@ -61,10 +61,10 @@ export function createPedestriansGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['131106', {}, 1000, 0, 0, null, [], '§ 31 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 120a BKat'],
-        ['131107', { consequence: 'obstruction' }, 1500, 0, 0, null, [], '§ 31 Abs. 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 120a.1 BKat; § 19 OWiG'],
-        ['131108', { consequence: 'danger' }, 2000, 0, 0, null, [], '§ 31 Abs. 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 120a.2 BKat; § 19 OWiG'],
-        ['131006', { consequence: 'accident' }, 3500, 0, 0, null, [], '§ 31 Abs. 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+        ['131106', {}, 1000, 0, 0, null, [], ['§ 31 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '120a BKat']],
+        ['131107', { consequence: 'obstruction' }, 1500, 0, 0, null, [], ['§ 31 Abs. 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '120a.1 BKat', '§ 19 OWiG']],
+        ['131108', { consequence: 'danger' }, 2000, 0, 0, null, [], ['§ 31 Abs. 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '120a.2 BKat', '§ 19 OWiG']],
+        ['131006', { consequence: 'accident' }, 3500, 0, 0, null, [], ['§ 31 Abs. 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '§ 19 OWiG']],
       ],
     },
     {
@@ -72,10 +72,10 @@ export function createPedestriansGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['131112', {}, 1000, 0, 0, null, [], '§ 31 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 120a BKat'],
-        ['131113', { consequence: 'obstruction' }, 1500, 0, 0, null, [], '§ 31 Abs. 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 120a.1 BKat; § 19 OWiG'],
-        ['131114', { consequence: 'danger' }, 2000, 0, 0, null, [], '§ 31 Abs. 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 120a.2 BKat; § 19 OWiG'],
-        ['131012', { consequence: 'accident' }, 3500, 0, 0, null, [], '§ 31 Abs. 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+        ['131112', {}, 1000, 0, 0, null, [], ['§ 31 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '120a BKat']],
+        ['131113', { consequence: 'obstruction' }, 1500, 0, 0, null, [], ['§ 31 Abs. 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '120a.1 BKat', '§ 19 OWiG']],
+        ['131114', { consequence: 'danger' }, 2000, 0, 0, null, [], ['§ 31 Abs. 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '120a.2 BKat', '§ 19 OWiG']],
+        ['131012', { consequence: 'accident' }, 3500, 0, 0, null, [], ['§ 31 Abs. 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '§ 19 OWiG']],
       ],
     },
     {
@@ -83,8 +83,8 @@ export function createPedestriansGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Hund läuft frei auf der Straße', 'Pferd ausgebrochen', 'Kühe oder Schafe auf der Fahrbahn'],
       rows: [
-        ['128000', { consequence: 'danger' }, 500, 0, 0, null, [], '§ 28 Abs. 1, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
-        ['128001', { consequence: 'accident' }, 1000, 0, 0, null, [], '§ 28 Abs. 1, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+        ['128000', { consequence: 'danger' }, 500, 0, 0, null, [], ['§ 28 Abs. 1, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '§ 19 OWiG']],
+        ['128001', { consequence: 'accident' }, 1000, 0, 0, null, [], ['§ 28 Abs. 1, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '§ 19 OWiG']],
       ],
     },
     {
@@ -92,7 +92,7 @@ export function createPedestriansGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Hund an der Leine neben dem Auto', 'Gassi aus dem Auto'],
       rows: [
-        ['128006', {}, 500, 0, 0, null, [], '§ 28 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['128006', {}, 500, 0, 0, null, [], ['§ 28 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
       ],
     },
     {
@@ -100,7 +100,7 @@ export function createPedestriansGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Schulklasse', 'Kindergruppe'],
       rows: [
-        ['127000', {}, 1000, 0, 0, null, [], '§ 27 Abs. 1, 5, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['127000', {}, 1000, 0, 0, null, [], ['§ 27 Abs. 1, 5, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
       ],
     },
     {
@@ -108,8 +108,8 @@ export function createPedestriansGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Kolonne unterbrochen', 'Konvoi', 'Leichenzug', 'Prozession'],
       rows: [
-        ['127006', {}, 500, 0, 0, null, [], '§ 27 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
-        ['127007', { consequence: 'accident' }, 2000, 0, 0, null, [], '§ 27 Abs. 2, § 1 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; § 19 OWiG'],
+        ['127006', {}, 500, 0, 0, null, [], ['§ 27 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
+        ['127007', { consequence: 'accident' }, 2000, 0, 0, null, [], ['§ 27 Abs. 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '§ 19 OWiG']],
       ],
     },
     {
@@ -117,7 +117,7 @@ export function createPedestriansGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Konvoi'],
       rows: [
-        ['127012', {}, 1000, 0, 0, null, [], '§ 27 Abs. 5, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['127012', {}, 1000, 0, 0, null, [], ['§ 27 Abs. 5, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
       ],
     },
     {
@@ -125,7 +125,7 @@ export function createPedestriansGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Konvoi', 'Hochzeitskorso', 'Autokorso'],
       rows: [
-        ['129000', {}, 2500, 0, 0, null, [], '§ 29 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['129000', {}, 2500, 0, 0, null, [], ['§ 29 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
       ],
     },
   ];

@@ -8,7 +8,7 @@ export function createRoadUseGroups(): OffenceGroupDefinition[] {
       frequency: 'common',
       synonyms: ['abgemeldetes Auto abgestellt', 'Auto ohne Kennzeichen geparkt', 'entstempelt am Straßenrand', 'Schrottauto abgestellt', 'ohne Zulassung geparkt', 'Autowrack', 'roter Punkt'],
       rows: [
-        ['132606', {}, 6000, 1, 0, 'B', [], '§ 32 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 123 BKat'],
+        ['132606', {}, 6000, 1, 0, 'B', [], ['§ 32 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '123 BKat']],
       ],
     },
     {
@@ -16,7 +16,7 @@ export function createRoadUseGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['Hindernis auf der Fahrbahn', 'Müll aus dem Fenster geworfen', 'Container oder Sperrmüll auf der Straße', 'Parkplatz mit Stühlen freigehalten', 'Zigarettenkippe oder Dose aus dem Fenster', 'Abfall rausgeworfen', 'Äste auf der Straße'],
       rows: [
-        ['132600', {}, 6000, 1, 0, 'B', [], '§ 32 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 123 BKat'],
+        ['132600', {}, 6000, 1, 0, 'B', [], ['§ 32 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '123 BKat']],
       ],
     },
     {
@@ -24,7 +24,7 @@ export function createRoadUseGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['Fahrbahn verschmutzt', 'Ölspur', 'Dieselspur', 'Schlamm oder Erde vom Traktor'],
       rows: [
-        ['132100', {}, 1000, 0, 0, null, [], '§ 32 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 121 BKat'],
+        ['132100', {}, 1000, 0, 0, null, [], ['§ 32 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '121 BKat']],
       ],
     },
     {
@@ -32,7 +32,7 @@ export function createRoadUseGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Straße nicht gereinigt', 'Hindernis nicht weggeräumt'],
       rows: [
-        ['132106', {}, 1000, 0, 0, null, [], '§ 32 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 122 BKat'],
+        ['132106', {}, 1000, 0, 0, null, [], ['§ 32 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '122 BKat']],
       ],
     },
     {
@@ -40,7 +40,7 @@ export function createRoadUseGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Hindernis nicht abgesichert'],
       rows: [
-        ['132112', {}, 1000, 0, 0, null, [], '§ 32 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 122 BKat'],
+        ['132112', {}, 1000, 0, 0, null, [], ['§ 32 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '122 BKat']],
       ],
     },
     {
@@ -48,7 +48,7 @@ export function createRoadUseGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Sense', 'Mähwerk'],
       rows: [
-        ['132118', {}, 500, 0, 0, null, [], '§ 32 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 124 BKat'],
+        ['132118', {}, 500, 0, 0, null, [], ['§ 32 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '124 BKat']],
       ],
     },
     {
@@ -56,7 +56,7 @@ export function createRoadUseGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Megafon', 'Beschallung'],
       rows: [
-        ['133000', {}, 2500, 0, 0, null, [], '§ 33 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['133000', {}, 2500, 0, 0, null, [], ['§ 33 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
       ],
     },
     {
@@ -64,7 +64,7 @@ export function createRoadUseGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Straßenverkauf', 'Scheibenputzer an der Ampel'],
       rows: [
-        ['133006', {}, 2500, 0, 0, null, [], '§ 33 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['133006', {}, 2500, 0, 0, null, [], ['§ 33 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
       ],
     },
     {
@@ -72,7 +72,7 @@ export function createRoadUseGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Plakat', 'Werbetafel', 'Reklame'],
       rows: [
-        ['133012', {}, 2500, 0, 0, null, [], '§ 33 Abs. 1, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['133012', {}, 2500, 0, 0, null, [], ['§ 33 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
       ],
     },
     {
@@ -80,7 +80,7 @@ export function createRoadUseGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['eigenes Schild aufgestellt', 'selbst gebasteltes Verkehrsschild'],
       rows: [
-        ['133018', {}, 1500, 0, 0, null, [], '§ 33 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['133018', {}, 1500, 0, 0, null, [], ['§ 33 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
       ],
     },
     {
@@ -88,7 +88,7 @@ export function createRoadUseGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Verkehrsschild beklebt oder verhängt'],
       rows: [
-        ['133024', {}, 1500, 0, 0, null, [], '§ 33 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['133024', {}, 1500, 0, 0, null, [], ['§ 33 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
       ],
     },
     {
@@ -96,7 +96,7 @@ export function createRoadUseGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Radrennen', 'Straßenfest', 'Rallye'],
       rows: [
-        ['129600', {}, 4000, 0, 0, null, [], '§ 29 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 115 BKat'],
+        ['129600', {}, 4000, 0, 0, null, [], ['§ 29 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '115 BKat']],
       ],
     },
     {
@@ -104,7 +104,7 @@ export function createRoadUseGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['129506', {}, 4000, 0, 0, null, [], '§ 29 Abs. 2, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['129506', {}, 4000, 0, 0, null, [], ['§ 29 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
       ],
     },
     {
@@ -112,7 +112,7 @@ export function createRoadUseGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Baustelle ohne Genehmigung'],
       rows: [
-        ['145606', {}, 7500, 0, 0, null, [], '§ 45 Abs. 6, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 165 BKat'],
+        ['145606', {}, 7500, 0, 0, null, [], ['§ 45 Abs. 6, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '165 BKat']],
       ],
     },
     {
@@ -120,7 +120,7 @@ export function createRoadUseGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Baustelle falsch abgesichert', 'Baustelle falsch beschildert'],
       rows: [
-        ['145612', {}, 7500, 0, 0, null, [], '§ 45 Abs. 6, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 165 BKat'],
+        ['145612', {}, 7500, 0, 0, null, [], ['§ 45 Abs. 6, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '165 BKat']],
       ],
     },
     {
@@ -128,7 +128,7 @@ export function createRoadUseGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Baustellenampel'],
       rows: [
-        ['145618', {}, 7500, 0, 0, null, [], '§ 45 Abs. 6, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 165 BKat'],
+        ['145618', {}, 7500, 0, 0, null, [], ['§ 45 Abs. 6, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '165 BKat']],
       ],
     },
     {
@@ -136,7 +136,7 @@ export function createRoadUseGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Bauarbeiter ohne Warnweste'],
       rows: [
-        ['135100', {}, 500, 0, 0, null, [], '§ 35 Abs. 6, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 127 BKat'],
+        ['135100', {}, 500, 0, 0, null, [], ['§ 35 Abs. 6, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '127 BKat']],
       ],
     },
     {
@@ -144,8 +144,8 @@ export function createRoadUseGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Ausnahmegenehmigung nicht dabei'],
       rows: [
-        ['146100', { document: 'notCarried' }, 1000, 0, 0, null, [], '§ 46 Abs. 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 167 BKat'],
-        ['146106', { document: 'notHandedOver' }, 1000, 0, 0, null, [], '§ 46 Abs. 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 250 BKat'],
+        ['146100', { document: 'notCarried' }, 1000, 0, 0, null, [], ['§ 46 Abs. 3, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '167 BKat']],
+        ['146106', { document: 'notHandedOver' }, 1000, 0, 0, null, [], ['§ 46 Abs. 3, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '250 BKat']],
       ],
     },
     {
@@ -153,7 +153,7 @@ export function createRoadUseGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Schwertransport Auflagen'],
       rows: [
-        ['146600', {}, 6000, 1, 0, 'B', [], '§ 46 Abs. 3, § 49 StVO; § 24 Abs. 1, 3 Nr. 5 StVG; 166 BKat'],
+        ['146600', {}, 6000, 1, 0, 'B', [], ['§ 46 Abs. 3, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '166 BKat']],
       ],
     },
   ];

@@ -8,7 +8,7 @@ export function createSpecialPlatesGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: [],
       rows: [
-        ['842118', {}, 5000, 0, 0, null, [], '§ 42 Abs. 4, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG; 175a BKat'],
+        ['842118', {}, 5000, 0, 0, null, [], ['§ 42 Abs. 4, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG', '175a BKat']],
       ],
     },
     {
@@ -16,7 +16,7 @@ export function createSpecialPlatesGroups(): OffenceGroupDefinition[] {
       frequency: 'occasional',
       synonyms: ['Kurzzeitkennzeichen Privatfahrt', 'zweckentfremdet'],
       rows: [
-        ['842106', {}, 5000, 0, 0, null, [], '§ 42 Abs. 3, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG; 182 BKat'],
+        ['842106', {}, 5000, 0, 0, null, [], ['§ 42 Abs. 3, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG', '182 BKat']],
       ],
     },
     {
@@ -24,7 +24,7 @@ export function createSpecialPlatesGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['842112', {}, 5000, 0, 0, null, [], '§ 42 Abs. 3, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG; 182 BKat'],
+        ['842112', {}, 5000, 0, 0, null, [], ['§ 42 Abs. 3, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG', '182 BKat']],
       ],
     },
     {
@@ -32,8 +32,8 @@ export function createSpecialPlatesGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['842506', {}, 6000, 0, 0, null, [], '§ 42 Abs. 3, § 12 Abs. 13, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG'],
-        ['842500', { role: 'ownerPermitting' }, 6000, 0, 0, null, [], '§ 42 Abs. 3, § 12 Abs. 13, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['842506', {}, 6000, 0, 0, null, [], ['§ 42 Abs. 3, § 12 Abs. 13, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
+        ['842500', { role: 'ownerPermitting' }, 6000, 0, 0, null, [], ['§ 42 Abs. 3, § 12 Abs. 13, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
       ],
     },
     {
@@ -41,8 +41,8 @@ export function createSpecialPlatesGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['842100', {}, 1000, 0, 0, null, [], '§ 42 Abs. 3, § 12 Abs. 13, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG; 179 BKat'],
-        ['842000', { role: 'ownerPermitting' }, 1000, 0, 0, null, [], '§ 42 Abs. 3, § 12 Abs. 13, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['842100', {}, 1000, 0, 0, null, [], ['§ 42 Abs. 3, § 12 Abs. 13, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG', '179 BKat']],
+        ['842000', { role: 'ownerPermitting' }, 1000, 0, 0, null, [], ['§ 42 Abs. 3, § 12 Abs. 13, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
       ],
     },
     {
@@ -50,8 +50,8 @@ export function createSpecialPlatesGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['842124', { document: 'notCarried' }, 2000, 0, 0, null, [], '§ 42 Abs. 5, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG; 183b BKat'],
-        ['842012', { document: 'notHandedOver' }, 2000, 0, 0, null, [], '§ 42 Abs. 5, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['842124', { document: 'notCarried' }, 2000, 0, 0, null, [], ['§ 42 Abs. 5, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG', '183b BKat']],
+        ['842012', { document: 'notHandedOver' }, 2000, 0, 0, null, [], ['§ 42 Abs. 5, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
       ],
     },
     {
@@ -59,8 +59,8 @@ export function createSpecialPlatesGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['841600', {}, 6000, 0, 0, null, [], '§ 41 Abs. 6, § 12 Abs. 13, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG; 179a BKat'],
-        ['841500', { role: 'ownerPermitting' }, 6000, 0, 0, null, [], '§ 41 Abs. 6, § 12 Abs. 13, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['841600', {}, 6000, 0, 0, null, [], ['§ 41 Abs. 6, § 12 Abs. 13, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG', '179a BKat']],
+        ['841500', { role: 'ownerPermitting' }, 6000, 0, 0, null, [], ['§ 41 Abs. 6, § 12 Abs. 13, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
       ],
     },
     {
@@ -68,8 +68,8 @@ export function createSpecialPlatesGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['841124', {}, 1000, 0, 0, null, [], '§ 41 Abs. 6, § 12 Abs. 13, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG; 179 BKat'],
-        ['841006', { role: 'ownerPermitting' }, 1000, 0, 0, null, [], '§ 41 Abs. 6, § 12 Abs. 13, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['841124', {}, 1000, 0, 0, null, [], ['§ 41 Abs. 6, § 12 Abs. 13, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG', '179 BKat']],
+        ['841006', { role: 'ownerPermitting' }, 1000, 0, 0, null, [], ['§ 41 Abs. 6, § 12 Abs. 13, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
       ],
     },
     {
@@ -77,9 +77,9 @@ export function createSpecialPlatesGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['841118', { document: 'notCarried' }, 1000, 0, 0, null, [], '§ 41 Abs. 3, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG; 183a BKat'],
-        ['841000', { document: 'notHandedOver' }, 1000, 0, 0, null, [], '§ 41 Abs. 3, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG'],
-        ['841106', { situation: 'nicht ordnungsgemäß ausgefüllt' }, 1000, 0, 0, null, [], '§ 41 Abs. 3, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG; 181 BKat'],
+        ['841118', { document: 'notCarried' }, 1000, 0, 0, null, [], ['§ 41 Abs. 3, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG', '183a BKat']],
+        ['841000', { document: 'notHandedOver' }, 1000, 0, 0, null, [], ['§ 41 Abs. 3, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
+        ['841106', { situation: 'nicht ordnungsgemäß ausgefüllt' }, 1000, 0, 0, null, [], ['§ 41 Abs. 3, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG', '181 BKat']],
       ],
     },
     {
@@ -87,7 +87,7 @@ export function createSpecialPlatesGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Fahrtennachweis'],
       rows: [
-        ['841112', {}, 2500, 0, 0, null, [], '§ 41 Abs. 3, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG; 183 BKat'],
+        ['841112', {}, 2500, 0, 0, null, [], ['§ 41 Abs. 3, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG', '183 BKat']],
       ],
     },
     {
@@ -95,7 +95,7 @@ export function createSpecialPlatesGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['841100', {}, 1000, 0, 0, null, [], '§ 41 Abs. 3, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG; 181 BKat'],
+        ['841100', {}, 1000, 0, 0, null, [], ['§ 41 Abs. 3, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG', '181 BKat']],
       ],
     },
     {
@@ -103,7 +103,7 @@ export function createSpecialPlatesGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['841003', {}, 1500, 0, 0, null, [], '§ 41 Abs. 5, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['841003', {}, 1500, 0, 0, null, [], ['§ 41 Abs. 5, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
       ],
     },
     {
@@ -111,8 +111,8 @@ export function createSpecialPlatesGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['843100', {}, 1000, 0, 0, null, [], '§ 43 Abs. 2, § 12 Abs. 13, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG; 179 BKat'],
-        ['843000', { role: 'ownerPermitting' }, 1000, 0, 0, null, [], '§ 43 Abs. 2, § 12 Abs. 13, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['843100', {}, 1000, 0, 0, null, [], ['§ 43 Abs. 2, § 12 Abs. 13, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG', '179 BKat']],
+        ['843000', { role: 'ownerPermitting' }, 1000, 0, 0, null, [], ['§ 43 Abs. 2, § 12 Abs. 13, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
       ],
     },
     {
@@ -120,7 +120,7 @@ export function createSpecialPlatesGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['843106', {}, 5000, 0, 0, null, [], '§ 43 Abs. 2, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG; 182 BKat'],
+        ['843106', {}, 5000, 0, 0, null, [], ['§ 43 Abs. 2, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG', '182 BKat']],
       ],
     },
     {
@@ -128,8 +128,8 @@ export function createSpecialPlatesGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['843112', { document: 'notCarried' }, 1000, 0, 0, null, [], '§ 43 Abs. 2, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG; 183a BKat'],
-        ['843006', { document: 'notHandedOver' }, 1000, 0, 0, null, [], '§ 43 Abs. 2, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG'],
+        ['843112', { document: 'notCarried' }, 1000, 0, 0, null, [], ['§ 43 Abs. 2, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG', '183a BKat']],
+        ['843006', { document: 'notHandedOver' }, 1000, 0, 0, null, [], ['§ 43 Abs. 2, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
       ],
     },
     {
@@ -137,7 +137,7 @@ export function createSpecialPlatesGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Zollkennzeichen', 'Exportkennzeichen'],
       rows: [
-        ['845100', {}, 1000, 0, 0, null, [], '§ 45 Abs. 2, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG; 179 BKat'],
+        ['845100', {}, 1000, 0, 0, null, [], ['§ 45 Abs. 2, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG', '179 BKat']],
       ],
     },
     {
@@ -145,8 +145,8 @@ export function createSpecialPlatesGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['807000', {}, 1000, 0, 0, null, [], '§ 7 Abs. 4, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG'],
-        ['828100', { situation: 'internetbasiert' }, 1000, 0, 0, null, [], '§ 28, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG; 252 BKat'],
+        ['807000', {}, 1000, 0, 0, null, [], ['§ 7 Abs. 4, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
+        ['828100', { situation: 'internetbasiert' }, 1000, 0, 0, null, [], ['§ 28, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG', '252 BKat']],
       ],
     },
     {
@@ -154,8 +154,8 @@ export function createSpecialPlatesGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: [],
       rows: [
-        ['828000', { document: 'notCarried' }, 1000, 0, 0, null, [], '§ 28, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG'],
-        ['828106', { document: 'notHandedOver' }, 1000, 0, 0, null, [], '§ 28, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG; 252 BKat'],
+        ['828000', { document: 'notCarried' }, 1000, 0, 0, null, [], ['§ 28, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG']],
+        ['828106', { document: 'notHandedOver' }, 1000, 0, 0, null, [], ['§ 28, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG', '252 BKat']],
       ],
     },
     {
@@ -163,8 +163,8 @@ export function createSpecialPlatesGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Online-Zulassung', 'i-Kfz'],
       rows: [
-        ['831100', { document: 'notCarried' }, 1000, 0, 0, null, [], '§ 31, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG; 174 BKat'],
-        ['831106', { document: 'notHandedOver' }, 1000, 0, 0, null, [], '§ 31, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG; 252 BKat'],
+        ['831100', { document: 'notCarried' }, 1000, 0, 0, null, [], ['§ 31, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG', '174 BKat']],
+        ['831106', { document: 'notHandedOver' }, 1000, 0, 0, null, [], ['§ 31, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG', '252 BKat']],
       ],
     },
     {
@@ -172,7 +172,7 @@ export function createSpecialPlatesGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Online-Zulassung', 'i-Kfz'],
       rows: [
-        ['832100', {}, 1000, 0, 0, null, [], '§ 32 Abs. 2, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG; 252 BKat'],
+        ['832100', {}, 1000, 0, 0, null, [], ['§ 32 Abs. 2, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG', '252 BKat']],
       ],
     },
     {
@@ -180,8 +180,8 @@ export function createSpecialPlatesGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Stempelplakette', 'Online-Zulassung'],
       rows: [
-        ['826112', { situation: 'fehlend, verspätet oder fehlerhaft' }, 4000, 0, 0, null, [], '§ 26 Abs. 5, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG; 180b BKat'],
-        ['826600', { situation: 'auf fremdem Kennzeichen' }, 6500, 0, 0, null, [], '§ 26 Abs. 5, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG; 180c BKat'],
+        ['826112', { situation: 'fehlend, verspätet oder fehlerhaft' }, 4000, 0, 0, null, [], ['§ 26 Abs. 5, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG', '180b BKat']],
+        ['826600', { situation: 'auf fremdem Kennzeichen' }, 6500, 0, 0, null, [], ['§ 26 Abs. 5, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG', '180c BKat']],
       ],
     },
     {
@@ -189,8 +189,8 @@ export function createSpecialPlatesGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Stempelplakette fehlt', 'Siegel fehlt', 'Online-Zulassung'],
       rows: [
-        ['826606', {}, 7000, 0, 0, null, [], '§ 26 Abs. 5, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG; 180d BKat'],
-        ['826618', { role: 'ownerPermitting' }, 7000, 0, 0, null, [], '§ 26 Abs. 5, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG; 180e BKat'],
+        ['826606', {}, 7000, 0, 0, null, [], ['§ 26 Abs. 5, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG', '180d BKat']],
+        ['826618', { role: 'ownerPermitting' }, 7000, 0, 0, null, [], ['§ 26 Abs. 5, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG', '180e BKat']],
       ],
     },
     {
@@ -198,8 +198,8 @@ export function createSpecialPlatesGroups(): OffenceGroupDefinition[] {
       frequency: 'rare',
       synonyms: ['Stempelplakette', 'Online-Zulassung'],
       rows: [
-        ['826612', {}, 7000, 0, 0, null, [], '§ 26 Abs. 5, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG; 180d BKat'],
-        ['826624', { role: 'ownerPermitting' }, 7000, 0, 0, null, [], '§ 26 Abs. 5, § 77 FZV; § 24 Abs. 1, 3 Nr. 5 StVG; 180e BKat'],
+        ['826612', {}, 7000, 0, 0, null, [], ['§ 26 Abs. 5, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG', '180d BKat']],
+        ['826624', { role: 'ownerPermitting' }, 7000, 0, 0, null, [], ['§ 26 Abs. 5, § 77 FZV', '§ 24 Abs. 1, 3 Nr. 5 StVG', '180e BKat']],
       ],
     },
   ];

@@ -140,14 +140,15 @@ function joinSeparableVerb(index: SearchIndex, words: string[]): string[] {
 /** Turns free text into clauses. It completes the last word, corrects typing errors and splits compounds. */
 export function parseClauses(index: SearchIndex, text: string): Clause[] {
   const { lexicon } = index;
-  const resolvedWords = joinSeparableVerb(index, joinSplitCompounds(index, splitWords(text))).flatMap(
-    (word, wordIndex, words) =>
-      isNumber(word) || lexicon.isKnownWord(word)
-        ? [{ word, alternatives: [], confidence: 1 }]
-        : resolveUnknownWord(index, word, wordIndex === words.length - 1),
+  const words = joinSeparableVerb(index, joinSplitCompounds(index, splitWords(text)));
+  const resolutions = words.map((word, wordIndex) =>
+    isNumber(word) || lexicon.isKnownWord(word)
+      ? [{ word, alternatives: [], confidence: 1 }]
+      : resolveUnknownWord(index, word, wordIndex === words.length - 1),
   );
+  const resolvedWords = resolutions.flat();
 
-  return lexicon.tokenize(resolvedWords.map(({ word }) => word)).flatMap(({ wordIndex, terms, plainWord }) => {
+  const clauses = lexicon.tokenize(resolvedWords.map(({ word }) => word)).flatMap(({ wordIndex, terms, plainWord }) => {
     const { alternatives, confidence } = resolvedWords[wordIndex];
     const parts = plainWord === null ? [] : lexicon.splitCompound(plainWord);
     return [
@@ -161,4 +162,7 @@ export function parseClauses(index: SearchIndex, text: string): Clause[] {
       })),
     ].filter((clause) => clause.terms.length > 0);
   });
+  // In "barfuß gefahren" the unknown word is the subject, and the weak one alone would match unrelated offences.
+  const hasUnknownWord = resolutions.some((resolution) => resolution.length === 0);
+  return hasUnknownWord && clauses.every(({ terms }) => lexicon.weakTerms.has(terms[0])) ? [] : clauses;
 }

@@ -33,7 +33,7 @@ function addTerm(termsByKey: Map<string, Term[]>, key: string, term: Term): void
 export class Lexicon {
   readonly roadUserTerms = new Set<Term>();
   readonly weakTerms = new Set<Term>();
-  private readonly stopWords = new Set(splitWords(STOP_WORDS));
+  private readonly stemsByStopWord = new Map(splitWords(STOP_WORDS).map((word) => [word, stemWord(word)]));
   private readonly termsByWord = new Map<string, Term[]>();
   private readonly termsByStem = new Map<string, Term[]>();
   private readonly phrasesByFirstStem = new Map<string, Phrase[]>();
@@ -50,7 +50,7 @@ export class Lexicon {
   addText(text: string): Token[] {
     const words = splitWords(text);
     for (const word of words) {
-      if (!this.termsByWord.has(word) && !this.stopWords.has(word)) {
+      if (!this.termsByWord.has(word) && !this.stemsByStopWord.has(word)) {
         const stem = this.addWord(word);
         const terms = this.termsByStem.get(stem) ?? [stem];
         this.termsByStem.set(stem, terms);
@@ -72,7 +72,7 @@ export class Lexicon {
       if (phrase) {
         tokens.push({ wordIndex, terms: phrase.terms, plainWord: null });
         wordIndex += phrase.stems.length - 1;
-      } else if (!this.stopWords.has(word)) {
+      } else if (!this.stemsByStopWord.has(word)) {
         const terms = this.findTerms(word);
         tokens.push({ wordIndex, terms, plainWord: terms[0]?.startsWith('#') ? null : word });
       }
@@ -85,7 +85,7 @@ export class Lexicon {
   }
 
   isKnownWord(word: string): boolean {
-    return this.stopWords.has(word) || this.stemsByWord.has(word) || this.findTerms(word).length > 0;
+    return this.stemsByStopWord.has(word) || this.stemsByWord.has(word) || this.findTerms(word).length > 0;
   }
 
   /** Whether exactly this spelling occurs in the thesaurus or the catalogue. */
@@ -133,7 +133,7 @@ export class Lexicon {
   }
 
   private getStem(word: string): string {
-    return this.stemsByWord.get(word) ?? stemWord(word);
+    return this.stemsByWord.get(word) ?? this.stemsByStopWord.get(word) ?? stemWord(word);
   }
 
   private addWord(word: string): string {

@@ -1,9 +1,13 @@
-import type { VariantDimension } from '../variants';
-import { NUMBER, parseNumber, replaceNumberWords } from './numbers';
-import { findIntegers, mentionsDistance, mentionsSpeed, readDistance, readExcess } from './speeds';
+import type { IsoDate } from '@/lib/berlin-time';
 
-/** The values in a query, in the units of the dimensions. `bloodAlcohol` is in per mille. */
-export type Measures = Partial<Record<VariantDimension | 'bloodAlcohol', number>>;
+import type { VariantDimension } from '../variants';
+import { mentionsInspection, readDueDate } from './due-dates';
+import { NUMBER, parseNumber, replaceNumberWords } from './numbers';
+import { findIntegers, mentionsDistance, mentionsSpeed, readDistance, readExcess, readTimeGap } from './speeds';
+import { mentionsWeight, readWeightPair } from './weights';
+
+/** The values in a query, in the units of the dimensions. `bloodAlcohol` is in per mille, `speedLimit` in km/h. */
+export type Measures = Partial<Record<VariantDimension | 'bloodAlcohol' | 'speedLimit', number>>;
 
 export interface ParsedMeasures {
   measures: Measures;
@@ -40,7 +44,7 @@ function createAlcoholUnit(pattern: string, factor: number, impliedWords: string
     pattern,
     read(value, measures) {
       measures.bloodAlcohol = value * factor;
-      return measures.bloodAlcohol < MIN_PER_MILLE_FOR_ALL_DRIVERS ? 'alkohol alkoholverbot' : impliedWords;
+      return measures.bloodAlcohol < MIN_PER_MILLE_FOR_ALL_DRIVERS ? 'alkohol alkoholverbot wirkung' : impliedWords;
     },
   };
 }
@@ -55,7 +59,14 @@ const UNITS: Unit[] = [
   createUnit('wochen?', 'overdue', 12 / 52, 'wochen'),
   createUnit('mon|monat\\w*', 'overdue', 1),
   createUnit('%|proz\\w*', 'overload', 1),
-  createUnit('zehntel|/ ?10', 'gap', 1, 'abstand'),
+  {
+    pattern: 'zehntel|/ ?10',
+    read(value, measures) {
+      // "3/10" names the range "unter 3/10".
+      measures.gap = value - COMPARISON_OFFSET;
+      return 'abstand';
+    },
+  },
   { pattern: 'mm|millimeter', read: () => 'profil' },
   {
     pattern: 't|to|tonnen|tonner',
@@ -79,7 +90,8 @@ const UNIT_PATTERNS = UNITS.map(
   ({ pattern }) => new RegExp(`${COMPARISON}(${NUMBER})[ -]?(?:${pattern})(?![a-z0-9])`, 'g'),
 );
 
-const ALCOHOL_VALUE = /(?<![\d,])\d,\d+/;
+const DECIMAL_VALUE = /(?<![\d,])\d,\d+/;
+const RED_LIGHT_CONTEXT = /\brot|ampel/;
 const BREATH_CONTEXT = /\baak\b|atem|pust/;
 const ALCOHOL_CONTEXT = /alk|\bbak\b|promille|trunken|soffen|blut/;
 
@@ -102,13 +114,20 @@ function readUnits(text: string, measures: Measures): string {
 }
 
 /** Takes the measured values out of a normalised query. */
-export function parseMeasures(normalizedText: string): ParsedMeasures {
+export function parseMeasures(normalizedText: string, today: IsoDate): ParsedMeasures {
   const measures: Measures = {};
   let text = replaceRoadNumbers(replaceNumberWords(normalizedText)).replace(/(\d)\.(\d)/g, '$1,$2');
-  text = readUnits(text, measures);
+  if (mentionsInspection(text)) {
+    text = readDueDate(text, today, measures);
+  } else if (mentionsDistance(text)) {
+    text = readTimeGap(text, measures);
+  }
+  text = readUnits(readWeightPair(text, measures), measures);
 
   if (measures.bloodAlcohol === undefined && (BREATH_CONTEXT.test(text) || ALCOHOL_CONTEXT.test(text))) {
-    text = readUnits(text.replace(ALCOHOL_VALUE, BREATH_CONTEXT.test(text) ? '$& mg' : '$& promille'), measures);
+    text = readUnits(text.replace(DECIMAL_VALUE, BREATH_CONTEXT.test(text) ? '$& mg' : '$& promille'), measures);
+  } else if (measures.redPhase === undefined && RED_LIGHT_CONTEXT.test(text)) {
+    text = readUnits(text.replace(DECIMAL_VALUE, '$& s'), measures);
   }
   if (mentionsDistance(text)) {
     return { measures, text: readDistance(text, measures) };
@@ -117,9 +136,9 @@ export function parseMeasures(normalizedText: string): ParsedMeasures {
   if (firstNumber === undefined) {
     return { measures, text };
   }
-  if (/\b(?:hu|tuv|sp)\b|untersuchung/.test(text)) {
+  if (mentionsInspection(text)) {
     measures.overdue ??= firstNumber;
-  } else if (/uberlad|gewicht|last\b/.test(text)) {
+  } else if (mentionsWeight(text)) {
     // A weight in kilograms says nothing about the percentage.
     measures.overload ??= /\d ?(?:kg|kilo)/.test(text) ? undefined : firstNumber;
   } else if (mentionsSpeed(text)) {

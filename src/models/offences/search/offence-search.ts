@@ -1,3 +1,5 @@
+import type { IsoDate } from '@/lib/berlin-time';
+
 import type { OffenceCatalogue } from '../catalogue';
 import type { CriminalOffenceMatch } from '../criminal-offence';
 import { EMPTY_FILTER, matchesFilter, type OffenceFilter } from '../filter';
@@ -5,6 +7,7 @@ import type { Offence } from '../offence';
 import { type Citation, createCitationPattern } from './citations';
 import { createCriminalOffenceMatcher } from './criminal-offence-matcher';
 import { Lexicon } from './lexicon';
+import type { Measures } from './measures';
 import { type ParsedQuery, parseQuery } from './query';
 import { FREQUENCY_FACTORS, type ScoredOffence, scoreOffences } from './ranking';
 import { buildSearchIndex, type SearchIndex } from './search-index';
@@ -15,6 +18,8 @@ export interface OffenceSearchResult {
   offences: Offence[];
   /** What the catalogue has on the subject of a query that names a criminal offence. */
   relatedOffences: Offence[];
+  /** The values that were read from the query. */
+  measures: Measures;
 }
 
 export type OffenceSearch = (query: string, filter?: OffenceFilter) => OffenceSearchResult;
@@ -80,16 +85,18 @@ function findByCode({ offences }: OffenceCatalogue, codePrefix: string, filter: 
 }
 
 /** Builds the index and returns the search over it. A blank query gives every offence that passes the filter. */
-export function createOffenceSearch(catalogue: OffenceCatalogue): OffenceSearch {
+export function createOffenceSearch(catalogue: OffenceCatalogue, getToday: () => IsoDate): OffenceSearch {
   const lexicon = new Lexicon();
   const matchCriminalOffences = createCriminalOffenceMatcher(lexicon);
   const index = buildSearchIndex(catalogue, lexicon);
 
   return (query, filter = EMPTY_FILTER) => {
     if (query.trim() === '') {
-      return { criminalOffences: [], offences: mergeGroups(scoreByFrequency(catalogue), filter), relatedOffences: [] };
+      const offences = mergeGroups(scoreByFrequency(catalogue), filter);
+      return { criminalOffences: [], offences, relatedOffences: [], measures: {} };
     }
-    const parsedQuery = parseQuery(index, query);
+    const parsedQuery = parseQuery(index, query, getToday());
+    const { measures } = parsedQuery;
     const criminalOffences = matchCriminalOffences(parsedQuery);
     let offences = findByText(index, parsedQuery, filter);
     if (parsedQuery.codePrefix !== null) {
@@ -100,7 +107,7 @@ export function createOffenceSearch(catalogue: OffenceCatalogue): OffenceSearch 
       ];
     }
     return criminalOffences.some(({ isCertain }) => isCertain)
-      ? { criminalOffences, offences: [], relatedOffences: offences }
-      : { criminalOffences, offences, relatedOffences: [] };
+      ? { criminalOffences, offences: [], relatedOffences: offences, measures }
+      : { criminalOffences, offences, relatedOffences: [], measures };
   };
 }

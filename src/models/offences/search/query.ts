@@ -1,3 +1,4 @@
+import type { IsoDate } from '@/lib/berlin-time';
 import { normalizeText } from '@/lib/text/normalize-text';
 
 import { type Citation, parseCitation } from './citations';
@@ -47,12 +48,12 @@ function removeRepetitions(clauses: Clause[]): Clause[] {
 
 const NEGATED_CONSEQUENCE = /\b(?:ohne|keine?n?|nicht|niemand(?:en)?) (?:behinder|gefahrd|unfall\b)\w*/g;
 
-export function parseQuery(index: SearchIndex, query: string): ParsedQuery {
+export function parseQuery(index: SearchIndex, query: string, today: IsoDate): ParsedQuery {
   const text = normalizeText(query.slice(0, MAX_QUERY_LENGTH));
   const codePrefix = text.match(CODE_ONLY)?.[1].replace(/\D/, '') ?? text.match(FULL_CODE)?.[0] ?? null;
   const cited = parseCitation(text.replace(FULL_CODE, ' ').replace(NEGATED_CONSEQUENCE, ' '));
   const signs = parseSigns(index, cited.text);
-  const measured = parseMeasures(signs.text);
+  const measured = parseMeasures(signs.text, today);
   const textClauses = CODE_ONLY.test(text) ? [] : parseClauses(index, measured.text);
   return {
     codePrefix,

@@ -9,7 +9,7 @@ import { formatOffenceTitle } from '../../offence';
 import { createOffenceSearch } from '../offence-search';
 
 const catalogue = buildCatalogue(createGroupDefinitions());
-const search = createOffenceSearch(catalogue);
+const search = createOffenceSearch(catalogue, () => '2027-01-10');
 
 function findFirstTitle(query: string) {
   return formatOffenceTitle(search(query).offences[0]);
@@ -36,6 +36,10 @@ describe('words', () => {
     expect(search('xylophon').offences).toEqual([]);
   });
 
+  it('finds nothing for an unknown subject with only a weak word', () => {
+    expect(search('barfuß gefahren').offences).toEqual([]);
+  });
+
   it('finds each group among the first three by its title', () => {
     const missedGroups = catalogue.groups.filter((group) => {
       const { offences, relatedOffences } = search(group.title);
@@ -54,11 +58,18 @@ describe('variants', () => {
     ['gehweg geparkt ohne behinderung', 'Parken auf dem Gehweg'],
     ['27 zu schnell innerorts', 'Zu schnell gefahren, innerorts, um 26–30 km/h, Pkw/Krad'],
     ['lkw 25 zu schnell außerorts', 'Zu schnell gefahren, außerorts, um 21–25 km/h, Lkw/Bus/Gespann'],
+    [
+      'lkw mit 95 auf der autobahn',
+      'Fahrzeugbezogenes Tempolimit auf Autobahn oder Kraftfahrstraße überschritten, außerorts, um 11–15 km/h, Lkw/Bus/Gespann',
+    ],
     ['rot 1 sekunde', 'Bei Rot über die Ampel gefahren, bis 1 Sekunde'],
     ['rot 2 sekunden', 'Bei Rot über die Ampel gefahren, länger als 1 Sekunde'],
     ['hu 8 monate drüber', 'Hauptuntersuchung überzogen, über 4 bis 8 Monate'],
     ['hu 9 monate drüber', 'Hauptuntersuchung überzogen, über 8 Monate'],
     ['pkw 22 % überladen', 'Gesamtgewicht des Kfz überschritten, um mehr als 20 %, bis 7,5 t'],
+    ['rf rotlicht', 'Bei Rot über die Ampel gefahren, bis 1 Sekunde, Fahrrad/E-Scooter'],
+    ['hu 10/26', 'Hauptuntersuchung überzogen, über 2 bis 4 Monate'],
+    ['zgg 3500 gewogen 4100', 'Gesamtgewicht des Kfz überschritten, um mehr als 15 %, bis 7,5 t'],
     ['0,6 promille', 'Kfz mit 0,5 Promille oder mehr geführt'],
   ])('selects the variant for %j', (query, expectedTitle) => {
     expect(findFirstTitle(query)).toBe(expectedTitle);
@@ -115,6 +126,7 @@ describe('criminal offences', () => {
     ['0,6 mg/l', '§ 316 StGB'],
     ['radfahrer 1,6 promille', '§ 316 StGB'],
     ['§ 315c', '§ 315c StGB'],
+    ['§ 6 PflVG', '§ 6 PflVG, § 30 PflVG'],
   ])('answers %j with the provision and no fine', (query, expectedProvision) => {
     const { criminalOffences, offences } = search(query);
 
