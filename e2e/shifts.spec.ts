@@ -16,7 +16,15 @@ import {
 import { waitForMap } from './support/maps';
 import { driveAlong } from './support/operations';
 import { capturePdf, expectA4Pages } from './support/pdf';
-import { captureTextFile, chooseState, createPattern, findDay, findFigure } from './support/shifts';
+import {
+  captureTextFile,
+  chooseState,
+  createPattern,
+  findDay,
+  findFigure,
+  longPressDay,
+  swipeMonth,
+} from './support/shifts';
 
 // The calendar follows Berlin wherever the device is.
 test.use({ timezoneId: 'Pacific/Auckland' });
@@ -115,6 +123,18 @@ test('a day off, overtime, quick entry, an extra shift and leave reach the expor
   await pressButton(page, 'Kalender exportieren');
   const ics = await captureTextFile(page, () => pressButton(page, 'Nur Januar 2027'));
   expect(ics.match(/(?<=SUMMARY:).*/g)).toEqual(['Spätdienst', 'Nachtdienst']);
+});
+
+test('a swipe changes the month and a long press swaps a day', async ({ page }) => {
+  await openApp(page, '/shifts', { frozenTime: '2027-01-10T09:00:00Z' });
+  await createPattern(page, '2027-01-01', ['Frühdienst']);
+
+  await swipeMonth(page, 120, 0);
+  await swipeMonth(page, -120);
+  await longPressDay(page, '09.02.2027');
+  await pressButton(page, 'Spätdienst, 14:00–22:00');
+
+  await expect(findDay(page, '09.02.2027')).toHaveAccessibleName(/Spätdienst, Getauscht/);
 });
 
 test('own rules pay more for the night before a Saturday', async ({ page }) => {

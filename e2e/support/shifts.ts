@@ -9,6 +9,22 @@ export function findDay(page: Page, date: string) {
   return page.getByRole('button', { name: `${date}:` });
 }
 
+/** Drags across the month grid through each of `offsets`, in points to the right of where the finger lands. */
+export async function swipeMonth(page: Page, ...offsets: number[]) {
+  const day = page.getByRole('button', { name: /^Do\., .*\d{4}:/ }).nth(1);
+  await day.hover();
+  const { x, y, width, height } = (await day.boundingBox())!;
+  await page.mouse.down();
+  for (const offset of offsets) {
+    await page.mouse.move(x + width / 2 + offset, y + height / 2, { steps: 8 });
+  }
+  await page.mouse.up();
+}
+
+export async function longPressDay(page: Page, date: string) {
+  await findDay(page, date).click({ delay: 800 });
+}
+
 /** Finds a line of a calculation by its title, subtitle and value, separated by commas. */
 export function findFigure(page: Page, name: string) {
   return page.getByRole('group', { name, exact: true });

@@ -15,6 +15,7 @@ import { Text } from '@/components/ui/text';
 import { useCounterNames } from '@/hooks/shifts/use-shift-queries';
 import { useServices } from '@/hooks/use-app';
 import { useCommand } from '@/hooks/use-command';
+import { useDoubleTapGuard } from '@/hooks/use-double-tap-guard';
 import { findCounterNameError, MAX_NAME_LENGTH } from '@/models/shifts/forms';
 
 export function CountersScreen() {
@@ -24,6 +25,7 @@ export function CountersScreen() {
   const [isAdding, setIsAdding] = useState(false);
   const addCommand = useCommand(shifts.addCounter, { onSuccess: () => setIsAdding(false) });
   const removeCommand = useCommand(shifts.removeCounter);
+  const guardRemoval = useDoubleTapGuard();
 
   return (
     <Screen
@@ -51,7 +53,7 @@ export function CountersScreen() {
                         color="muted"
                         className="-mr-3"
                         label={t('shifts.counters.remove', { name })}
-                        onPress={() => removeCommand.run(name)}
+                        onPress={() => guardRemoval(() => removeCommand.run(name))}
                       />
                     }
                   />

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
 
 export function openShiftDetail(id: string): void {
-  router.push({ pathname: '/shifts/[id]', params: { id } });
+  router.navigate({ pathname: '/shifts/[id]', params: { id } });
 }

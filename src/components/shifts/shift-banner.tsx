@@ -7,10 +7,9 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { useClockSelector } from '@/hooks/shifts/use-clock-selector';
 import { useCurrentShift, useShiftOperations } from '@/hooks/shifts/use-shift-queries';
 import { useStartShift } from '@/hooks/shifts/use-start-shift';
-import { useNow } from '@/hooks/use-now';
-import { MINUTE_MS } from '@/lib/berlin-time';
 import { formatDistance, joinDetails } from '@/lib/format';
 import { describeRunningShift, formatTimeRange, getShiftName } from '@/models/shifts/labels';
 import { isRunning, type Shift } from '@/models/shifts/shift';
@@ -19,7 +18,7 @@ import { openShiftDetail } from './open-shift-detail';
 
 function RunningShiftBanner({ shift }: { shift: Shift }) {
   const { t } = useTranslation();
-  const now = useNow(MINUTE_MS);
+  const title = useClockSelector((now) => describeRunningShift(shift, now));
   const { data } = useShiftOperations(shift);
   const details = joinDetails(
     shift.partner,
@@ -35,7 +34,7 @@ function RunningShiftBanner({ shift }: { shift: Shift }) {
     >
       <View className="flex-1">
         <Text variant="strong" isTabular numberOfLines={1}>
-          {describeRunningShift(shift, now)}
+          {title}
         </Text>
         <Text variant="secondary" numberOfLines={1}>
           {details}

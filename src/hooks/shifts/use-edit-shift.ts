@@ -4,7 +4,7 @@ import { useDependencies, useServices, useShowToast } from '@/hooks/use-app';
 import { useCommand } from '@/hooks/use-command';
 import type { ShiftEdit } from '@/models/shifts/shift-edits';
 
-export interface EditRequest {
+interface EditRequest {
   shiftId: string;
   /** A request is ignored while another one with the same `shiftId` and `editKey` is pending. */
   editKey: string;

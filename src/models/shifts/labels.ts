@@ -3,7 +3,7 @@ import { formatCents, formatDate, formatMonthName, formatTime, joinDetails } fro
 import { t } from '@/lib/i18n';
 import { de } from '@/translations/de';
 
-import type { AllowanceLine } from './allowances/lines';
+import { type AllowanceLine, sumAmountCents } from './allowances/lines';
 import { type AllowanceSchedule, getRuleSet } from './allowances/schemes';
 import type { IsoMonth } from './date-range';
 import type { ShiftPattern } from './pattern';
@@ -102,6 +102,17 @@ export function describeSchedule({ scheme }: AllowanceSchedule): string {
       `${getCategoryLabel({ schemeKind: scheme.kind, ruleName: name })}: ${formatCents(centsPerHour)}`,
   );
   return [t(`shifts.allowances.schemes.${scheme.kind}.name`), ...rateTexts].join('\n');
+}
+
+/** Names each month's share of one shift's `lines`. Returns null if they all lie in one month. */
+export function describeMonthSplit(lines: readonly AllowanceLine[]): string | null {
+  const shares = [...new Set(lines.map(({ month }) => month))].map((month) =>
+    t('shifts.detail.monthShare', {
+      amount: formatCents(sumAmountCents(lines.filter((line) => line.month === month))),
+      month: formatMonthName(Number(month.slice(5))),
+    }),
+  );
+  return shares.length > 1 ? t('shifts.detail.monthSplit', { shares: shares.join(', ') }) : null;
 }
 
 /** Returns what the user must know before relying on the month's totals. */

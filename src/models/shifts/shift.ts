@@ -3,7 +3,7 @@ import type { IsoDate } from '@/lib/berlin-time';
 import type { ShiftPlan, ShiftType } from './shift-type';
 import { getDurationMinutes, type TimeRange } from './time-range';
 
-export type ShiftKind = 'regular' | 'swapped' | 'off' | 'extra';
+type ShiftKind = 'regular' | 'swapped' | 'off' | 'extra';
 
 export const ABSENCE_KINDS = ['leave', 'sickLeave', 'training', 'compensatoryLeave'] as const;
 

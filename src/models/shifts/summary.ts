@@ -41,7 +41,7 @@ export interface Totals {
   counters: ShiftCounter[];
 }
 
-export interface AbsenceTotal {
+interface AbsenceTotal {
   kind: AbsenceKind;
   dayCount: number;
   cancelledShiftCount: number;

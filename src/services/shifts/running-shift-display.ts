@@ -10,6 +10,7 @@ import type { BackgroundService, ServiceContext } from '@/services/service-conte
 import { loadRunningShift } from './load-calendar';
 
 export interface RunningShiftDisplay extends BackgroundService {
+  /** Never rejects: it follows a committed write, which the user would repeat after an error. */
   reloadShift(): Promise<void>;
 }
 
@@ -40,13 +41,13 @@ export function createRunningShiftDisplay(
     return enqueueTask(async () => {
       runningShift = await loadRunningShift(database);
       await updateDisplay();
-    });
+    }).catch(() => undefined);
   }
 
   // Timers pause in the background, so fixes tell the passing of time.
   function handleFix(): void {
     if (runningShift && isShiftOverdue(runningShift, clock.getNow())) {
-      void enqueueTask(updateDisplay);
+      enqueueTask(updateDisplay).catch(() => undefined);
     }
   }
 

@@ -1,18 +1,25 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { t } from '@/lib/i18n';
 
 import { renderApp } from '../../../../dev/testing/render-app';
+import { pressButton } from '../../../../dev/testing/screen-actions';
+import { toTimestamp } from '../../../../dev/testing/shift-builders';
 import { saveWeeklyCalendar } from '../../../../dev/testing/shift-calendar';
 import { startTestApp } from '../../../../dev/testing/test-app';
 
-async function renderCalendarApp(url) {
+async function renderCalendarApp(url, berlinDateTime = '2027-01-10 10:00') {
   const app = await startTestApp();
   await saveWeeklyCalendar(app.services);
+  app.fakes.clock.freezeTime(toTimestamp(berlinDateTime));
   renderApp(app, url);
   return app;
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+/** Presses a button several times before the screen can update. */
+async function pressRepeatedly(name, pressCount = 2) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => Array.from({ length: pressCount }, () => fireEvent.press(button)));
 }
 
 it('restores the shift when a day off is undone', async () => {
@@ -67,4 +74,81 @@ it('asks before an edited pattern is discarded', async () => {
   await pressButton('Zurück');
 
   expect(await screen.findByText('Änderungen verwerfen?')).toBeOnTheScreen();
+});
+
+it("names next month's first shift on a day off at the end of a month", async () => {
+  await renderCalendarApp('/shifts', '2027-01-31 10:00');
+
+  expect(await screen.findByText('Nächster Dienst: Frühdienst am Di., 02.02.2027')).toBeOnTheScreen();
+});
+
+it('keeps the shift and shows the cause when a day off cannot be stored', async () => {
+  const { fakes } = await renderCalendarApp('/shifts/2027-01-12');
+  await screen.findByRole('heading', { name: 'Frühdienst' });
+  fakes.conditions.setState({ database: 'failing' });
+
+  await pressButton('Frei');
+
+  expect(await screen.findByText(t('common.errors.unexpected'))).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Frühdienst' })).toBeOnTheScreen();
+});
+
+describe('rapid taps', () => {
+  it('counts every tap on a counter', async () => {
+    await renderCalendarApp('/shifts/2027-01-12');
+
+    await pressRepeatedly('Aktenzeichen erhöhen', 5);
+
+    expect(await screen.findByLabelText('Aktenzeichen: 5')).toBeOnTheScreen();
+  });
+
+  it('adds overtime once', async () => {
+    const { services } = await renderCalendarApp('/shifts/2027-01-12');
+    await pressButton('Mehrarbeit');
+
+    await pressRepeatedly(/^\+30/);
+
+    await screen.findByText('Mehrarbeit eingetragen');
+    expect((await services.shifts.getShiftDetail('2027-01-12')).shift.manualOvertimeMinutes).toBe(30);
+  });
+
+  it('adds one extra shift', async () => {
+    const { services } = await renderCalendarApp('/shifts/2027-01-12');
+    await pressButton('Zusatzdienst');
+
+    await pressRepeatedly(/^Spätdienst/);
+
+    await screen.findByRole('heading', { name: 'Spätdienst' });
+    expect((await services.shifts.getShiftDetail('2027-01-12')).day.shifts).toHaveLength(2);
+  });
+
+  it('opens a day once', async () => {
+    await renderCalendarApp('/shifts');
+
+    await pressRepeatedly('Di., 12.01.2027: Frühdienst');
+    await pressButton('Zurück');
+
+    expect(screen).toHavePathname('/shifts');
+  });
+
+  it('does not end the shift that the first tap started', async () => {
+    const { services } = await renderCalendarApp('/shifts/2027-01-12', '2027-01-12 06:00');
+
+    await pressButton('Dienst beginnen');
+    await pressButton('Dienst beenden');
+
+    expect((await services.shifts.getShiftDetail('2027-01-12')).shift.actualEnd).toBeNull();
+  });
+
+  it('does not remove the counter that moves up', async () => {
+    const app = await startTestApp();
+    await app.services.shifts.addCounter('Kontrollen');
+    await app.services.shifts.addCounter('Verwarnungen');
+    renderApp(app, '/shifts/counters');
+
+    await pressButton('Kontrollen entfernen');
+    await pressButton('Verwarnungen entfernen');
+
+    expect(await app.services.shifts.getCounterNames()).toEqual(['Verwarnungen']);
+  });
 });

@@ -31,7 +31,7 @@ export function TypeSheet({ title, date, types, currentTypeId, onSelect, onClose
 
   function handleAddType(): void {
     onClose();
-    router.push('/shifts/types/new');
+    router.navigate('/shifts/types/new');
   }
 
   return (

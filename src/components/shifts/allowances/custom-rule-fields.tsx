@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { ListGroup } from '@/components/ui/list';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
+import { useDoubleTapGuard } from '@/hooks/use-double-tap-guard';
 import { createHamburgRuleForms, createRuleForm } from '@/models/shifts/allowances/scheme-forms';
 import { MAX_RULE_COUNT } from '@/models/shifts/forms';
 
@@ -18,11 +19,12 @@ export function CustomRuleFields({ control }: ScheduleFieldsProps) {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ control, name: 'scheme.rules' });
   const { errors } = useFormState({ control });
+  const guardRemoval = useDoubleTapGuard();
 
   return (
     <Section title={t('shifts.rules.title')}>
       {fields.map(({ id }, index) => (
-        <RuleCard key={id} control={control} index={index} onRemove={() => remove(index)} />
+        <RuleCard key={id} control={control} index={index} onRemove={() => guardRemoval(() => remove(index))} />
       ))}
       {fields.length === 0 && errors.scheme ? <Banner tone="error" message={t('shifts.errors.rulesMissing')} /> : null}
       <Button

@@ -39,12 +39,12 @@ export function CalendarMenu({ month }: CalendarMenuProps) {
           <ListRow
             icon={FileText}
             title={t('shifts.statement.title')}
-            onPress={() => router.push({ pathname: '/shifts/statement', params: { month } })}
+            onPress={() => router.navigate({ pathname: '/shifts/statement', params: { month } })}
           />
           <ListRow
             icon={ChartColumn}
             title={t('shifts.year.title')}
-            onPress={() => router.push({ pathname: '/shifts/year', params: { year: month.slice(0, 4) } })}
+            onPress={() => router.navigate({ pathname: '/shifts/year', params: { year: month.slice(0, 4) } })}
           />
           <ListRow
             icon={CalendarArrowUp}
@@ -55,12 +55,12 @@ export function CalendarMenu({ month }: CalendarMenuProps) {
       </Section>
       <Section title={t('shifts.calendar.settings')}>
         <ListGroup>
-          <ListRow icon={Repeat} title={t('shifts.pattern.title')} onPress={() => router.push('/shifts/pattern')} />
-          <ListRow icon={Palette} title={t('shifts.types.title')} onPress={() => router.push('/shifts/types')} />
+          <ListRow icon={Repeat} title={t('shifts.pattern.title')} onPress={() => router.navigate('/shifts/pattern')} />
+          <ListRow icon={Palette} title={t('shifts.types.title')} onPress={() => router.navigate('/shifts/types')} />
           <ListRow
             icon={Euro}
             title={t('shifts.allowances.title')}
-            onPress={() => router.push('/settings/allowances')}
+            onPress={() => router.navigate('/settings/allowances')}
           />
         </ListGroup>
       </Section>

@@ -32,7 +32,7 @@ export function MonthTotalsCard({ summary }: MonthTotalsCardProps) {
       <Card
         className="flex-row items-center py-3 pr-2"
         accessibilityLabel={figures.map(({ label, value }) => `${label} ${value}`).join(', ')}
-        onPress={() => router.push({ pathname: '/shifts/statement', params: { month } })}
+        onPress={() => router.navigate({ pathname: '/shifts/statement', params: { month } })}
       >
         <View className="flex-1">
           <KeyFigures figures={figures} />

@@ -9,7 +9,6 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Banner } from '@/components/common/banner';
 import { Chip, ChipRow } from '@/components/ui/chip';
-import { useCurrentShift } from '@/hooks/shifts/use-shift-queries';
 import type { IsoDate } from '@/lib/berlin-time';
 import { type CalendarDay, getMainShift } from '@/models/shifts/calendar';
 import { addMonths, getMonth, type IsoMonth } from '@/models/shifts/date-range';
@@ -38,7 +37,6 @@ interface MonthViewProps {
 
 export function MonthView({ calendar, today, onQuickEntry, onStartQuickEntry, onMonthChange }: MonthViewProps) {
   const { t } = useTranslation();
-  const currentShift = useCurrentShift().data ?? null;
   const [shiftToSwap, setShiftToSwap] = useState<Shift | null>(null);
   const { month, days, rows, settings } = calendar;
   const types = listActiveTypes(settings.types);
@@ -49,7 +47,12 @@ export function MonthView({ calendar, today, onQuickEntry, onStartQuickEntry, on
     .runOnJS(true)
     .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
     .failOffsetY([-SWIPE_DISTANCE / 2, SWIPE_DISTANCE / 2])
-    .onEnd(({ translationX }) => onMonthChange(addMonths(month, translationX < 0 ? 1 : -1)));
+    .onEnd(({ translationX }, isCompleted) => {
+      // A swipe that the system cancels, or that the finger takes back, keeps the month.
+      if (isCompleted && Math.abs(translationX) >= SWIPE_DISTANCE / 2) {
+        onMonthChange(addMonths(month, translationX < 0 ? 1 : -1));
+      }
+    });
 
   function handleDayLongPress(day: CalendarDay): void {
     const shift = getMainShift(day);
@@ -76,7 +79,7 @@ export function MonthView({ calendar, today, onQuickEntry, onStartQuickEntry, on
         </GestureDetector>
         {isEmpty ? null : <MonthTotalsCard summary={calendar} />}
         {!isEmpty && isCurrentMonth && !onQuickEntry ? (
-          <TodayCard days={days.filter(({ date }) => date >= today)} currentShift={currentShift} types={types} />
+          <TodayCard days={days.filter(({ date }) => date >= today)} types={types} />
         ) : null}
         {onQuickEntry ? null : (
           <ChipRow>
@@ -95,7 +98,10 @@ export function MonthView({ calendar, today, onQuickEntry, onStartQuickEntry, on
               icon={TreePalm}
               label={t('shifts.actions.absence')}
               onPress={() =>
-                router.push({ pathname: '/shifts/absence', params: { date: isCurrentMonth ? today : days[0].date } })
+                router.navigate({
+                  pathname: '/shifts/absence',
+                  params: { date: isCurrentMonth ? today : days[0].date },
+                })
               }
             />
           </ChipRow>
@@ -104,7 +110,7 @@ export function MonthView({ calendar, today, onQuickEntry, onStartQuickEntry, on
           <Banner
             tone="info"
             message={t('shifts.allowances.unconfirmed')}
-            action={{ label: t('shifts.allowances.setUp'), onPress: () => router.push('/settings/allowances') }}
+            action={{ label: t('shifts.allowances.setUp'), onPress: () => router.navigate('/settings/allowances') }}
           />
         ) : null}
       </View>

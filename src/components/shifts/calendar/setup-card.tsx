@@ -20,7 +20,11 @@ export function SetupCard() {
         <Text className="text-muted">{t('shifts.calendar.setupMessage')}</Text>
       </View>
       <FederalStateField />
-      <Button icon={Repeat} label={t('shifts.calendar.createPattern')} onPress={() => router.push('/shifts/pattern')} />
+      <Button
+        icon={Repeat}
+        label={t('shifts.calendar.createPattern')}
+        onPress={() => router.navigate('/shifts/pattern')}
+      />
     </Card>
   );
 }

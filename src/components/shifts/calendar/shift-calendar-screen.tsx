@@ -2,13 +2,10 @@ import { router, useFocusEffect } from 'expo-router';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { QueryState } from '@/components/common/query-state';
 import { Screen } from '@/components/common/screen';
-import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
-import { Text } from '@/components/ui/text';
 import { useCalendarMonth } from '@/hooks/shifts/use-shift-queries';
 import { useSwapShift } from '@/hooks/shifts/use-swap-shift';
 import { useToday } from '@/hooks/shifts/use-today';
@@ -18,8 +15,8 @@ import { formatMonth } from '@/models/shifts/labels';
 import { listActiveTypes, type ShiftType } from '@/models/shifts/shift-type';
 
 import { PeriodButtons } from '../parts/period-stepper';
-import { TypePalette } from '../parts/type-palette';
 import { MonthView } from './month-view';
+import { QuickEntryFooter } from './quick-entry-footer';
 
 export function ShiftCalendarScreen() {
   const { t } = useTranslation();
@@ -42,15 +39,12 @@ export function ShiftCalendarScreen() {
   const handleQuickEntry =
     quickEntry && ((day: CalendarDay) => swapShift(getMainShift(day), quickEntry.type, { isSilent: true }));
   const quickEntryFooter = quickEntry && (
-    <>
-      <View className="-my-2 flex-row items-center gap-2">
-        <Text variant="secondary" className="flex-1">
-          {t('shifts.calendar.quickEntryHint')}
-        </Text>
-        <Button variant="link" label={t('common.actions.done')} onPress={() => setQuickEntry(null)} />
-      </View>
-      <TypePalette types={types} selectedType={quickEntry.type} onSelect={(type) => setQuickEntry({ type })} />
-    </>
+    <QuickEntryFooter
+      types={types}
+      selectedType={quickEntry.type}
+      onSelect={(type) => setQuickEntry({ type })}
+      onClose={() => setQuickEntry(null)}
+    />
   );
 
   return (
@@ -64,7 +58,7 @@ export function ShiftCalendarScreen() {
           <IconButton
             icon={Repeat}
             label={t('shifts.calendar.editPattern')}
-            onPress={() => router.push('/shifts/pattern')}
+            onPress={() => router.navigate('/shifts/pattern')}
           />
         </>
       }

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/card';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { useCalendarMonth, useCurrentShift } from '@/hooks/shifts/use-shift-queries';
 import { formatDateWithWeekday, joinDetails } from '@/lib/format';
 import { type CalendarDay, getMainShift } from '@/models/shifts/calendar';
+import { addMonths, getMonth } from '@/models/shifts/date-range';
 import { describeShift, getShiftName } from '@/models/shifts/labels';
-import { getWorkedRange, isRunning, type Shift } from '@/models/shifts/shift';
+import { getWorkedRange, isRunning } from '@/models/shifts/shift';
 import type { ShiftType } from '@/models/shifts/shift-type';
 
 import { ShiftActions } from '../actions/shift-actions';
@@ -15,16 +17,17 @@ import { openShiftDetail } from '../open-shift-detail';
 interface TodayCardProps {
   /** Today and the rest of its month. */
   days: CalendarDay[];
-  /** Takes the place of today's shift, since a night shift runs into the next day. */
-  currentShift: Shift | null;
   types: ShiftType[];
 }
 
-export function TodayCard({ days: [today, ...laterDays], currentShift, types }: TodayCardProps) {
+export function TodayCard({ days: [today, ...laterDays], types }: TodayCardProps) {
   const { t } = useTranslation();
-  const shift = currentShift ?? getMainShift(today);
+  // The current shift replaces today's, since a night shift runs into the next day.
+  const shift = useCurrentShift().data ?? getMainShift(today);
+  const nextMonthDays = useCalendarMonth(addMonths(getMonth(today.date), 1)).data?.days ?? [];
   const isWorked = getWorkedRange(shift) !== null;
-  const nextShift = isWorked ? undefined : laterDays.flatMap((day) => day.shifts).find(getWorkedRange);
+  const laterShifts = [...laterDays, ...nextMonthDays].flatMap((day) => day.shifts);
+  const nextShift = isWorked ? undefined : laterShifts.find(getWorkedRange);
   const dateLabel = shift.date === today.date ? t('shifts.calendar.today') : formatDateWithWeekday(shift.date);
 
   return (

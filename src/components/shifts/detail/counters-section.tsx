@@ -73,7 +73,7 @@ export function CountersSection({ shift, counterKeys }: CountersSectionProps) {
             </View>
           );
         })}
-        <ListRow title={t('shifts.detail.editCounters')} onPress={() => router.push('/shifts/counters')} />
+        <ListRow title={t('shifts.detail.editCounters')} onPress={() => router.navigate('/shifts/counters')} />
       </ListGroup>
     </Section>
   );

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useEditShift } from '@/hooks/shifts/use-edit-shift';
 import { useDependencies } from '@/hooks/use-app';
+import type { RunUnlessDoubleTap } from '@/hooks/use-double-tap-guard';
 import type { Instant } from '@/lib/berlin-time';
 import { formatTime } from '@/lib/format';
 import type { Shift } from '@/models/shifts/shift';
@@ -16,9 +17,10 @@ import type { ShiftPlan } from '@/models/shifts/shift-type';
 interface EndShiftButtonProps {
   shift: Shift;
   plan: ShiftPlan;
+  guardPress: RunUnlessDoubleTap;
 }
 
-export function EndShiftButton({ shift, plan }: EndShiftButtonProps) {
+export function EndShiftButton({ shift, plan, guardPress }: EndShiftButtonProps) {
   const { t } = useTranslation();
   const { clock } = useDependencies();
   const editShift = useEditShift();
@@ -44,7 +46,7 @@ export function EndShiftButton({ shift, plan }: EndShiftButtonProps) {
 
   return (
     <>
-      <Button size="large" icon={Flag} label={t('shifts.actions.end')} onPress={handlePress} />
+      <Button size="large" icon={Flag} label={t('shifts.actions.end')} onPress={() => guardPress(handlePress)} />
       <Dialog
         isOpen={isAskingForTime}
         title={t('shifts.actions.overdueTitle')}

@@ -16,7 +16,7 @@ import { getWorkedMinutes, isRunning, type Shift } from '@/models/shifts/shift';
 import { KeyFigures } from '../parts/key-figures';
 
 function openOperation({ id, status }: Operation): void {
-  router.push(status === 'closed' ? `/operations/${id}/log` : '/operations/active');
+  router.navigate(status === 'closed' ? `/operations/${id}/log` : '/operations/active');
 }
 
 interface OperationsSectionProps {

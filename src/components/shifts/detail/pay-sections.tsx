@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ui/list';
 import { Section } from '@/components/ui/section';
 import type { AllowanceLine } from '@/models/shifts/allowances/lines';
-import { formatHoursWithUnit } from '@/models/shifts/labels';
+import { describeMonthSplit, formatHoursWithUnit } from '@/models/shifts/labels';
 import { getOvertime, type Shift } from '@/models/shifts/shift';
 
 import { AllowanceLines } from '../parts/allowance-lines';
@@ -41,7 +41,7 @@ export function AllowanceSection({ shift, lines }: AllowanceSectionProps) {
   const notes = [
     !shift.actualEnd && t('shifts.detail.plannedAllowance'),
     !shift.plan?.hasNightAllowance && t('shifts.detail.noNightAllowance'),
-    new Set(lines?.map(({ month }) => month)).size > 1 && t('shifts.statement.splitNote'),
+    lines && describeMonthSplit(lines),
   ];
   return (
     <Section title={t('shifts.totals.allowances')} footnote={lines ? notes.filter(Boolean).join(' ') : undefined}>

@@ -6,10 +6,10 @@ import { NotFoundState, QueryState } from '@/components/common/query-state';
 import { Screen } from '@/components/common/screen';
 import { Button } from '@/components/ui/button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { useClockSelector } from '@/hooks/shifts/use-clock-selector';
 import { useShiftDetail } from '@/hooks/shifts/use-shift-queries';
 import { useStartShift } from '@/hooks/shifts/use-start-shift';
-import { useNow } from '@/hooks/use-now';
-import { MINUTE_MS } from '@/lib/berlin-time';
+import { useDoubleTapGuard } from '@/hooks/use-double-tap-guard';
 import { formatDateWithWeekday } from '@/lib/format';
 import { getShiftName } from '@/models/shifts/labels';
 import { isRunning } from '@/models/shifts/shift';
@@ -61,15 +61,22 @@ interface ShiftDetailScreenProps {
 export function ShiftDetailScreen({ shiftId }: ShiftDetailScreenProps) {
   const { t } = useTranslation();
   const query = useShiftDetail(shiftId);
-  const now = useNow(MINUTE_MS);
   const startShift = useStartShift();
   const shift = query.data?.shift;
+  const canStart = useClockSelector((now) => shift !== undefined && canStartShift(shift, now));
+  // The end button replaces the start button, so the second half of a double tap would end the shift.
+  const guardFooterPress = useDoubleTapGuard();
 
   const footer =
     shift?.plan && isRunning(shift) ? (
-      <EndShiftButton shift={shift} plan={shift.plan} />
-    ) : shift && canStartShift(shift, now) ? (
-      <Button size="large" icon={Play} label={t('shifts.actions.start')} onPress={() => startShift(shift.id)} />
+      <EndShiftButton shift={shift} plan={shift.plan} guardPress={guardFooterPress} />
+    ) : shift && canStart ? (
+      <Button
+        size="large"
+        icon={Play}
+        label={t('shifts.actions.start')}
+        onPress={() => guardFooterPress(() => startShift(shift.id))}
+      />
     ) : null;
 
   return (

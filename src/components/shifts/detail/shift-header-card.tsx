@@ -70,7 +70,7 @@ export function ShiftHeaderCard({ detail: { shift, day, settings } }: ShiftHeade
         ) : (
           <Chip
             label={t('shifts.actions.absence')}
-            onPress={() => router.push({ pathname: '/shifts/absence', params: { date: day.date } })}
+            onPress={() => router.navigate({ pathname: '/shifts/absence', params: { date: day.date } })}
           />
         )}
       </ShiftActions>

@@ -22,7 +22,7 @@ interface AllowanceLinesProps {
 export function AllowanceLines({ lines }: AllowanceLinesProps) {
   const { t } = useTranslation();
   if (lines === null) {
-    const action = { label: t('shifts.allowances.setUp'), onPress: () => router.push('/settings/allowances') };
+    const action = { label: t('shifts.allowances.setUp'), onPress: () => router.navigate('/settings/allowances') };
     return <Banner tone="info" message={t('shifts.allowances.noRates')} action={action} />;
   }
   return (

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 
-export interface KeyFigure {
+interface KeyFigure {
   label: string;
   value: string;
 }

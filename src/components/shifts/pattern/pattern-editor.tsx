@@ -93,7 +93,7 @@ export function PatternEditor({ settings }: PatternEditorProps) {
             icon={Plus}
             label={t('shifts.types.addShort')}
             accessibilityLabel={t('shifts.types.add')}
-            onPress={() => router.push('/shifts/types/new')}
+            onPress={() => router.navigate('/shifts/types/new')}
           />
         </ChipRow>
       </Section>

@@ -34,7 +34,11 @@ export function TotalsSections({ totals }: TotalsSectionsProps) {
           <FigureRow
             key={kind}
             title={t(`shifts.absences.${kind}.name`)}
-            subtitle={t('shifts.totals.cancelledShiftCount', { count: cancelledShiftCount })}
+            subtitle={
+              cancelledShiftCount > 0
+                ? t('shifts.totals.cancelledShiftCount', { count: cancelledShiftCount })
+                : undefined
+            }
             value={t('shifts.absence.dayCount', { count: dayCount })}
           />
         ))}

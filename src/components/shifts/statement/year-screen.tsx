@@ -28,7 +28,7 @@ function MonthRow({ summary: { month, totals, isBelowFederalThreshold } }: { sum
         isBelowFederalThreshold && t('shifts.totals.belowThresholdShort'),
       )}
       value={totals.allowanceCents === null ? undefined : formatCents(totals.allowanceCents)}
-      onPress={() => router.push({ pathname: '/shifts/statement', params: { month } })}
+      onPress={() => router.navigate({ pathname: '/shifts/statement', params: { month } })}
     />
   );
 }

@@ -21,7 +21,12 @@ export function ShiftTypesScreen() {
   const today = useToday();
   const query = useCalendarSettings();
   const addButton = (
-    <Button size="large" icon={Plus} label={t('shifts.types.add')} onPress={() => router.push('/shifts/types/new')} />
+    <Button
+      size="large"
+      icon={Plus}
+      label={t('shifts.types.add')}
+      onPress={() => router.navigate('/shifts/types/new')}
+    />
   );
 
   return (
@@ -39,7 +44,7 @@ export function ShiftTypesScreen() {
                   type={type}
                   date={today}
                   trailing={<Icon as={ChevronRight} size={18} color="muted" />}
-                  onPress={() => router.push(`/shifts/types/${type.id}`)}
+                  onPress={() => router.navigate(`/shifts/types/${type.id}`)}
                 />
               ))}
             </ListGroup>
