@@ -71,20 +71,47 @@ test('backup', async ({ page }) => {
   await pressButton(page, 'Sicherung wiederherstellen');
   await captureScreen(page, 'settings/restore');
   await pickBackupFile(page, readFileSync(await download.path()));
+  await fillField(page, 'Passwort', 'ein falsches Passwort');
   await pressButton(page, 'Weiter');
   await expect(findText(page, 'Das Passwort ist falsch')).toBeVisible();
   await captureScreen(page, 'settings/restore-wrong-password');
   await fillField(page, 'Passwort', PASSWORD);
   await pressButton(page, 'Weiter');
-  await expect(page.getByRole('dialog')).toBeVisible();
+  await expect(findText(page, 'Daten ersetzen')).toBeVisible();
   await captureScreen(page, 'settings/restore-confirmation');
+  await pressButton(page, 'Daten ersetzen');
+  await expect(findText(page, 'App neu starten')).toBeVisible();
+  await captureScreen(page, 'settings/restore-done');
+});
+
+test('loading and errors', async ({ page }) => {
+  await openApp(page, '/more');
+  await setConditions(page, { database: 'failing' });
+  await openRoute(page, '/settings/storage');
+  await expect(findText(page, 'Das hat nicht geklappt')).toBeVisible();
+  await captureScreen(page, 'settings/storage-error');
+  await setConditions(page, { database: 'hanging' });
+  await pressButton(page, 'Erneut versuchen');
+  await captureScreen(page, 'settings/storage-loading');
+  await openRoute(page, '/settings/backup');
+  await fillField(page, 'Passwort', PASSWORD);
+  await fillField(page, 'Passwort wiederholen', PASSWORD);
+  await pressButton(page, 'Sicherung erstellen');
+  await captureScreen(page, 'settings/backup-running');
 });
 
 test('lock and recovery', async ({ page }) => {
-  await openApp(page);
+  await openApp(page, '/no-such-screen');
+  await captureScreen(page, 'settings/not-found');
+  await setConditions(page, { deviceAuthentication: 'fails' });
+  await restartApp(page);
+  await captureScreen(page, 'settings/lock');
+  await setConditions(page, { deviceAuthentication: 'succeeds' });
+  await pressButton(page, 'Entsperren');
   await startOperation(page);
   await setConditions(page, { deviceAuthentication: 'fails' });
   await restartApp(page);
+  await expect(findText(page, 'Der Einsatz läuft weiter')).toBeVisible();
   await captureScreen(page, 'settings/lock-en-route');
   await page.evaluate(() => window.preview.fakes.keyStore.deleteKey());
   await restartApp(page);

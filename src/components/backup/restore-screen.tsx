@@ -87,7 +87,7 @@ export function RestoreScreen() {
     },
     { onSuccess: setUnlockedBackup, onError: handleError },
   );
-  const continueButton = <Button size="large" label={t('common.actions.continue')} onPress={unlocking.run} />;
+  const continueButton = <Button size="large" label={t('common.actions.continue')} isDisabled={password === ''} onPress={unlocking.run} />;
 
   return (
     <Screen title={t('settings.titles.restore')} footer={fileName ? continueButton : null}>
@@ -119,7 +119,7 @@ export function RestoreScreen() {
         />
       )}
       <ProgressDialog
-        isOpen={unlocking.isPending && !unlockedBackup}
+        isOpen={unlocking.isPending && !unlockedBackup && !error}
         title={t('settings.backup.unlocking')}
         fraction={null}
       />

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FileText from 'lucide-react-native/icons/file-text';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -34,9 +35,9 @@ function WelcomeStep() {
   const { t } = useTranslation();
   return (
     <>
-      <View className="flex-row items-center gap-4">
+      <View className="grow items-center justify-center gap-1 rounded-3xl border border-line bg-panel px-5 pt-3 pb-6">
         <Emblem />
-        <Text variant="heading" className="flex-1">
+        <Text variant="heading" className="text-center text-on-panel">
           {t('settings.firstRun.tagline')}
         </Text>
       </View>
@@ -88,6 +89,12 @@ function SetupStep() {
               : t('settings.firstRun.regionPurpose')
           }
           onPress={() => router.navigate('/settings/regions')}
+        />
+        <ListRow
+          icon={ArchiveRestore}
+          title={t('settings.titles.restore')}
+          subtitle={t('settings.firstRun.restorePurpose')}
+          onPress={() => router.navigate('/settings/restore')}
         />
       </ListGroup>
       <FederalStateField />
