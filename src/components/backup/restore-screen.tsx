@@ -87,7 +87,9 @@ export function RestoreScreen() {
     },
     { onSuccess: setUnlockedBackup, onError: handleError },
   );
-  const continueButton = <Button size="large" label={t('common.actions.continue')} isDisabled={password === ''} onPress={unlocking.run} />;
+  const continueButton = (
+    <Button size="large" label={t('common.actions.continue')} isDisabled={password === ''} onPress={unlocking.run} />
+  );
 
   return (
     <Screen title={t('settings.titles.restore')} footer={fileName ? continueButton : null}>

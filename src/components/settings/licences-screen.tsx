@@ -22,7 +22,9 @@ export function LicencesScreen() {
         keyExtractor={({ name }) => name}
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: insets.bottom }}
         ItemSeparatorComponent={Divider}
-        renderItem={({ item }) => <ListRow title={item.name} subtitle={item.licence} onPress={() => setSelected(item)} />}
+        renderItem={({ item }) => (
+          <ListRow title={item.name} subtitle={item.licence} onPress={() => setSelected(item)} />
+        )}
       />
       {selected ? (
         <Sheet isOpen title={selected.name} onClose={() => setSelected(null)}>
