@@ -29,7 +29,12 @@ CREATE TABLE motorway_sections (
 CREATE INDEX motorway_sections_by_road ON motorway_sections (road, start_kilometre);
 CREATE INDEX motorway_sections_by_latitude ON motorway_sections (south, west);
 
-CREATE TABLE timetable_info (first_date TEXT NOT NULL, last_date TEXT NOT NULL, realtime_url TEXT) STRICT;
+CREATE TABLE timetable_info (
+  first_date TEXT NOT NULL,
+  last_date TEXT NOT NULL,
+  max_departure_seconds INTEGER NOT NULL,
+  realtime_url TEXT
+) STRICT;
 
 CREATE TABLE transit_stops (id INTEGER PRIMARY KEY, name TEXT NOT NULL, lat REAL NOT NULL, lng REAL NOT NULL) STRICT;
 CREATE INDEX transit_stops_by_latitude ON transit_stops (lat, lng);

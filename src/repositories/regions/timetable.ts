@@ -2,7 +2,7 @@ import type { SqlReader } from '@/api/database';
 import { countDaysBetween } from '@/lib/berlin-time';
 import { type Coordinates, getBoundsAround, getDistanceMeters } from '@/models/maps/coordinates';
 import type { Departure, NearbyStop, OnwardStop } from '@/models/regions/departure';
-import { getServiceDates, getServiceDayStartMs, type TimetableInfo } from '@/models/regions/timetable';
+import { getServiceDays, type TimetableInfo } from '@/models/regions/timetable';
 
 export interface DepartureFilter {
   stopIds: number[];
@@ -16,7 +16,8 @@ const ISO_FORMAT = "'%Y-%m-%dT%H:%M:%S.000Z'";
 
 export async function readTimetableInfo(pack: SqlReader): Promise<TimetableInfo | null> {
   const rows = await pack.runQuery<TimetableInfo>(
-    'SELECT first_date AS firstDate, last_date AS lastDate, realtime_url AS realtimeUrl FROM timetable_info',
+    `SELECT first_date AS firstDate, last_date AS lastDate, max_departure_seconds AS maxDepartureSeconds,
+       realtime_url AS realtimeUrl FROM timetable_info`,
   );
   return rows.at(0) ?? null;
 }
@@ -39,46 +40,61 @@ export async function findNearbyStops(
     .sort((first, second) => first.distanceMeters - second.distanceMeters);
 }
 
-/** Returns the earliest departures of each stop, in order of time. */
-export function findScheduledDepartures(
+// CROSS JOIN fixes the join order, so that trips are read by a range of their primary key. A subquery with a limit for
+// each stop is several times faster than a window function, and returns its rows as one JSON value.
+// SQLite would prepare the statement again for each run if the limit were a bare parameter.
+const DEPARTURES_SQL = `
+  WITH day AS MATERIALIZED (
+    SELECT value ->> 'date' AS date, value ->> 'position' AS position, value ->> 'startSeconds' AS start_seconds
+    FROM json_each(?)
+  )
+  SELECT (
+    WITH call AS MATERIALIZED (
+      SELECT pattern_id, stop_index, timing.id AS timing_id, departure_offsets ->> stop_index AS offset_seconds
+      FROM transit_pattern_stops CROSS JOIN transit_timings timing USING (pattern_id)
+      WHERE stop_id = request.value AND can_board
+    ), departure AS (
+      SELECT pattern_id, stop_index, call.timing_id, date, gtfs_trip_id,
+        day.start_seconds + trip.start_seconds AS trip_start,
+        day.start_seconds + trip.start_seconds + offset_seconds AS departure_seconds
+      FROM day CROSS JOIN call
+      CROSS JOIN transit_trips trip ON trip.timing_id = call.timing_id AND trip.start_seconds
+        BETWEEN ? - day.start_seconds - offset_seconds AND ? - day.start_seconds - offset_seconds
+      CROSS JOIN transit_calendars calendar ON calendar.id = trip.calendar_id
+      WHERE substr(calendar.days, day.position, 1) = '1'
+      ORDER BY departure_seconds, gtfs_trip_id LIMIT ? + 0
+    )
+    SELECT json_group_array(json_object(
+      'key', concat_ws('/', gtfs_trip_id, trip_start, stop_index), 'stopId', stop_id, 'line', line, 'mode', mode,
+      'direction', coalesce(stop.direction, pattern.direction),
+      'scheduledAt', strftime(${ISO_FORMAT}, departure_seconds, 'unixepoch'), 'serviceDate', date,
+      'patternId', pattern_id, 'timingId', timing_id, 'stopIndex', stop_index, 'tripStartMs', trip_start * 1000,
+      'gtfsTripId', gtfs_trip_id, 'gtfsStopId', gtfs_stop_id, 'gtfsStopSequence', gtfs_stop_sequence
+    ) ORDER BY departure_seconds, line)
+    FROM departure CROSS JOIN transit_pattern_stops stop USING (pattern_id, stop_index)
+    CROSS JOIN transit_patterns pattern ON pattern.id = pattern_id
+  ) AS departures
+  FROM json_each(?) AS request`;
+
+/** Returns the earliest departures of each stop; those of one stop are in order of time. */
+export async function findScheduledDepartures(
   pack: SqlReader,
   timetable: TimetableInfo,
   { stopIds, fromMs, toMs, maxCountPerStop }: DepartureFilter,
 ): Promise<Departure[]> {
-  const days = getServiceDates(timetable, fromMs, toMs).map((date) => ({
+  const days = getServiceDays(timetable, fromMs, toMs).map(({ date, startMs }) => ({
     date,
     position: countDaysBetween(timetable.firstDate, date) + 1,
-    startSeconds: getServiceDayStartMs(date) / 1000,
+    startSeconds: startMs / 1000,
   }));
-  // CROSS JOIN fixes the join order, so that trips are read by a range of their primary key.
-  return pack.runQuery(
-    `WITH day AS MATERIALIZED (
-       SELECT value ->> 'date' AS date, value ->> 'position' AS position, value ->> 'startSeconds' AS start_seconds
-       FROM json_each(?)
-     ), call AS MATERIALIZED (
-       SELECT stop.*, timing.id AS timing_id, timing.departure_offsets ->> stop.stop_index AS offset_seconds
-       FROM json_each(?) CROSS JOIN transit_pattern_stops stop ON stop.stop_id = value AND stop.can_board
-       CROSS JOIN transit_timings timing USING (pattern_id)
-     ), departure AS (
-       SELECT call.*, day.date, trip.gtfs_trip_id, day.start_seconds + trip.start_seconds AS trip_start,
-         row_number() OVER (
-           PARTITION BY stop_id ORDER BY day.start_seconds + trip.start_seconds + offset_seconds, gtfs_trip_id
-         ) AS number
-       FROM call CROSS JOIN day
-       CROSS JOIN transit_trips trip ON trip.timing_id = call.timing_id AND trip.start_seconds
-         BETWEEN ? - day.start_seconds - offset_seconds AND ? - day.start_seconds - offset_seconds
-       CROSS JOIN transit_calendars calendar ON calendar.id = trip.calendar_id
-       WHERE substr(calendar.days, day.position, 1) = '1'
-     )
-     SELECT concat_ws('/', gtfs_trip_id, trip_start, stop_index) AS key, stop_id AS stopId, line, mode,
-       coalesce(departure.direction, pattern.direction) AS direction,
-       strftime(${ISO_FORMAT}, trip_start + offset_seconds, 'unixepoch') AS scheduledAt, date AS serviceDate,
-       pattern_id AS patternId, timing_id AS timingId, stop_index AS stopIndex, trip_start * 1000.0 AS tripStartMs,
-       gtfs_trip_id AS gtfsTripId, gtfs_stop_id AS gtfsStopId, gtfs_stop_sequence AS gtfsStopSequence
-     FROM departure JOIN transit_patterns pattern ON pattern.id = pattern_id
-     WHERE number <= ? ORDER BY scheduledAt, line`,
-    [JSON.stringify(days), JSON.stringify(stopIds), fromMs / 1000, toMs / 1000, maxCountPerStop],
-  );
+  const rows = await pack.runQuery<{ departures: string }>(DEPARTURES_SQL, [
+    JSON.stringify(days),
+    fromMs / 1000,
+    toMs / 1000,
+    maxCountPerStop,
+    JSON.stringify(stopIds),
+  ]);
+  return rows.flatMap(({ departures }): Departure[] => JSON.parse(departures));
 }
 
 /** Returns the stops after `departure` where passengers can alight. */

@@ -91,12 +91,17 @@ export function writeTimetable(
     throw new Error(`The timetable of "${feed.publisher}" has no stop inside the region`);
   }
   const dates = getTimetableDates(feed);
-  database.prepare('INSERT INTO timetable_info VALUES (?, ?, ?)').run(dates[0], dates.at(-1), realtimeUrl);
-
   const stops = mergeStops(trips);
   const insertStop = database.prepare('INSERT INTO transit_stops VALUES (?, ?, ?, ?)');
   stops.forEach(({ id, name, lat, lng }) => insertStop.run(id, name, lat, lng));
   writeTrips(database, trips, stops, dates);
+  database
+    .prepare(
+      `INSERT INTO timetable_info
+       SELECT ?, ?, max(start_seconds + (departure_offsets ->> '$[#-1]')), ?
+       FROM transit_timings JOIN transit_trips ON timing_id = id`,
+    )
+    .run(dates[0], dates.at(-1), realtimeUrl);
   return stops
     .filter((stop) => isInsideBounds(stop, bounds))
     .map(({ name, lat, lng, lines }) => ({ name, lat, lng, lines }));

@@ -1,6 +1,5 @@
 import type { IsoDate } from '@/lib/berlin-time';
 import type { Coordinates } from '@/models/maps/coordinates';
-import { MAX_TRIP_DAYS } from '@/models/regions/timetable';
 import type { TransitMode } from '@/models/regions/transit-stop';
 
 import { readServiceDates } from './gtfs-calendars';
@@ -12,7 +11,7 @@ export interface GtfsStop extends Coordinates {
   name: string;
 }
 
-export interface GtfsStopTime {
+interface GtfsStopTime {
   stop: GtfsStop;
   sequence: number;
   arrivalSeconds: number;
@@ -39,6 +38,8 @@ export interface GtfsFeed {
   trips: GtfsTrip[];
 }
 
+/** A later time is a mistake in the feed, and would make every query read more service days. */
+const MAX_TRIP_DAYS = 3;
 const NOT_AVAILABLE = '1';
 const NO_TIME = -1;
 
@@ -61,6 +62,10 @@ function getSeconds(row: CsvRow, column: string): number {
     throw new Error(`${column} must be HH:MM:SS below ${MAX_TRIP_DAYS * 24}:00:00, received "${value}"`);
   }
   return Number(match[1]) * 3600 + Number(match[2]) * 60 + Number(match[3] ?? 0);
+}
+
+function getName(row: CsvRow, column: string): string {
+  return row.getText(column).replace(/\s+/g, ' ');
 }
 
 function getReferenced<Value>(values: Map<string, Value>, row: CsvRow, column: string): Value {
@@ -87,7 +92,7 @@ function readStops(files: GtfsFiles): Map<string, GtfsStop> {
     // Entrances, pathway nodes and boarding areas may lack coordinates, and no trip refers to them.
     if (Number(row.getText('location_type')) <= 1) {
       const id = row.getText('stop_id');
-      const name = row.getText('stop_name');
+      const name = getName(row, 'stop_name');
       stops.set(id, { id, name, lat: row.getNumber('stop_lat'), lng: row.getNumber('stop_lon') });
     }
   });
@@ -107,7 +112,7 @@ function readTrips(files: GtfsFiles): Map<string, GtfsTrip> {
     trips.set(row.getText('trip_id'), {
       ...getReferenced(routes, row, 'route_id'),
       id: row.getText('trip_id'),
-      headsign: row.getText('trip_headsign'),
+      headsign: getName(row, 'trip_headsign'),
       serviceDates: datesByService.get(row.getText('service_id')) ?? new Set(),
       stopTimes: [],
       repeatedStartSeconds: [],
@@ -128,7 +133,7 @@ function addStopTimes(files: GtfsFiles, trips: Map<string, GtfsTrip>): void {
       departureSeconds: departureSeconds === NO_TIME ? arrivalSeconds : departureSeconds,
       canBoard: row.getText('pickup_type') !== NOT_AVAILABLE,
       canAlight: row.getText('drop_off_type') !== NOT_AVAILABLE,
-      headsign: row.getText('stop_headsign'),
+      headsign: getName(row, 'stop_headsign'),
     });
   });
 }
@@ -173,7 +178,7 @@ export function parseGtfs(archive: Uint8Array): GtfsFeed {
   }
   const trips = [...tripsById.values()].filter((trip) => trip.stopTimes.length > 1 && trip.serviceDates.size > 0);
   if (trips.length === 0) {
-    throw new Error('no trip runs on any day; check calendar.txt and calendar_dates.txt');
+    throw new Error('no trip has two stops and a day of service; check stop_times.txt and the calendars');
   }
   for (const trip of trips) {
     trip.stopTimes.sort((first, second) => first.sequence - second.sequence);
