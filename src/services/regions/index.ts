@@ -38,12 +38,6 @@ export function createRegionServices(context: ServiceContext): RegionServices {
     async start() {
       await registry.getAllOpenPacks();
     },
-    stop() {
-      for (const task of Object.values(manager.taskStore.getState())) {
-        if (task?.phase === 'downloading') {
-          task.cancel?.();
-        }
-      }
-    },
+    stop: manager.cancelDownloads,
   };
 }

@@ -31,10 +31,17 @@ export interface PackManager {
   /** Verifies and installs a file of the file store, which is then gone. Rejects with a PackError. */
   installPackFile(path: string): Promise<PackInfo>;
   deletePack(id: string): Promise<void>;
+  cancelDownloads(): void;
   clearFailedTasks(): void;
 }
 
 type ReportProgress = (phase: 'downloading' | 'verifying', fraction: number) => void;
+
+function cancelDownload(task: PackTask | undefined): void {
+  if (task?.phase === 'downloading') {
+    task.cancel?.();
+  }
+}
 
 export function createPackManager(context: ServiceContext, registry: PackRegistry): PackManager {
   const { fileStore, filePicker, packHost, random } = context;
@@ -136,7 +143,10 @@ export function createPackManager(context: ServiceContext, registry: PackRegistr
       const runningTasks = Object.entries(taskStore.getState()).filter(([, task]) => task?.phase !== 'failed');
       taskStore.setState(Object.fromEntries(runningTasks), true);
     },
+    cancelDownloads: () => Object.values(taskStore.getState()).forEach(cancelDownload),
     async deletePack(id) {
+      // An update that is still downloading would install the pack again.
+      cancelDownload(taskStore.getState()[id]);
       await registry.deletePack(id);
       taskStore.setState({ [id]: undefined });
     },

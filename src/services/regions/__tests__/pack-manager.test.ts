@@ -156,6 +156,14 @@ describe('download', () => {
     expect([getTask(), await getWorkingVersions(), (await listFiles()).length]).toEqual([undefined, [OLD_VERSION], 1]);
   });
 
+  it('does not install an update of a pack that is deleted meanwhile', async () => {
+    const download = app.services.regions.downloadPack(await publishUpdate(newPack));
+
+    await Promise.all([app.services.regions.deletePack('test'), download]);
+
+    expect([await getWorkingVersions(), await listFiles()]).toEqual([[], []]);
+  });
+
   it('fails when no data arrives within the stall timeout', async () => {
     const entry = await publishUpdate(newPack);
     jest.useFakeTimers();
