@@ -118,6 +118,14 @@ describe('GTFS', () => {
     expect(parseGtfs(zipSync(Object.fromEntries(files))).trips).toHaveLength(1);
   });
 
+  it('rejects a table that is not UTF-8', () => {
+    const stops = Buffer.from('stop_id,stop_name,stop_lat,stop_lon\nMarkt,Süd,53.5,10', 'latin1');
+
+    expect(() => parseGtfs(zipSync({ ...unzipSync(encodeGtfs(tables)), 'stops.txt': stops }))).toThrow(
+      /stops.txt.*utf-8/,
+    );
+  });
+
   it('keeps an open-ended calendar valid today', () => {
     const calendar = [{ ...tables.calendar[0], start_date: '19700101', end_date: '20991231' }];
     const [trip] = parseGtfs(encodeGtfs({ ...tables, calendar })).trips;

@@ -36,7 +36,7 @@ export function openGtfsFiles(archive: Uint8Array): GtfsFiles {
       }
       const content = unzipSync(archive, { filter: ({ name }) => name === path })[path];
       try {
-        readCsvRows(new TextDecoder().decode(content), requiredColumns, handleRow);
+        readCsvRows(new TextDecoder('utf-8', { fatal: true }).decode(content), requiredColumns, handleRow);
       } catch (error) {
         throw new Error(`${fileName}: ${(error as Error).message}`, { cause: error });
       }

@@ -26,7 +26,7 @@ const pointCollectionSchema = z.object({
 
 export type PointCollection = z.infer<typeof pointCollectionSchema>;
 
-/** Returns a trimmed property as text, or "". Names are compared in lower case. */
+/** Returns a property as text with single spaces, or "". Names are compared in lower case. */
 type GetProperty = (lowerCaseName: string) => string;
 
 export function parsePointCollection(text: string): PointCollection {
@@ -50,7 +50,13 @@ export function parsePointFeatures<Item>(
     }
     const [lng, lat] = geometry.type === 'Point' ? geometry.coordinates : geometry.coordinates[0];
     const values = new Map(Object.entries(properties).map(([name, value]) => [name.toLowerCase(), value]));
-    return toRecord(assertInGermany({ lat, lng }), (name) => String(values.get(name) ?? '').trim()) ?? [];
+    return (
+      toRecord(assertInGermany({ lat, lng }), (name) =>
+        String(values.get(name) ?? '')
+          .replace(/\s+/g, ' ')
+          .trim(),
+      ) ?? []
+    );
   });
   return { records, dataDate: timeStamp?.slice(0, 10) ?? null };
 }
