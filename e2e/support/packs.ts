@@ -29,3 +29,12 @@ export async function publishUpdate(page: Page, packId: string) {
     window.preview.fakes.packHost.publishFile('index.json', new TextEncoder().encode(JSON.stringify(index)));
   }, packId);
 }
+
+/** Makes every query to the installed packs fail or never answer, to show error and loading states. */
+export async function breakPackQueries(page: Page, behaviour: 'failing' | 'hanging') {
+  await page.evaluate(async (isFailing) => {
+    for (const { database } of await window.preview.services.regions.getOpenPacks()) {
+      database.runQuery = () => new Promise((_, reject) => isFailing && reject(new Error('disk I/O error')));
+    }
+  }, behaviour === 'failing');
+}

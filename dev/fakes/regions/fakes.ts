@@ -5,7 +5,7 @@ import type { TripUpdate } from '@/models/regions/realtime';
 import { simulateRequest } from '../conditions';
 import type { FakeContext } from '../fake-context';
 
-export interface FakePackHost extends PackHost {
+interface FakePackHost extends PackHost {
   /** Adds or replaces a file on the host, such as the index. */
   publishFile(fileName: string, bytes: Uint8Array): void;
 }

@@ -5,6 +5,7 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import Fuel from 'lucide-react-native/icons/fuel';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Hospital from 'lucide-react-native/icons/hospital';
+import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Milestone from 'lucide-react-native/icons/milestone';
 import Route from 'lucide-react-native/icons/route';
@@ -37,5 +38,6 @@ export const RESULT_ICONS: Record<AddressRef['kind'] | FeatureCategory, IconComp
   restaurant: Utensils,
   hotel: Bed,
   junction: Milestone,
+  place: MapIcon,
   other: Building,
 };

@@ -36,7 +36,7 @@ export function SearchResults({ text, offline, online, saved, hasPack, actions }
     (recent) => !offlineResults.some((result) => isSameLocation(recent.address, result.address)),
   );
   const hasResults = offlineResults.length + online.results.length + recentResults.length + saved.templates.length > 0;
-  const isEmpty = !hasResults && offline.isSuccess && !offline.isPlaceholderData;
+  const isEmpty = !hasResults && offline.isSuccess;
   const isAnswered = online.status === 'answered';
   const shownCount = online.results.length > 0 ? OFFLINE_COUNT_BESIDE_ONLINE : undefined;
 

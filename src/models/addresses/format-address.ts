@@ -37,7 +37,7 @@ export function formatResultSubtitle(result: SearchResult): string {
   const { kind, street, houseNumber, postcode, district, city, precinctId } = result.address;
   const locality = formatLocality({
     postcode: kind === 'address' || kind === 'street' || kind === 'point' ? postcode : '',
-    district,
+    district: result.category === 'place' ? '' : district,
     // A precinct already says that the city is Hamburg.
     city: precinctId !== null && district !== '' ? '' : city,
   });

@@ -13,6 +13,7 @@ export type FeatureCategory =
   | 'restaurant'
   | 'hotel'
   | 'junction'
+  | 'place'
   | 'other';
 
 /** Unknown text fields are empty strings. */
@@ -53,11 +54,16 @@ export interface FeatureAddress extends FeatureLocation {
   /** The street of a POI, or the name of the feature if that is a street. */
   street: string;
   houseNumber: string;
-  /** The lines that serve a stop, separated by commas. */
+  /** The lines that serve a stop, or the motorways of a junction, separated by commas. */
   lines: string;
   /** The indexed number that `houseNumber` covers; null for the feature itself. */
   number: number | null;
   suffix: string;
+}
+
+/** A stop or POI on the street `streetId`. Without an address of its own, it has the name of that street as `street`. */
+export interface StreetPoint extends FeatureAddress, Pick<SearchFeature, 'category' | 'words'> {
+  streetId: number;
 }
 
 export interface Intersection extends FeatureLocation {

@@ -13,7 +13,7 @@ export interface SearchResult {
   address: AddressRef;
   /** The kind of POI or stop; null for other results. */
   category: FeatureCategory | null;
-  /** The lines that serve a stop, separated by commas. */
+  /** The lines that serve a stop, or the motorways of a junction, separated by commas. */
   lines: string;
   deviations: SearchDeviation[];
   distanceMeters: number | null;

@@ -18,6 +18,15 @@ const CITY_RADIUS_METERS = 15_000;
 const MIN_TYPO_LENGTH = 5;
 const COMPASS_POINTS = ['north', 'east', 'south', 'west'] as const;
 
+/** The usual abbreviations that are not the beginning of their city's name. */
+const CITY_ABBREVIATIONS = new Map([
+  ['hh', 'Hamburg'],
+  ['hb', 'Bremen'],
+  ['hl', 'Lübeck'],
+  ['hro', 'Rostock'],
+  ['ffm', 'Frankfurt'],
+]);
+
 function getCentre(name: DestinationName): Coordinates {
   const [lat, lng] = DESTINATIONS[name];
   return { lat, lng };
@@ -79,7 +88,7 @@ export interface DirectionMatch {
 
 /** Returns the direction of `section` that `typedText` names, also as a prefix or with one typo. */
 export function matchDirection(section: MotorwaySection, typedText: string): DirectionMatch | null {
-  const typedKey = toSearchKey(typedText);
+  const typedKey = toSearchKey(CITY_ABBREVIATIONS.get(toSearchKey(typedText)) ?? typedText);
   if (typedKey === '') {
     return null;
   }

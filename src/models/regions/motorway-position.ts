@@ -59,7 +59,7 @@ function removeDuplicates(sections: MotorwaySection[], kilometre: number): Motor
     .map(({ section }) => section);
 }
 
-/** `sections` contain the queried kilometre. An absent or unknown direction gives every carriageway. */
+/** `sections` contain the queried kilometre. An absent or unknown direction gives every carriageway, with the typed text as its detail. */
 export function resolveMotorwayQuery(query: MotorwayQuery, sections: MotorwaySection[]): AddressRef[] {
   const candidates = removeDuplicates(sections, query.kilometre).map((section) => ({
     section,
@@ -68,7 +68,10 @@ export function resolveMotorwayQuery(query: MotorwayQuery, sections: MotorwaySec
   const bestRank = Math.min(...candidates.map(({ match }) => match?.rank ?? Infinity));
   return candidates
     .filter(({ match }) => (match?.rank ?? Infinity) === bestRank)
-    .map(({ section, match }) => describePosition(section, query.kilometre, match?.name ?? getDirectionName(section)));
+    .map(({ section, match }) => ({
+      ...describePosition(section, query.kilometre, match?.name ?? getDirectionName(section)),
+      detail: match ? '' : query.direction,
+    }));
 }
 
 /**

@@ -1,5 +1,5 @@
 /**
- * The address tables of a region pack. A feature is a street, stop or POI.
+ * The address tables of a region pack. A feature is a street, stop, POI or settlement.
  * Each of its terms is indexed for the whole pack and once more for each of its areas,
  * so that a limited range scan finds the "Hauptstraße" of one town however many the pack holds.
  */
@@ -80,6 +80,12 @@ export const ADDRESS_PACK_SCHEMA = `
     lng REAL NOT NULL,
     locality_id INTEGER NOT NULL,
     PRIMARY KEY (feature_id, cross_feature_id, lat, lng)
+  ) STRICT, WITHOUT ROWID;
+
+  CREATE TABLE street_points (
+    street_id INTEGER NOT NULL,
+    feature_id INTEGER NOT NULL,
+    PRIMARY KEY (street_id, feature_id)
   ) STRICT, WITHOUT ROWID;
 
   CREATE TABLE street_paths (

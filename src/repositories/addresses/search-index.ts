@@ -7,6 +7,7 @@ import type {
   Intersection,
   SearchArea,
   SearchFeature,
+  StreetPoint,
 } from '@/models/addresses/search-feature';
 import type { Coordinates } from '@/models/maps/coordinates';
 import { LOCALITY_COLUMNS, WHOLE_PACK_AREA_ID } from '@/repositories/addresses/pack-schema';
@@ -168,6 +169,20 @@ const FEATURE_ADDRESSES_SQL = `
 /** Returns each feature itself, and its addresses with the requested number or else the next ones on that side. */
 export function findFeatureAddresses(database: SqlReader, requests: NumberRequest[]): Promise<FeatureAddress[]> {
   return database.runQuery<FeatureAddress>(FEATURE_ADDRESSES_SQL, [JSON.stringify(requests)]);
+}
+
+const STREET_POINTS_SQL = `
+  SELECT street_id AS streetId, point.id AS featureId, point.category, point.words, point.name,
+    iif(point.street = '', street.name, point.street) AS street, point.house_number AS houseNumber, point.lines,
+    NULL AS number, '' AS suffix, point.lat, point.lng, ${LOCALITY_COLUMNS}
+  FROM json_each(?) AS request
+  CROSS JOIN street_points ON street_id = request.value
+  CROSS JOIN search_features AS street ON street.id = street_id
+  CROSS JOIN search_features AS point ON point.id = feature_id
+  CROSS JOIN localities ON localities.id = point.locality_id`;
+
+export function findStreetPoints(database: SqlReader, streetIds: number[]): Promise<StreetPoint[]> {
+  return database.runQuery<StreetPoint>(STREET_POINTS_SQL, [JSON.stringify(streetIds)]);
 }
 
 const INTERSECTIONS_SQL = `

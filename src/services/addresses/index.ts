@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { AddressRef } from '@/models/addresses/address-ref';
-import { findOnlineDeviations } from '@/models/addresses/matching/match-known-locations';
+import { findOnlineDeviations, findTrailingDetail } from '@/models/addresses/matching/match-known-locations';
 import { createSearchResult, type SearchResult } from '@/models/addresses/search-result';
 import type { Coordinates } from '@/models/maps/coordinates';
 import {
@@ -16,7 +16,7 @@ import { createPersistedStore } from '@/stores/create-persisted-store';
 
 import { createOfflineGeocoder, type OfflineGeocoder, type RegionSource } from './offline-geocoder';
 
-export interface AddressSettings {
+interface AddressSettings {
   /** True once the user has been told who receives an online query. */
   hasAcceptedOnlineNotice: boolean;
 }
@@ -39,8 +39,9 @@ export function createAddressServices(context: ServiceContext & { regions: Regio
     if (response.isOffline) {
       return response;
     }
+    const detail = findTrailingDetail(text);
     const results = response.value.map(async (address) => ({
-      ...createSearchResult({ ...address, precinctId: await regions.findPrecinctId(address) }, origin),
+      ...createSearchResult({ ...address, detail, precinctId: await regions.findPrecinctId(address) }, origin),
       deviations: findOnlineDeviations(text, address),
     }));
     return { isOffline: false, value: await Promise.all(results) };

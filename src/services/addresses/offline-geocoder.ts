@@ -92,7 +92,11 @@ export function createOfflineGeocoder(regions: RegionSource): OfflineGeocoder {
       return [];
     }
     const results = (await regions.findMotorwayPositions(query)).map(async (address) => {
-      const result = createSearchResult({ ...address, precinctId: await regions.findPrecinctId(address) }, origin);
+      const detail = [address.detail, query.detail].filter(Boolean).join(' ');
+      const result = createSearchResult(
+        { ...address, detail, precinctId: await regions.findPrecinctId(address) },
+        origin,
+      );
       const cost = query.isUnambiguous
         ? COSTS.motorway
         : COSTS.ambiguousMotorway + getDistanceCost(result.distanceMeters);

@@ -2,12 +2,13 @@ import type { OpenPack } from '@/api/regions/open-pack';
 import { groupBy } from '@/lib/group-by';
 import { MAX_COST_ABOVE_BEST } from '@/models/addresses/matching/costs';
 import { isPlausible } from '@/models/addresses/matching/describe-match';
-import { getLookupPhrases, getTermLookup } from '@/models/addresses/matching/index-terms';
+import { getLongPrefixes, getLookupPhrases, getTermLookup } from '@/models/addresses/matching/index-terms';
 import { type AreaMatches, type Interpretation, matchAreas } from '@/models/addresses/matching/interpret-query';
 import { createNameMatcher } from '@/models/addresses/matching/match-name';
 import {
   getFeatureResults,
   getIntersectionResults,
+  getStreetPointResults,
   rankFeatures,
   type RankingContext,
 } from '@/models/addresses/matching/rank-results';
@@ -20,6 +21,7 @@ import {
   findFeatures,
   findIntersections,
   findNearAreaIds,
+  findStreetPoints,
   findVocabulary,
   type SearchScope,
 } from '@/repositories/addresses/search-index';
@@ -74,12 +76,30 @@ async function searchAddresses(
   );
 }
 
+async function searchStreetPoints(
+  { database }: OpenPack,
+  context: RankingContext,
+  streets: Interpretation[],
+): Promise<RankedResult[]> {
+  if (streets.length === 0 || streets[0].unmatchedMask === 0 || context.query.crossStreetStart !== null) {
+    return [];
+  }
+  const leadingStreets = streets.slice(0, LEADING_STREET_COUNT);
+  const points = await findStreetPoints(
+    database,
+    leadingStreets.map(({ feature }) => feature.id),
+  );
+  const pointsById = groupBy(points, ({ streetId }) => streetId);
+  return leadingStreets.flatMap((street) =>
+    getStreetPointResults(context, street, pointsById.get(street.feature.id) ?? []),
+  );
+}
+
 async function searchIntersections(
   { database }: OpenPack,
   context: RankingContext,
-  ranked: Interpretation[],
+  streets: Interpretation[],
 ): Promise<RankedResult[]> {
-  const streets = ranked.filter(({ feature, number }) => feature.category === 'street' && number === null);
   if (streets.length === 0 || (context.query.crossStreetStart === null && streets[0].unmatchedMask === 0)) {
     return [];
   }
@@ -94,7 +114,7 @@ async function searchIntersections(
   );
 }
 
-/** Searches one pack with three SQL calls, and one more each for intersections and after `origin` has moved. */
+/** Searches one pack with three SQL calls, and one more each for intersections, for POIs on a street and after `origin` has moved. */
 export async function searchPack(
   pack: OpenPack,
   query: SearchQuery,
@@ -112,8 +132,13 @@ export async function searchPack(
   const matchName = createNameMatcher(query);
   const context = { query, matchName, origin, areaMatches: matchAreas(query, matchName, areas) };
   const scopes = [...(await getNearScopes(pack, origin)), ...getNamedScopes(context.areaMatches)];
-  const features = await findFeatures(pack.database, [...lookups, ...corrections], scopes);
+  const features = await findFeatures(pack.database, [...lookups, ...getLongPrefixes(phrases), ...corrections], scopes);
 
   const ranked = rankFeatures(context, features, corrections);
-  return [...(await searchAddresses(pack, context, ranked)), ...(await searchIntersections(pack, context, ranked))];
+  const streets = ranked.filter(({ feature, number }) => feature.category === 'street' && number === null);
+  return [
+    ...(await searchAddresses(pack, context, ranked)),
+    ...(await searchIntersections(pack, context, streets)),
+    ...(await searchStreetPoints(pack, context, streets)),
+  ];
 }

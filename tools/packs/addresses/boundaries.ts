@@ -18,6 +18,9 @@ interface Boundary {
 
 const CITY_STATES = new Set(['Berlin', 'Hamburg']);
 
+/** The official title before a name, as in "Stadtbezirk 03 Maxvorstadt". */
+const DISTRICT_TITLE = /^(Bezirksteil|Stadtbezirk|Ortsbezirk|Stadtteil|Ortsteil) (\d+ )?(?=\p{L})/u;
+
 function getAreaKind(tags: OsmTags): AreaKind | null {
   if (tags.boundary === 'postal_code') {
     return 'postcode';
@@ -64,7 +67,7 @@ function createBoundary({ tags }: OsmRelation, segments: Segment[]): Boundary {
     );
   }
   index.finish();
-  const name = readTag(tags, tags.boundary === 'postal_code' ? 'postal_code' : 'name');
+  const name = readTag(tags, tags.boundary === 'postal_code' ? 'postal_code' : 'name').replace(DISTRICT_TITLE, '');
   return { name, level: Number(tags.admin_level ?? 0), segments, index };
 }
 

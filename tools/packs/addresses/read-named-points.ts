@@ -4,13 +4,16 @@ import type { FeatureCategory } from '@/models/addresses/search-feature';
 import { getDistanceMeters } from '@/models/maps/coordinates';
 
 import type { BuildContext } from '../build-context';
-import type { OsmTags } from '../osm/osm-data';
+import type { OsmData, OsmTags } from '../osm/osm-data';
+import { getMotorwayNames } from '../regions/carriageways';
 import { type NamedPoint, UNKNOWN_LOCALITY } from './address-data';
 import { readAddressTags } from './read-addresses';
 import { findTaggedPoints, readTag } from './tagged-points';
 
 /** The platforms of a stop, or the parts of a campus, share one name. */
 const DUPLICATE_METERS = 250;
+
+const ALIAS_KEYS = ['name:de', 'short_name', 'alt_name', 'loc_name', 'old_name'];
 
 /** The first rule whose tag matches decides. */
 const CATEGORY_RULES: [key: string, values: RegExp, category: FeatureCategory][] = [
@@ -40,6 +43,7 @@ const CATEGORY_RULES: [key: string, values: RegExp, category: FeatureCategory][]
   ['natural', /^(water|beach|peak)$/, 'other'],
   ['man_made', /^(bridge|tower|works)$/, 'other'],
   ['aeroway', /^(aerodrome|terminal)$/, 'other'],
+  ['place', /^(city|town|village|borough|suburb|quarter|neighbourhood)$/, 'place'],
   ['place', /^(square|hamlet|isolated_dwelling|farm)$/, 'other'],
 ];
 
@@ -47,14 +51,30 @@ function getCategory(tags: OsmTags): FeatureCategory | undefined {
   return CATEGORY_RULES.find(([key, values]) => tags[key] !== undefined && values.test(tags[key]))?.[2];
 }
 
+function readAliases(tags: OsmTags, name: string): string[] {
+  const aliases = ALIAS_KEYS.flatMap((key) => readTag(tags, key).split(';')).map((alias) => alias.trim());
+  return [...new Set(aliases)].filter((alias) => !name.includes(alias));
+}
+
+/** Maps the key of each node of a motorway to its roads, such as "A5". */
+function readMotorwayNodes(osm: OsmData): Map<string, string[]> {
+  return new Map(
+    osm.ways.flatMap((way) => {
+      const roads = getMotorwayNames(way);
+      return roads.length > 0 ? way.nodeIds.map((nodeId) => [`node/${nodeId}`, roads] as const) : [];
+    }),
+  );
+}
+
 function readOsmPoints({ osm }: BuildContext): NamedPoint[] {
-  return findTaggedPoints(osm, (tags) => tags.name !== undefined).flatMap((point) => {
+  const roadsByNode = readMotorwayNodes(osm);
+  return findTaggedPoints(osm, (tags) => (tags.name ?? tags.brand) !== undefined).flatMap((point) => {
     const category = getCategory(point.tags);
-    const aliases = ['short_name', 'alt_name', 'loc_name', 'old_name'].flatMap((key) =>
-      readTag(point.tags, key).split(';'),
-    );
-    const name = readTag(point.tags, 'name');
-    return category ? [{ ...readAddressTags(point), name, aliases: aliases.filter(Boolean), category, lines: [] }] : [];
+    const name = readTag(point.tags, 'name') || readTag(point.tags, 'brand');
+    const lines = roadsByNode.get(point.key) ?? [];
+    return category
+      ? [{ ...readAddressTags(point), name, aliases: readAliases(point.tags, name), category, lines }]
+      : [];
   });
 }
 

@@ -6,9 +6,11 @@ import { ADDRESS_PACK_SCHEMA } from '@/repositories/addresses/pack-schema';
 
 import type { AddressData, NamedPoint } from './address-data';
 import { getStreetCenter, groupStreets, type Street } from './group-streets';
+import { createInformalDistrictLookup, type DistrictLookup } from './informal-districts';
 import { createLocalityWriter, type LocalityIdLookup } from './locality-writer';
 import { type FeatureRecord, writeNameIndex } from './write-name-index';
 import { writeIntersections, writeStreetPaths } from './write-street-geometry';
+import { writeStreetPoints } from './write-street-points';
 
 function writeHouseNumbers(database: Database, streets: Street[], getLocalityId: LocalityIdLookup) {
   const insertAddress = database.prepare('INSERT INTO addresses VALUES (NULL, ?, ?, ?, ?, ?, ?)');
@@ -31,11 +33,11 @@ function writeHouseNumbers(database: Database, streets: Street[], getLocalityId:
   }
 }
 
-function createStreetFeature(street: Street, id: number): FeatureRecord {
+function createStreetFeature(street: Street, id: number, findDistricts: DistrictLookup): FeatureRecord {
   const { name, addresses, roads } = street;
-  const parts = [...addresses, ...roads];
+  const center = getStreetCenter(street);
   return {
-    ...getStreetCenter(street),
+    ...center,
     id,
     name,
     street: name,
@@ -43,7 +45,8 @@ function createStreetFeature(street: Street, id: number): FeatureRecord {
     category: 'street',
     aliases: [],
     lines: [],
-    parts,
+    parts: [...addresses, ...roads],
+    informalDistricts: [center, ...roads].flatMap(findDistricts),
   };
 }
 
@@ -60,13 +63,19 @@ export function writeAddressTables(
   database.exec(ADDRESS_PACK_SCHEMA);
   const getLocalityId = createLocalityWriter(database);
   const streets = groupStreets(addresses, roads);
-  const pointFeatures = namedPoints
-    .flatMap(expandAliases)
-    .map((point, index) => ({ ...point, id: streets.length + index, parts: [point] }));
+  const findDistricts = createInformalDistrictLookup(namedPoints);
+  const streetFeatures = streets.map((street, id) => createStreetFeature(street, id, findDistricts));
+  const pointFeatures = namedPoints.flatMap(expandAliases).map((point, index) => ({
+    ...point,
+    id: streets.length + index,
+    parts: [point],
+    informalDistricts: findDistricts(point),
+  }));
   const streetIds = new Map(streets.flatMap((street, streetId) => street.roads.map((road) => [road, streetId])));
 
-  writeNameIndex(database, [...streets.map(createStreetFeature), ...pointFeatures], getLocalityId);
+  writeNameIndex(database, [...streetFeatures, ...pointFeatures], getLocalityId);
   writeHouseNumbers(database, streets, getLocalityId);
   writeIntersections(database, junctions, streetIds, getLocalityId);
+  writeStreetPoints(database, pointFeatures, streetIds);
   writeStreetPaths(database, streetIds, getLocalityId);
 }

@@ -1,6 +1,6 @@
 import type { Database } from 'better-sqlite3-multiple-ciphers';
 
-import { getIndexTerms } from '@/models/addresses/matching/index-terms';
+import { getIndexTerms, type IndexTerm } from '@/models/addresses/matching/index-terms';
 import { getNameWords } from '@/models/addresses/matching/indexed-name';
 import type { AreaKind } from '@/models/addresses/search-feature';
 import { WHOLE_PACK_AREA_ID } from '@/repositories/addresses/pack-schema';
@@ -13,6 +13,8 @@ export interface FeatureRecord extends NamedPoint {
   id: number;
   /** The points whose cities, postcodes and districts the feature lies in. */
   parts: LocatedPoint[];
+  /** Further districts to find it by. */
+  informalDistricts: string[];
 }
 
 interface Area {
@@ -27,8 +29,11 @@ const AREA_KINDS: AreaKind[] = ['city', 'postcode', 'district'];
 
 function registerAreas(areas: Map<string, Area>, feature: FeatureRecord): number[] {
   return AREA_KINDS.flatMap((kind) => {
-    const names = new Set(feature.parts.map((part) => part[kind]).filter((name) => name !== ''));
-    return [...names].map((name) => {
+    const names = [
+      ...feature.parts.map((part) => part[kind]),
+      ...(kind === 'district' ? feature.informalDistricts : []),
+    ];
+    return [...new Set(names)].filter(Boolean).map((name) => {
       const key = `${kind}\n${name}\n${kind === 'district' ? feature.city : ''}`;
       const area = areas.get(key) ?? { id: WHOLE_PACK_AREA_ID + 1 + areas.size, kind, name, features: [] };
       areas.set(key, area);
@@ -39,18 +44,18 @@ function registerAreas(areas: Map<string, Area>, feature: FeatureRecord): number
 }
 
 /** Returns a function that gives the index terms of a name, and inserts their variants on first use. */
-function createTermWriter(database: Database): (words: string) => string[] {
+function createTermWriter(database: Database): (words: string) => IndexTerm[] {
   const insertVariant = database.prepare('INSERT OR IGNORE INTO term_variants VALUES (?, ?)');
-  const termsByWords = new Map<string, string[]>();
+  const termsByWords = new Map<string, IndexTerm[]>();
   return (words) => {
     const knownTerms = termsByWords.get(words);
     if (knownTerms !== undefined) {
       return knownTerms;
     }
-    const terms = getIndexTerms(words).map(({ term, variants }) => {
+    const terms = getIndexTerms(words);
+    for (const { term, variants } of terms) {
       variants.forEach((variant) => insertVariant.run(variant, term));
-      return term;
-    });
+    }
     termsByWords.set(words, terms);
     return terms;
   };
@@ -79,9 +84,9 @@ export function writeNameIndex(database: Database, features: FeatureRecord[], ge
       lines.join(', '),
       getLocalityId(feature),
     );
-    for (const term of writeTerms(words)) {
+    for (const { longTerm } of writeTerms(words)) {
       for (const areaId of [WHOLE_PACK_AREA_ID, ...areaIds]) {
-        insertFeatureTerm.run(areaId, category === 'street' ? 1 : 0, term, id);
+        insertFeatureTerm.run(areaId, category === 'street' ? 1 : 0, longTerm, id);
       }
     }
   }
@@ -92,6 +97,6 @@ export function writeNameIndex(database: Database, features: FeatureRecord[], ge
     const words = getNameWords(area.name);
     const { lat, lng } = getCentroid(area.features);
     insertArea.run(area.id, area.kind, words, lat, lng);
-    writeTerms(words).forEach((term) => insertAreaTerm.run(term, area.id));
+    writeTerms(words).forEach(({ term }) => insertAreaTerm.run(term, area.id));
   }
 }

@@ -5,7 +5,7 @@ import { findNearestPathPosition } from '@/models/regions/path-geometry';
 import type { OsmData, OsmWay } from '../osm/osm-data';
 import { parseKilometre } from '../sources/read-kilometre-points';
 
-export interface DestinationSign extends Coordinates {
+interface DestinationSign extends Coordinates {
   destinations: string[];
 }
 
@@ -25,7 +25,7 @@ function splitValues(tag = ''): string[] {
     .filter(Boolean);
 }
 
-function getRoads({ tags }: OsmWay): string[] {
+export function getMotorwayNames({ tags }: OsmWay): string[] {
   return tags.highway === 'motorway' ? splitValues(tags.ref).flatMap((ref) => parseMotorwayName(ref) ?? []) : [];
 }
 
@@ -54,11 +54,11 @@ function chainWays(ways: OsmWay[]): OsmWay[][] {
 
 export function findCarriageways(osm: OsmData): Carriageway[] {
   const ways = osm.ways
-    .filter((way) => getRoads(way).length > 0)
+    .filter((way) => getMotorwayNames(way).length > 0)
     .map((way) => (way.tags.oneway === '-1' ? { ...way, nodeIds: way.nodeIds.toReversed() } : way));
-  return [...new Set(ways.flatMap(getRoads))]
+  return [...new Set(ways.flatMap(getMotorwayNames))]
     .flatMap((road) =>
-      chainWays(ways.filter((way) => getRoads(way).includes(road))).map((chain) => ({
+      chainWays(ways.filter((way) => getMotorwayNames(way).includes(road))).map((chain) => ({
         road,
         path: chain.flatMap((way, index) => osm.getWayCoordinates(way).slice(index === 0 ? 0 : 1)),
         signs: chain.flatMap((way) => {

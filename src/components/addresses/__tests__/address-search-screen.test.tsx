@@ -85,6 +85,18 @@ it('starts an operation at the current position', async () => {
   expect(services.operations.activeStore.getState().operation?.address.label).toBe('Osterstraße Höhe 12');
 });
 
+it('does not render the search again for a further fix', async () => {
+  const { fakes } = await openSearch('/search?mode=operation');
+  await act(async () => fakes.locationProvider.emitFix(getFixturePoint([18, 0])));
+  await screen.findByText('Osterstraße Höhe 12');
+  const fieldProps = screen.getByRole('searchbox').props;
+
+  await act(async () => fakes.locationProvider.emitFix(getFixturePoint([42, 0])));
+  await screen.findByText('Osterstraße Höhe 12a');
+
+  expect(screen.getByRole('searchbox').props).toBe(fieldProps);
+});
+
 it('marks a stale position with its time', async () => {
   const { fakes } = await openSearch('/search?mode=operation');
   await act(async () => fakes.locationProvider.emitFix(getFixturePoint([18, 0])));

@@ -10,13 +10,26 @@ describe('parseMotorwayQuery', () => {
     'km 570,5 A5 Ri. Karlsruhe',
     'A5 570,5km in Richtung Karlsruhe',
     'A5,570,5,Karlsruhe',
+    'A5 km 570+500 RiFa Karlsruhe',
+    'A5 km 570, 5 Richtungsfahrbahn Karlsruhe',
+    'A5 Frankfurt-Karlsruhe BKM 570,5',
   ])('reads %s', (text) => {
     expect(parseMotorwayQuery(text)).toEqual({
       road: 'A5',
       kilometre: 570.5,
       direction: 'Karlsruhe',
+      detail: '',
       isUnambiguous: true,
     });
+  });
+
+  it('does not take the number of a lane for the kilometre or its decimals', () => {
+    expect(parseMotorwayQuery('A5 Ri Basel 2. Spur km 570')).toMatchObject({ kilometre: 570, detail: '2. Spur' });
+    expect(parseMotorwayQuery('A5 Ri Basel km 570, 2. Spur')).toMatchObject({ kilometre: 570, detail: '2. Spur' });
+  });
+
+  it('reads a compass adjective as the direction', () => {
+    expect(parseMotorwayQuery('A5 km 570 in südlicher Richtung')).toMatchObject({ direction: 'süd', detail: '' });
   });
 
   it('marks a text that can be a block address', () => {

@@ -1,8 +1,8 @@
 import type { Interpretation } from '@/models/addresses/matching/interpret-query';
 import type { NameMatch } from '@/models/addresses/matching/match-name';
 import type { SearchQuery } from '@/models/addresses/query/parse-query';
-import { getRangeMask, hasIndex, type TokenMask } from '@/models/addresses/query/token-mask';
-import { FILLER_WORDS, isGenericWord, STREET_TYPES } from '@/models/addresses/query/vocabulary';
+import { hasIndex, type TokenMask } from '@/models/addresses/query/token-mask';
+import { FILLER_WORDS, isGenericWord, POSITION_WORDS, STREET_TYPES } from '@/models/addresses/query/vocabulary';
 import type { SearchDeviation } from '@/models/addresses/search-result';
 
 /** Returns the typed text of the tokens in `mask`, with the separators between neighbours. */
@@ -27,7 +27,10 @@ function getConflictingMask(
   const after = name.lastToken + 1;
   const nameBeginsWithFiller = FILLER_WORDS.has(feature.words.split(' ')[0]);
   const conflictsBefore =
-    nameBeginsWithFiller && before >= 0 && !hasIndex(usedMask, before) && isGenericWord(tokens[before].text);
+    nameBeginsWithFiller &&
+    before >= 0 &&
+    !hasIndex(usedMask, before) &&
+    (isGenericWord(tokens[before].text) || POSITION_WORDS.has(tokens[before].text));
   const conflictsAfter = after < tokens.length && !hasIndex(usedMask, after) && STREET_TYPES.has(tokens[after].text);
   return (conflictsBefore ? 1 << before : 0) | (conflictsAfter ? 1 << after : 0);
 }
@@ -54,7 +57,7 @@ export function describeMatch(query: SearchQuery, interpretation: Interpretation
   }
 
   const lastIndex = query.tokens.length - 1;
-  const detailMask = getRangeMask(query.detailStart, lastIndex) & ~interpretation.usedMask;
+  const detailMask = query.detailMask & ~interpretation.usedMask;
   const remainder = hasIndex(detailMask, lastIndex) ? query.source.slice(query.tokens[lastIndex].end) : '';
   return { deviations, detail: getSourceText(query, detailMask) + remainder };
 }

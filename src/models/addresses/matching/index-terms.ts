@@ -7,6 +7,8 @@ import { FILLER_WORDS, isGenericWord } from '@/models/addresses/query/vocabulary
 
 /** Terms are cut to this length, which bounds the number of variants. Ranking compares the whole name. */
 const TERM_LENGTH = 12;
+/** Features are listed under longer terms, because many names can begin alike: "Kleingartenverein …". */
+const LONG_TERM_LENGTH = 24;
 const SOUND_KEY_LENGTH = 9;
 /** Sorts before all letters and digits, so the ranges of spelling variants never include sound variants. */
 const SOUND_VARIANT_MARKER = '#';
@@ -15,6 +17,8 @@ const MAX_LOOKUP_COUNT = 14;
 
 export interface IndexTerm {
   term: string;
+  /** Begins with `term`. */
+  longTerm: string;
   /** Keys under which a misspelt query finds `term`. */
   variants: string[];
 }
@@ -30,6 +34,7 @@ export interface TermLookup extends TermPrefix {
 }
 
 const cutTerm = (text: string) => text.slice(0, TERM_LENGTH);
+const cutLongTerm = (text: string) => text.slice(0, LONG_TERM_LENGTH);
 
 /** A key and its misspelling with one edit share a variant: the key itself, or the key without one letter. */
 function getVariants(text: string, soundKey: string): string[] {
@@ -50,7 +55,8 @@ export function getIndexTerms(nameWords: string): IndexTerm[] {
       return [];
     }
     const rest = text.slice(offsets[index]);
-    return [{ term: cutTerm(rest), variants: /^\d+$/.test(rest) ? [] : getVariants(rest, getSoundKey(rest)) }];
+    const variants = /^\d+$/.test(rest) ? [] : getVariants(rest, getSoundKey(rest));
+    return [{ term: cutTerm(rest), longTerm: cutLongTerm(rest), variants }];
   });
 }
 
@@ -92,4 +98,11 @@ export function getLookupPhrases(query: SearchQuery): Phrase[] {
 /** Returns the prefix of `phrase`, with the beginnings of the variants of the terms that it may be a misspelling of. */
 export function getTermLookup({ text, soundKey, maxEditCount, mask }: Phrase): TermLookup {
   return { prefix: cutTerm(text), mask, variants: maxEditCount > 0 ? getVariants(text, soundKey) : [] };
+}
+
+/** Returns the longer prefixes of those `phrases` that exceed a term. */
+export function getLongPrefixes(phrases: Phrase[]): TermPrefix[] {
+  return phrases
+    .filter(({ text }) => text.length > TERM_LENGTH)
+    .map(({ text, mask }) => ({ prefix: cutLongTerm(text), mask }));
 }

@@ -2,9 +2,8 @@ import { AREA_COST_FACTOR, COSTS, findCheapest } from '@/models/addresses/matchi
 import type { NameMatch, NameMatcher } from '@/models/addresses/matching/match-name';
 import type { QueryNumber, SearchQuery } from '@/models/addresses/query/parse-query';
 import { doMasksOverlap, hasIndex, type TokenMask } from '@/models/addresses/query/token-mask';
-import type { Token } from '@/models/addresses/query/tokenize';
 import { CATEGORY_WORDS, CONNECTOR_WORDS, FILLER_WORDS, STREET_TYPES } from '@/models/addresses/query/vocabulary';
-import type { SearchArea, SearchFeature } from '@/models/addresses/search-feature';
+import type { FeatureCategory, SearchArea, SearchFeature } from '@/models/addresses/search-feature';
 
 /** The ways in which the query can mean each area, by area id, longest first. */
 export type AreaMatches = Map<number, NameMatch[]>;
@@ -13,7 +12,7 @@ export type AreaMatches = Map<number, NameMatch[]>;
 export interface Interpretation {
   feature: SearchFeature;
   name: NameMatch;
-  /** The second street of an intersection. */
+  /** The second street of an intersection, or the street of a POI. */
   crossName: NameMatch | null;
   number: QueryNumber | null;
   hasArea: boolean;
@@ -67,8 +66,19 @@ function findHouseNumber({ numbers }: SearchQuery, name: NameMatch): QueryNumber
   return available.find(({ firstToken }) => firstToken > name.lastToken) ?? available[0] ?? null;
 }
 
-export function getUnmatchedCost({ text }: Token, feature: SearchFeature): number {
-  if (CONNECTOR_WORDS.has(text) || CATEGORY_WORDS[feature.category].has(text)) {
+/** Returns the cost of the token at `index` if it is no part of the name, number or areas of a feature. */
+export function getUnmatchedCost(
+  { tokens, detailMask }: SearchQuery,
+  index: number,
+  category: FeatureCategory,
+): number {
+  const { text, isNumber } = tokens[index];
+  if (hasIndex(detailMask, index)) {
+    return COSTS.unmatchedDetail;
+  }
+  // The number in "U3" or "A5" counts like its letter.
+  const isLineNumber = isNumber && index > 0 && (category === 'stop' || category === 'junction');
+  if (CONNECTOR_WORDS.has(text) || CATEGORY_WORDS[category].has(isLineNumber ? tokens[index - 1].text : text)) {
     return 0;
   }
   if (FILLER_WORDS.has(text)) {
@@ -88,7 +98,8 @@ export function interpretQuery(
     cost += COSTS.numberApartFromName;
   }
 
-  let hasArea = false;
+  // The name of a stop or POI often includes its town, as in "Kreuz Heidelberg".
+  let hasArea = feature.category !== 'street' && feature.areaIds.some((areaId) => areaMatches.has(areaId));
   for (const areaId of feature.areaIds) {
     const area = areaMatches.get(areaId)?.find(({ mask }) => !doMasksOverlap(mask, usedMask));
     if (area !== undefined) {
@@ -101,8 +112,7 @@ export function interpretQuery(
   let unmatchedMask = 0;
   for (let index = 0; index < query.tokens.length; index += 1) {
     if (!hasIndex(usedMask, index)) {
-      const tokenCost =
-        index >= query.detailStart ? COSTS.unmatchedDetail : getUnmatchedCost(query.tokens[index], feature);
+      const tokenCost = getUnmatchedCost(query, index, feature.category);
       unmatchedMask |= tokenCost > COSTS.unmatchedFiller ? 1 << index : 0;
       cost += tokenCost;
     }
@@ -121,17 +131,17 @@ export function interpretAsFeature(context: QueryContext, feature: SearchFeature
   );
 }
 
-/** Returns the cheapest reading of the query as `street` and a street that crosses it, or null. */
-export function interpretAsIntersection(
+/** Returns the cheapest reading of the query as `feature` and the street `crossWords` that it touches, or null. */
+export function interpretAsPair(
   context: QueryContext,
-  street: SearchFeature,
+  feature: SearchFeature,
   crossWords: string,
 ): Interpretation | null {
   const readings = context.matchName(crossWords).flatMap((crossName) =>
     context
-      .matchName(street.words)
+      .matchName(feature.words)
       .filter(({ mask }) => !doMasksOverlap(mask, crossName.mask))
-      .map((name) => interpretQuery(context, { feature: street, name, crossName, number: null })),
+      .map((name) => interpretQuery(context, { feature, name, crossName, number: null })),
   );
   return findCheapest(readings);
 }

@@ -10,14 +10,12 @@ import type { SearchDeviation } from '@/models/addresses/search-result';
 /** Returns how a location differs from the query, or null if it does not match. */
 export type LocationMatcher = (address: AddressRef, name?: string) => SearchDeviation[] | null;
 
-function coversQuery({ tokens, detailStart }: SearchQuery, { kind }: AddressRef, matches: NameMatch[]): boolean {
-  const mask = matches.reduce((union, match) => union | match.mask, 0);
-  return tokens
-    .slice(0, detailStart)
-    .every(
-      ({ text }, index) =>
-        hasIndex(mask, index) || FILLER_WORDS.has(text) || (kind === 'intersection' && CONNECTOR_WORDS.has(text)),
-    );
+function coversQuery({ tokens, detailMask }: SearchQuery, { kind }: AddressRef, matches: NameMatch[]): boolean {
+  const mask = matches.reduce((union, match) => union | match.mask, detailMask);
+  return tokens.every(
+    ({ text }, index) =>
+      hasIndex(mask, index) || FILLER_WORDS.has(text) || (kind === 'intersection' && CONNECTOR_WORDS.has(text)),
+  );
 }
 
 /** Matches locations that no pack indexes, such as templates and recent locations. Every word of `text` must occur. */
@@ -38,6 +36,12 @@ export function createLocationMatcher(text: string): LocationMatcher {
     );
     return isExact ? [] : [{ kind: 'correctedName', text: query.source }];
   };
+}
+
+/** Returns the end of `text` from its first detail on, such as "3. OG links". */
+export function findTrailingDetail(text: string): string {
+  const { source, tokens, detailStart } = parseQuery(text);
+  return detailStart < tokens.length ? source.slice(tokens[detailStart].start) : '';
 }
 
 /** An online geocoder answers with its best guess and does not say what it changed, so this works that out. */

@@ -35,7 +35,7 @@ function createMatch(phrase: Phrase, name: IndexedName, firstWord: number, { end
   if (name.completeEnds.includes(end)) {
     return { phrase, firstWord, lastWord, cost, isCorrected: cost > 0 };
   }
-  if (phrase.isCompoundStem) {
+  if (phrase.isWholeWord) {
     // "Oststraße" is another name than "Osterstraße", not its beginning.
     return { phrase, firstWord, lastWord, cost: cost + COSTS.edit + COSTS.prefix, isCorrected: true };
   }
@@ -91,7 +91,7 @@ function findWordCorrection(phrase: Phrase, name: IndexedName, start: number): C
 
 function findPrefixCorrection(phrase: Phrase, name: IndexedName, start: number): Correction | null {
   const phraseEnd = start + phrase.text.length;
-  if (phrase.text.length < MIN_CORRECTED_PREFIX_LENGTH || phrase.isCompoundStem || phraseEnd > name.text.length) {
+  if (phrase.text.length < MIN_CORRECTED_PREFIX_LENGTH || phrase.isWholeWord || phraseEnd > name.text.length) {
     return null;
   }
   if (getSoundKey(name.text.slice(start, phraseEnd + MAX_SOUND_LENGTH_DIFFERENCE)).startsWith(phrase.soundKey)) {

@@ -1,19 +1,26 @@
 import { type AddressRef, createAddressRef } from '@/models/addresses/address-ref';
 import { COSTS, getDistanceCost, MAX_COST_ABOVE_BEST } from '@/models/addresses/matching/costs';
 import { describeMatch, isPlausible } from '@/models/addresses/matching/describe-match';
-import { createCostEstimator } from '@/models/addresses/matching/estimate-cost';
+import { type CostEstimate, createCostEstimator } from '@/models/addresses/matching/estimate-cost';
 import type { TermPrefix } from '@/models/addresses/matching/index-terms';
 import { transcribeText } from '@/models/addresses/matching/indexed-name';
 import {
   interpretAsFeature,
-  interpretAsIntersection,
+  interpretAsPair,
   type Interpretation,
   interpretQuery,
   type QueryContext,
 } from '@/models/addresses/matching/interpret-query';
 import { matchHouseNumber } from '@/models/addresses/matching/match-house-number';
+import { interpretAsStreetPoint } from '@/models/addresses/matching/match-street-points';
 import type { SearchQuery } from '@/models/addresses/query/parse-query';
-import type { FeatureAddress, FeatureLocation, Intersection, SearchFeature } from '@/models/addresses/search-feature';
+import type {
+  FeatureAddress,
+  FeatureLocation,
+  Intersection,
+  SearchFeature,
+  StreetPoint,
+} from '@/models/addresses/search-feature';
 import type { RankedResult } from '@/models/addresses/search-result';
 import { type Coordinates, getDistanceMeters } from '@/models/maps/coordinates';
 
@@ -24,16 +31,27 @@ export interface RankingContext extends QueryContext {
 
 /** A typed city, district or postcode outweighs the user's position. */
 const NAMED_AREA_DISTANCE_FACTOR = 0.25;
-const CATEGORY_COSTS: Partial<Record<SearchFeature['category'], number>> = { street: 0, stop: COSTS.stop };
+/** Aligning a name is the slowest step, so this limit keeps the time independent of the size of the pack. */
+const MAX_CANDIDATE_COUNT = 80;
+const CATEGORY_COSTS: Partial<Record<SearchFeature['category'], number>> = {
+  street: 0,
+  stop: COSTS.stop,
+  junction: COSTS.stop,
+  place: COSTS.place,
+};
 
-function getTotalCost({ origin }: RankingContext, interpretation: Interpretation, point: Coordinates): number {
+function getTotalCost(
+  { origin }: RankingContext,
+  { feature, cost, hasArea }: CostEstimate,
+  point: Coordinates,
+): number {
   const distanceCost = getDistanceCost(origin && getDistanceMeters(origin, point));
-  const categoryCost = CATEGORY_COSTS[interpretation.feature.category] ?? COSTS.poi;
-  return interpretation.cost + categoryCost + distanceCost * (interpretation.hasArea ? NAMED_AREA_DISTANCE_FACTOR : 1);
+  const categoryCost = CATEGORY_COSTS[feature.category] ?? COSTS.poi;
+  return cost + categoryCost + distanceCost * (hasArea ? NAMED_AREA_DISTANCE_FACTOR : 1);
 }
 
 /**
- * Interprets `features` in the order of their estimated cost. Once a street explains the whole query, which rules out
+ * Interprets the `features` with the lowest estimated cost. Once a street explains the whole query, which rules out
  * an intersection, it skips the features whose estimate is too high for them to be shown.
  */
 function interpretFeatures(
@@ -41,23 +59,21 @@ function interpretFeatures(
   features: SearchFeature[],
   corrections: TermPrefix[],
 ): Interpretation[] {
-  const estimateCost = createCostEstimator(context, corrections);
   const candidates = features
-    .map((feature) => ({ feature, estimatedCost: estimateCost(feature) }))
-    .sort((first, second) => first.estimatedCost - second.estimatedCost);
+    .map(createCostEstimator(context, corrections))
+    .map((estimate) => ({ estimate, totalCost: getTotalCost(context, estimate, estimate.feature) }))
+    .sort((first, second) => first.totalCost - second.totalCost)
+    .slice(0, MAX_CANDIDATE_COUNT);
   const interpretations: Interpretation[] = [];
   let maxCost = Infinity;
-  for (const { feature, estimatedCost } of candidates) {
-    if (estimatedCost > maxCost) {
-      break;
-    }
-    const interpretation = interpretAsFeature(context, feature);
+  for (const { estimate } of candidates) {
+    const interpretation = estimate.cost <= maxCost ? interpretAsFeature(context, estimate.feature) : null;
     if (interpretation === null) {
       continue;
     }
     interpretations.push(interpretation);
     if (
-      feature.category === 'street' &&
+      estimate.feature.category === 'street' &&
       interpretation.unmatchedMask === 0 &&
       context.query.crossStreetStart === null
     ) {
@@ -143,6 +159,19 @@ export function getFeatureResults(
   });
 }
 
+/** Returns those of the stops and POIs on `street` that the rest of the query names. */
+export function getStreetPointResults(
+  context: RankingContext,
+  street: Interpretation,
+  points: StreetPoint[],
+): RankedResult[] {
+  return points.flatMap((point) => {
+    const interpretation = interpretAsStreetPoint(context, street, point);
+    const result = interpretation && createAddressResult(context, interpretation, point);
+    return result ? [{ ...result, cost: result.cost + COSTS.pointOnStreet }] : [];
+  });
+}
+
 /** Returns the intersections of `street` with a street that the query names, or all of them after a lone connector. */
 export function getIntersectionResults(
   context: RankingContext,
@@ -152,9 +181,7 @@ export function getIntersectionResults(
   const { query } = context;
   const listsAll = query.crossStreetStart === query.tokens.length && street.unmatchedMask === 0;
   return intersections.flatMap((intersection) => {
-    const interpretation = listsAll
-      ? street
-      : interpretAsIntersection(context, street.feature, intersection.crossWords);
+    const interpretation = listsAll ? street : interpretAsPair(context, street.feature, intersection.crossWords);
     if (interpretation === null || !isPlausible(query, interpretation)) {
       return [];
     }

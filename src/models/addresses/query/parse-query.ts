@@ -2,7 +2,14 @@ import type { HouseNumber } from '@/models/addresses/house-number';
 import { getSoundKey } from '@/models/addresses/matching/sound-key';
 import { getRangeMask, type TokenMask } from '@/models/addresses/query/token-mask';
 import { type Token, tokenizeText } from '@/models/addresses/query/tokenize';
-import { ALTERNATIVE_SPELLINGS, CONNECTOR_WORDS, DETAIL_WORDS, FLOOR_WORDS } from '@/models/addresses/query/vocabulary';
+import {
+  ALTERNATIVE_SPELLINGS,
+  CONNECTOR_WORDS,
+  DETAIL_WORDS,
+  DIRECTION_WORDS,
+  FLOOR_WORDS,
+  POSITION_WORDS,
+} from '@/models/addresses/query/vocabulary';
 
 export const MAX_QUERY_LENGTH = 200;
 /** Later tokens count as details. The limit keeps token masks within 31 bits. */
@@ -13,6 +20,8 @@ const MAX_HOUSE_NUMBER_DIGITS = 4;
 const PHRASE_BOUNDARY = /[,;/&+]/;
 const CONNECTOR_SIGN = /[/&+]/;
 const RANGE_SIGN = /^\s*[-–—]\s*$/;
+const RANGE_WORD = 'bis';
+const ROMAN_NUMERAL = /^(i{1,3}|iv|vi{0,3})$/;
 const SUB_NUMBER_SIGN = /^\s*\/\s*$/;
 
 export interface TokenSpan {
@@ -26,8 +35,8 @@ export interface Phrase extends TokenSpan {
   text: string;
   soundKey: string;
   maxEditCount: number;
-  /** True when a street type follows without a space, so that the phrase is a whole word and no prefix. */
-  isCompoundStem: boolean;
+  /** True when the phrase ends where a word ends, so that it is not the beginning of a longer one. */
+  isWholeWord: boolean;
 }
 
 export interface QueryNumber extends TokenSpan, HouseNumber {
@@ -45,6 +54,8 @@ export interface SearchQuery {
   numbers: QueryNumber[];
   /** The first token of details such as "3. OG links", or the token count. */
   detailStart: number;
+  /** The tokens from `detailStart` on, and words such as "gegenüber" before it. */
+  detailMask: TokenMask;
   /** The index after a connector such as "Ecke" or "/"; the token count while nothing follows it; null without one. */
   crossStreetStart: number | null;
 }
@@ -57,19 +68,32 @@ function canBeHouseNumber({ isNumber, text }: Token): boolean {
   return isNumber && text.length <= MAX_HOUSE_NUMBER_DIGITS;
 }
 
-/** Details follow a name and its house number. Only a floor, as in "Steindamm 3. OG", needs no house number before it. */
+/** Details follow a name and its house number. A floor, as in "Steindamm 3. OG", and a direction need no house number. */
 function findDetailStart(tokens: Token[]): number {
   const firstWord = tokens.findIndex(({ isNumber }) => !isNumber);
   const houseNumber = tokens.findIndex((token, index) => index > firstWord && canBeHouseNumber(token));
   const start = tokens.findIndex((token, index) => {
     const next = tokens.at(index + 1);
-    if (houseNumber < 0 || index < houseNumber || next?.isCompoundSuffix) {
+    if (index <= firstWord || next?.isCompoundSuffix) {
       return false;
     }
-    const isFloor = token.isNumber && next !== undefined && FLOOR_WORDS.has(next.text);
-    return isFloor ? index > houseNumber || next.separator.includes('.') : DETAIL_WORDS.has(token.text);
+    const followsHouseNumber = houseNumber >= 0 && index > houseNumber;
+    if (next !== undefined && (canBeHouseNumber(token) || ROMAN_NUMERAL.test(token.text))) {
+      const isOrdinal = next.separator.includes('.');
+      return FLOOR_WORDS.has(next.text)
+        ? followsHouseNumber || isOrdinal
+        : followsHouseNumber && isOrdinal && DETAIL_WORDS.has(next.text);
+    }
+    return DIRECTION_WORDS.has(token.text) || (followsHouseNumber && DETAIL_WORDS.has(token.text));
   });
   return start < 0 ? tokens.length : start;
+}
+
+function findDetailMask(tokens: Token[], detailStart: number): TokenMask {
+  return tokens.reduce(
+    (mask, { text }, index) => (index >= detailStart || POSITION_WORDS.has(text) ? mask | (1 << index) : mask),
+    0,
+  );
 }
 
 function isLetterSuffix(token: Token | undefined): boolean {
@@ -89,22 +113,22 @@ function readNumber(tokens: Token[], index: number): QueryNumber {
       label: number + next.text,
     };
   }
-  if (next !== undefined && canBeHouseNumber(next)) {
-    const span = createSpan(index, index + 1);
-    if (RANGE_SIGN.test(next.separator)) {
-      return { ...plain, ...span, lastNumber: Number(next.text), label: `${number}-${next.text}` };
+  const hasRangeWord = next?.text === RANGE_WORD;
+  const span = createSpan(index, index + (hasRangeWord ? 2 : 1));
+  const second = tokens.at(span.lastToken);
+  if (second !== undefined && canBeHouseNumber(second)) {
+    if (hasRangeWord || RANGE_SIGN.test(second.separator)) {
+      return { ...plain, ...span, lastNumber: Number(second.text), label: `${number}-${second.text}` };
     }
-    if (SUB_NUMBER_SIGN.test(next.separator)) {
-      return { ...plain, ...span, suffix: `/${next.text}`, label: `${number}/${next.text}` };
+    if (SUB_NUMBER_SIGN.test(second.separator)) {
+      return { ...plain, ...span, suffix: `/${second.text}`, label: `${number}/${second.text}` };
     }
   }
   return { ...plain, ...createSpan(index, index), label: String(number) };
 }
 
-function findNumbers(tokens: Token[], detailStart: number): QueryNumber[] {
-  return tokens
-    .slice(0, detailStart)
-    .flatMap((token, index) => (canBeHouseNumber(token) ? [readNumber(tokens, index)] : []));
+function findNumbers(tokens: Token[]): QueryNumber[] {
+  return tokens.flatMap((token, index) => (canBeHouseNumber(token) ? [readNumber(tokens, index)] : []));
 }
 
 function getMaxEditCount(text: string): number {
@@ -114,15 +138,22 @@ function getMaxEditCount(text: string): number {
   return text.length < 9 ? 1 : 2;
 }
 
-function createPhrase(text: string, span: TokenSpan, isCompoundStem: boolean): Phrase {
+function createPhrase(text: string, span: TokenSpan, isWholeWord: boolean): Phrase {
   const maxEditCount = getMaxEditCount(text);
-  return { ...span, text, isCompoundStem, maxEditCount, soundKey: maxEditCount > 0 ? getSoundKey(text) : '' };
+  return { ...span, text, isWholeWord, maxEditCount, soundKey: maxEditCount > 0 ? getSoundKey(text) : '' };
 }
 
 /** Returns whether a sign or a connector word after a name stands before the token at `index`. */
 function isPhraseBoundary(tokens: Token[], index: number): boolean {
   const isConnector = (position: number) => position > 0 && CONNECTOR_WORDS.has(tokens[position].text);
   return PHRASE_BOUNDARY.test(tokens[index].separator) || isConnector(index) || isConnector(index - 1);
+}
+
+/** Returns whether `token` is joined to a street type, as in "Oststraße", or is the letter of a code such as "A5". */
+function isStem(token: Token, next: Token | undefined): boolean {
+  return (
+    next !== undefined && (next.isCompoundSuffix || (token.text.length === 1 && next.isNumber && next.separator === ''))
+  );
 }
 
 function findPhrases(tokens: Token[]): Phrase[] {
@@ -138,10 +169,10 @@ function findPhrases(tokens: Token[]): Phrase[] {
       text += token.text;
       alternativeText += ALTERNATIVE_SPELLINGS.get(token.text) ?? token.literalText;
       const span = createSpan(first, last);
-      const isCompoundStem = tokens.at(last + 1)?.isCompoundSuffix ?? false;
-      phrases.push(createPhrase(text, span, isCompoundStem));
+      const isWholeWord = isStem(token, tokens.at(last + 1));
+      phrases.push(createPhrase(text, span, isWholeWord));
       if (alternativeText !== text) {
-        phrases.push(createPhrase(alternativeText, span, isCompoundStem));
+        phrases.push(createPhrase(alternativeText, span, isWholeWord || ALTERNATIVE_SPELLINGS.has(token.text)));
       }
       // Numbers in names are matched on their own, so a phrase never has to continue past one that follows a word.
       if (token.isNumber && last > first) {
@@ -171,8 +202,9 @@ export function parseQuery(text: string): SearchQuery {
     source,
     tokens,
     phrases: findPhrases(tokens),
-    numbers: findNumbers(tokens, detailStart),
+    numbers: findNumbers(tokens.slice(0, detailStart)),
     detailStart,
+    detailMask: findDetailMask(tokens, detailStart),
     crossStreetStart: findCrossStreetStart(source, tokens),
   };
 }

@@ -1,5 +1,5 @@
 import { normalizeText, removeDiacritics } from '@/lib/text/normalize-text';
-import { STREET_TYPES } from '@/models/addresses/query/vocabulary';
+import { CATEGORY_WORDS, STREET_TYPES } from '@/models/addresses/query/vocabulary';
 
 export interface Token {
   /** Normalised letters, or digits. */
@@ -22,7 +22,8 @@ const COMPOUND_SUFFIXES = [...STREET_TYPES, 'bruecke'];
 
 function splitCompound(word: string): string[] {
   const suffix = COMPOUND_SUFFIXES.find((type) => word.length >= type.length + MIN_STEM_LENGTH && word.endsWith(type));
-  return suffix === undefined ? [word] : [word.slice(0, -suffix.length), suffix];
+  // "Parkplatz" names a category, not a square.
+  return suffix === undefined || CATEGORY_WORDS.parking.has(word) ? [word] : [word.slice(0, -suffix.length), suffix];
 }
 
 /** Splits a query or a name into words and numbers: "Heußweg 12a" gives "heuss", "weg", "12", "a". */

@@ -1,7 +1,7 @@
 import { createAddressRef } from '@/models/addresses/address-ref';
 import { ONLINE_TIMEOUT_MS } from '@/services/online-lookup';
 
-import { restartTestApp, startTestApp } from '../../../../dev/testing/test-app';
+import { createFakes, restartTestApp, startTestApp } from '../../../../dev/testing/test-app';
 
 const buildAddress = (label: string, detail = '') =>
   createAddressRef({ kind: 'address', label, detail, lat: 53.5, lng: 10 });
@@ -23,6 +23,15 @@ describe('searchOnline', () => {
 
     expect(await services.addresses.searchOnline('Marienplatz 80', null)).toMatchObject({
       value: [{ deviations: [{ kind: 'missingHouseNumber', text: '80' }] }],
+    });
+  });
+
+  it('keeps the typed details with a result', async () => {
+    const geocoder = { receivedQueries: [], searchAddresses: async () => [buildAddress('Marienplatz 8')] };
+    const { services } = await startTestApp({ ...createFakes(), geocoder });
+
+    expect(await services.addresses.searchOnline('Marienplatz 8, 3. OG', null)).toMatchObject({
+      value: [{ address: { label: 'Marienplatz 8', detail: '3. OG' } }],
     });
   });
 

@@ -31,6 +31,7 @@ beforeAll(async () => {
     { highway: 'secondary', bridge: 'yes', name: 'Brückenstraße' },
   );
   fixture.addNode([2000, 0], { 'addr:place': 'A7', 'addr:housenumber': '150', 'addr:city': 'Mannheim' });
+  fixture.addNode([10, 700], { highway: 'motorway_junction', name: 'Stellingen' });
   const kilometrePoints = [
     { road: 'A7', kilometre: 150, ...getFixturePoint([0, 0]) },
     { road: 'A7', kilometre: 150.5, ...getFixturePoint([0, 500]) },
@@ -53,6 +54,21 @@ describe('motorway search', () => {
       'A7 km 150,2 Ri. Flensburg',
       'A7 km 150,2 Ri. Hannover',
     ]);
+  });
+
+  it.each([
+    ['A7 km 150,2 Ri Flensburg linker Fahrstreifen', 'linker Fahrstreifen'],
+    ['A7 km 150,2 Ri Atlantis', 'Atlantis'],
+  ])('keeps the other words of %s as a detail', async (text, detail) => {
+    expect((await geocoder.searchOffline(text, null))[0].address.detail).toBe(detail);
+  });
+
+  it('finds a junction by its motorway and name', async () => {
+    expect((await geocoder.searchOffline('A7 AS Stellingen', null))[0]).toMatchObject({
+      address: { label: 'Stellingen' },
+      lines: 'A7',
+      deviations: [],
+    });
   });
 
   it.each([

@@ -3,77 +3,9 @@ import fc from 'fast-check';
 import { getSelectedAddress } from '@/models/addresses/search-result';
 import { type Coordinates, getDistanceMeters } from '@/models/maps/coordinates';
 
-import { createAddressFixture, getFixturePoint, HAMBURG_TAGS } from '../../../../dev/testing/address-fixture';
+import { createAddressFixture, getFixturePoint } from '../../../../dev/testing/address-fixture';
+import { buildTownPack, NEUSTADT_TAGS } from '../../../../dev/testing/town-pack';
 import { openGeocoder, type PackGeocoder } from '../../../../tools/evaluate/addresses/open-geocoder';
-
-const ALTDORF_TAGS = { 'addr:city': 'Altdorf', 'addr:postcode': '90518' };
-const NEUSTADT_TAGS = { 'addr:city': 'Neustadt', 'addr:postcode': '23730' };
-
-function buildTownPack() {
-  const fixture = createAddressFixture();
-  const streets = {
-    Reeperbahn: ['1'],
-    Mönckebergstraße: ['7'],
-    'Wandsbeker Chaussee': ['12'],
-    'Bürgermeister-Weichmann-Straße': [],
-    'Max-Brauer-Allee': ['40'],
-    Süderstraße: ['3'],
-    Osterstraße: ['12', '12a', '16', '30/1', '43 Haus 2'],
-    Steindamm: ['20-24', '21', '3'],
-    'Straße des 17. Juni': ['17', '100'],
-    Schmidtstraße: ['1'],
-    Meyerstraße: ['1'],
-    Meierweg: ['1'],
-    Maierweg: ['1'],
-    'St.-Pauli-Straße': ['2'],
-    Zimmerstraße: ['5'],
-    Jägerstraße: ['7'],
-    'Altdorfer Straße': ['5'],
-  };
-  Object.entries(streets).forEach(([name, numbers], index) => fixture.addStreet(name, [0, index * 200], numbers));
-  fixture.addWay(
-    [
-      [100, -100],
-      [100, 0],
-    ],
-    { highway: 'residential', name: 'Davidstraße' },
-  );
-  fixture.addWay(
-    [
-      [200, 0],
-      [200, -80],
-      [400, -80],
-      [400, 0],
-    ],
-    { highway: 'residential', name: 'Bogenweg' },
-  );
-  fixture.addArea(
-    [
-      [900, 0],
-      [1100, 0],
-      [1100, 200],
-      [900, 200],
-    ],
-    { place: 'square', name: 'Hansaplatz' },
-  );
-  fixture.addNode([890, 10], { 'addr:place': 'Hansaplatz', 'addr:housenumber': '4', ...HAMBURG_TAGS });
-  fixture.addNode([300, 1220], { railway: 'station', name: 'Lutterothstraße' });
-  fixture.addNode([300, 1420], { amenity: 'hospital', name: 'Universitätsklinikum Eppendorf', short_name: 'UKE' });
-  fixture.addNode([340, 1420], { amenity: 'fuel', name: 'Nordöl' });
-  fixture.addStreet('Hauptstraße', [10_000, 0], ['12'], ALTDORF_TAGS);
-  fixture.addStreet('Hauptstraße', [20_000, 0], ['12'], NEUSTADT_TAGS);
-  for (const [index, [block, houseNumber]] of [
-    ['Q4', '9'],
-    ['B6', '3'],
-  ].entries()) {
-    fixture.addNode([30_000, index * 100], {
-      'addr:place': block,
-      'addr:housenumber': houseNumber,
-      'addr:city': 'Mannheim',
-    });
-  }
-  return fixture.buildPack();
-}
 
 let pack: PackGeocoder;
 
@@ -112,6 +44,7 @@ describe('street names', () => {
     ['staindsmm', 'Steindamm'],
     ['Osterweg', 'Osterstraße'],
     ['Oststraße', 'Osterstraße'],
+    ['Hinter der Kirche', 'An der Kirche'],
   ])('corrects %s to %s and says so', async (text, label) => {
     expect(await findFirst(text)).toMatchObject({ address: { label }, deviations: [{ kind: 'correctedName', text }] });
   });
@@ -128,6 +61,25 @@ describe('street names', () => {
     }
   });
 
+  it('does not read the abbreviation of a typed word as the beginning of another', async () => {
+    const uncorrected = (await search('sankt')).filter(({ deviations }) => deviations.length === 0);
+
+    expect(uncorrected.map(({ address }) => address.label)).toEqual(['St.-Pauli-Straße']);
+  });
+
+  it('finds a joined name among many that begin alike', async () => {
+    const fixture = createAddressFixture();
+    for (let index = 0; index < 40; index += 1) {
+      fixture.addStreet(`Kleingartenverein ${index}`, [0, index * 200], []);
+    }
+    fixture.addStreet('Kleingartenverein Waldesruh', [0, -200], []);
+    const { geocoder } = await openGeocoder([fixture.buildPack()]);
+
+    const [{ address }] = await geocoder.searchOffline('kleingartenvereinwaldesruh', null);
+
+    expect(address.label).toBe('Kleingartenverein Waldesruh');
+  });
+
   it('does not mistake the city of an unknown street for a street', async () => {
     expect(await search('Zypressenweg 5 Altdorf')).toEqual([]);
   });
@@ -142,6 +94,7 @@ describe('house numbers', () => {
     ['Osterstr 43 Haus 2', 'Osterstraße 43 Haus 2'],
     ['Steindamm 22', 'Steindamm 20-24'],
     ['Steindamm 20 – 24', 'Steindamm 20-24'],
+    ['Steindamm 20 bis 24', 'Steindamm 20-24'],
     ['Steindamm 21', 'Steindamm 21'],
     ['Q4 9 Mannheim', 'Q4 9'],
     ['q 4, 9', 'Q4 9'],
@@ -190,6 +143,17 @@ describe('details', () => {
     });
   });
 
+  it.each([
+    ['Steindamm 21 I. OG', 'Steindamm 21', 'I. OG'],
+    ['Steindamm 21 2. Hinterhof', 'Steindamm 21', '2. Hinterhof'],
+    ['Steindamm 21 Rgb WE 12', 'Steindamm 21', 'Rgb WE 12'],
+    ['Steindamm 21 Ecke Osterstr', 'Steindamm 21', 'Ecke Osterstr'],
+    ['gegenüber Steindamm 21', 'Steindamm 21', 'gegenüber'],
+    ['Reeperbahn Richtung Davidstr', 'Reeperbahn', 'Richtung Davidstr'],
+  ])('reads %s as %s with the detail %s', async (text, label, detail) => {
+    expect(await findFirst(text)).toMatchObject({ address: { label, detail }, deviations: [] });
+  });
+
   it('does not read a floor as the house number', async () => {
     expect((await findFirst('Steindamm 3. OG')).address).toMatchObject({ label: 'Steindamm', detail: '3. OG' });
   });
@@ -231,80 +195,6 @@ describe('streets of one name', () => {
     const [named] = await geocoder.searchOffline('dorfstr 1 21058', null);
 
     expect([nearest.address.postcode, named.address.postcode]).toEqual(['21059', '21058']);
-  });
-});
-
-describe('intersections', () => {
-  it.each(['Reeperbahn/Davidstr', 'reeperb ecke david', 'Reeperbahn & Davidstraße, Hamburg', 'reeperbahn davidstr'])(
-    'gives one for %s, first',
-    async (text) => {
-      const results = await search(text);
-
-      expect(results.filter(({ address }) => address.kind === 'intersection')).toEqual([results[0]]);
-      expect(results[0].address).toMatchObject({ label: 'Reeperbahn / Davidstraße', ...getFixturePoint([100, 0]) });
-    },
-  );
-
-  it('gives two for streets that meet twice', async () => {
-    expect((await findLabels('bogenweg ecke reeperbahn')).slice(0, 2)).toEqual([
-      'Bogenweg / Reeperbahn',
-      'Bogenweg / Reeperbahn',
-    ]);
-  });
-
-  it('lists those of a street while the second name is still missing', async () => {
-    expect(await findLabels('davidstr ecke')).toEqual(['Davidstraße / Reeperbahn', 'Davidstraße']);
-  });
-
-  it('needs only the first letter of the second street', async () => {
-    expect((await findFirst('reeperbahn ecke b')).address.label).toBe('Reeperbahn / Bogenweg');
-  });
-
-  it('finds the one town in which two common streets meet', async () => {
-    const fixture = createAddressFixture();
-    for (let index = 0; index < 10; index += 1) {
-      const north = index * 5000;
-      fixture.addStreet('Rheinstraße', [0, north], ['1'], { 'addr:city': `Ort ${index}` });
-      fixture.addWay(
-        [
-          [100, north - 100],
-          [100, index === 9 ? north : north - 50],
-        ],
-        { highway: 'residential', name: 'Neckarstraße' },
-      );
-    }
-    const { geocoder } = await openGeocoder([fixture.buildPack()]);
-
-    const [{ address }] = await geocoder.searchOffline('rhein ecke neckar', getFixturePoint([0, 0]));
-
-    expect(address).toMatchObject({ kind: 'intersection', city: 'Ort 9' });
-  });
-
-  it('says so when two streets do not meet', async () => {
-    expect(await findFirst('Steindamm ecke Davidstr')).toMatchObject({
-      address: { kind: 'street' },
-      deviations: [{ kind: 'unmatchedText' }],
-    });
-  });
-});
-
-describe('stops and POIs', () => {
-  it.each([
-    ['u lutteroth', 'stop', 'Lutterothstraße'],
-    ['uniklinik eppendorf', 'hospital', 'Universitätsklinikum Eppendorf'],
-    ['uke', 'hospital', 'UKE (Universitätsklinikum Eppendorf)'],
-    ['tankstelle nordöl', 'fuel', 'Nordöl'],
-  ])('finds %s', async (text, category, label) => {
-    expect(await findFirst(text)).toMatchObject({ category, address: { label, city: 'Hamburg' } });
-  });
-});
-
-describe('coordinates', () => {
-  it('describes the point and keeps the coordinates as a detail', async () => {
-    const { lat, lng } = getFixturePoint([20, 0]);
-    const text = `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
-
-    expect((await findFirst(text)).address).toMatchObject({ kind: 'point', label: 'Reeperbahn Höhe 1', detail: text });
   });
 });
 

@@ -110,6 +110,7 @@ describe('motorways', () => {
     ['KASSEL', 'Kassel'],
     ['Kiel', 'Kiel'],
     ['sued', 'Süden'],
+    ['FFM', 'Frankfurt'],
   ])('reads the direction "%s" as %s', async (typedText, name) => {
     const lookup = await createLookup(regionalSources);
 

@@ -45,6 +45,13 @@ describe('missing localities', () => {
     ]);
   });
 
+  it('leave out the official title of a district', async () => {
+    const fixture = createUntaggedStreet();
+    addBoundary(fixture, 2000, { boundary: 'administrative', admin_level: '9', name: 'Stadtbezirk 03 Maxvorstadt' });
+
+    expect(await searchFixture(fixture, 'Feldweg 1')).toMatchObject([{ district: 'Maxvorstadt' }]);
+  });
+
   it('come from neighbours where the extract cuts the boundary', async () => {
     const fixture = createUntaggedStreet();
     addBoundary(fixture, 4000, { boundary: 'administrative', admin_level: '8', name: 'Altdorf' }, true);
