@@ -1,5 +1,6 @@
 import { splitNormalizedWords } from '@/lib/text/normalize-text';
 
+const MAX_QUERY_LENGTH = 200;
 const MAX_TERM_COUNT = 12;
 
 /** Lets "023/1K/0412" be found as "0231K0412" and as "412" too. */
@@ -23,6 +24,7 @@ export function buildSearchText(references: string[], texts: string[]): string {
  */
 export function getSearchTerms(query: string): string[] {
   return query
+    .slice(0, MAX_QUERY_LENGTH)
     .split(/\s+/)
     .map((token) => splitNormalizedWords(token).join(' '))
     .filter((term) => term !== '')

@@ -14,7 +14,8 @@ export interface Hotspot extends Coordinates {
   operationCount: number;
 }
 
-function buildCondition(
+/** Returns the FROM and WHERE clauses. */
+function buildFilterClauses(
   { text, dateRange }: ArchiveFilter,
   cursor?: ArchiveCursor | null,
 ): { sql: string; parameters: SqlValue[] } {
@@ -29,12 +30,14 @@ function buildCondition(
     parameters.push(cursor.startedAt, cursor.id);
   }
   const terms = getSearchTerms(text);
-  if (terms.length > 0) {
-    const matches = terms.map(() => 'instr(search_text, ?)').join(' AND ');
-    conditions.push(`EXISTS (SELECT 1 FROM archive_search WHERE operation_id = operations.id AND ${matches})`);
-    parameters.push(...terms);
+  for (const term of terms) {
+    // GLOB scans faster than instr, and a term has none of its wildcard characters.
+    conditions.push('search_text GLOB ?');
+    parameters.push(`*${term}*`);
   }
-  return { sql: conditions.join(' AND '), parameters };
+  // CROSS JOIN makes SQLite scan archive_search in the outer loop.
+  const tables = terms.length > 0 ? 'archive_search CROSS JOIN operations USING (started_at, id)' : 'operations';
+  return { sql: `FROM ${tables} WHERE ${conditions.join(' AND ')}`, parameters };
 }
 
 /** Returns the newest `limit` matches after `cursor`. */
@@ -44,25 +47,25 @@ export async function selectOperations(
   cursor: ArchiveCursor | null,
   limit: number,
 ): Promise<Operation[]> {
-  const { sql, parameters } = buildCondition(filter, cursor);
+  const { sql, parameters } = buildFilterClauses(filter, cursor);
   const rows = await reader.runQuery<OperationRow>(
-    `SELECT ${OPERATION_COLUMNS} FROM operations WHERE ${sql} ORDER BY started_at DESC, id DESC LIMIT ?`,
+    `SELECT ${OPERATION_COLUMNS} ${sql} ORDER BY started_at DESC, id DESC LIMIT ?`,
     [...parameters, limit],
   );
   return rows.map(toOperation);
 }
 
 export function selectScenes(reader: SqlReader, filter: ArchiveFilter): Promise<Coordinates[]> {
-  const { sql, parameters } = buildCondition(filter);
-  return reader.runQuery<Coordinates>(`SELECT lat, lng FROM operations WHERE ${sql}`, parameters);
+  const { sql, parameters } = buildFilterClauses(filter);
+  return reader.runQuery<Coordinates>(`SELECT lat, lng ${sql}`, parameters);
 }
 
 /** Returns the addresses with more than one match, most frequent first. */
 export function selectHotspots(reader: SqlReader, filter: ArchiveFilter, limit: number): Promise<Hotspot[]> {
-  const { sql, parameters } = buildCondition(filter);
+  const { sql, parameters } = buildFilterClauses(filter);
   return reader.runQuery<Hotspot>(
     `SELECT address_json ->> 'label' AS label, address_json ->> 'city' AS city, lat, lng, count(*) AS operationCount
-     FROM operations WHERE ${sql} AND address_json ->> 'kind' <> 'point'
+     ${sql} AND address_json ->> 'kind' <> 'point'
      GROUP BY label, city HAVING operationCount > 1 ORDER BY operationCount DESC, max(started_at) DESC LIMIT ?`,
     [...parameters, limit],
   );

@@ -6,6 +6,7 @@ const BATCH_SIZE = 250;
 
 interface SourceRow {
   id: string;
+  startedAt: string;
   fileRef: string;
   caseNumber: string;
   /** A JSON array of strings. */
@@ -14,7 +15,7 @@ interface SourceRow {
 
 async function indexBatch(transaction: SqlExecutor): Promise<void> {
   const rows = await transaction.runQuery<SourceRow>(
-    `SELECT id, file_ref AS fileRef, case_number AS caseNumber, (
+    `SELECT id, started_at AS startedAt, file_ref AS fileRef, case_number AS caseNumber, (
        SELECT json_group_array(text) FROM (
          SELECT reason AS text UNION ALL SELECT notes
          UNION ALL SELECT value FROM json_each(address_json) WHERE key IN ('label', 'postcode', 'city', 'district', 'detail')
@@ -25,15 +26,17 @@ async function indexBatch(transaction: SqlExecutor): Promise<void> {
          UNION ALL SELECT atom FROM description_versions, json_tree(attributes_json)
            WHERE operation_id = operations.id AND type = 'text'
        )) AS texts
-     FROM operations WHERE id NOT IN (SELECT operation_id FROM archive_search) LIMIT ${BATCH_SIZE}`,
+     FROM operations WHERE id NOT IN (SELECT id FROM archive_search) LIMIT ${BATCH_SIZE}`,
   );
-  const entries = rows.map(({ id, fileRef, caseNumber, texts }) => [
+  const entries = rows.map(({ startedAt, id, fileRef, caseNumber, texts }) => [
+    startedAt,
     id,
     buildSearchText([fileRef, caseNumber], JSON.parse(texts)),
   ]);
-  await transaction.runStatement('INSERT INTO archive_search SELECT value ->> 0, value ->> 1 FROM json_each(?)', [
-    JSON.stringify(entries),
-  ]);
+  await transaction.runStatement(
+    'INSERT INTO archive_search SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)',
+    [JSON.stringify(entries)],
+  );
 }
 
 /** Indexes the operations that are new or changed since the last call. */

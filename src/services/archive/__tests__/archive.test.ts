@@ -97,6 +97,27 @@ describe('the text filter', () => {
     expect(await findIds(await startWithDetailedOperation(), { text })).toEqual([]);
   });
 
+  it('treats wildcard characters as punctuation', async () => {
+    expect(await findIds(await startWithDetailedOperation(), { text: 'r*b [a-z]aub ra?b' })).toEqual([]);
+  });
+
+  it('accepts a pasted text of 100,000 characters', async () => {
+    expect(await findIds(await startWithDetailedOperation(), { text: 'x'.repeat(100_000) })).toEqual([]);
+  });
+
+  it('pages through its matches, newest first', async () => {
+    const operations = Array.from({ length: ARCHIVE_PAGE_SIZE + 2 }, (_, index) => ({
+      reason: 'Raub',
+      startedAt: new Date(Date.UTC(2026, 0, 100 - index)).toISOString(),
+    }));
+    const { archive } = (await startWithOperations(operations)).services;
+    const filter = { ...EMPTY_FILTER, text: 'raub' };
+
+    const second = await archive.findOperations(filter, (await archive.findOperations(filter)).nextCursor);
+
+    expect(second.operations.map(({ id }) => Number(id))).toEqual([ARCHIVE_PAGE_SIZE, ARCHIVE_PAGE_SIZE + 1]);
+  });
+
   it('finds a note that changed after an earlier search', async () => {
     const app = await startWithOperations([{}]);
     await findIds(app, { text: 'zeuge' });
