@@ -4,7 +4,6 @@ export type TrackPhase = 'approach' | 'onScene';
 
 export interface TrackPoint extends Coordinates {
   timestampMs: number;
-  accuracyMeters: number;
   /** Null when the device reported none or speed logging is off. */
   speedKmh: number | null;
   phase: TrackPhase;

@@ -16,19 +16,28 @@ export async function insertTrackPoints(
   );
 }
 
+type PointRow = [timestampMs: number, latE7: number, lngE7: number, speedE2: number | null];
+
 /** Returns the points, oldest first. The phase follows from the arrival time, which an undo can change. */
 export async function findTrackPoints(reader: SqlReader, operationId: string): Promise<TrackPoint[]> {
-  // One JSON text crosses into JavaScript faster than tens of thousands of rows.
-  const [{ pointsJson }] = await reader.runQuery<{ pointsJson: string }>(
-    `SELECT json_group_array(json_object(
-       'timestampMs', timestamp_ms, 'lat', lat, 'lng', lng, 'accuracyMeters', accuracy_meters, 'speedKmh', speed_kmh,
-       'phase', iif(timestamp_ms >= (SELECT round(unixepoch(arrived_at, 'subsec') * 1000) FROM operations WHERE id = ?),
-         'onScene', 'approach')
-     )) AS pointsJson
+  // One JSON text of integers crosses into JavaScript faster than tens of thousands of rows or decimal numbers.
+  const [{ rowsJson, arrivedAt }] = await reader.runQuery<{ rowsJson: string; arrivedAt: string | null }>(
+    `SELECT (SELECT arrived_at FROM operations WHERE id = ?) AS arrivedAt, json_group_array(json_array(timestamp_ms,
+       CAST(round(lat * 1e7) AS INTEGER), CAST(round(lng * 1e7) AS INTEGER), CAST(round(speed_kmh * 100) AS INTEGER)
+     )) AS rowsJson
      FROM (SELECT * FROM track_points WHERE operation_id = ? ORDER BY timestamp_ms)`,
     [operationId, operationId],
   );
-  return JSON.parse(pointsJson);
+  const arrivedAtMs = arrivedAt === null ? Infinity : Date.parse(arrivedAt);
+  const rows: PointRow[] = JSON.parse(rowsJson);
+  // Without a JIT, destructuring a row would nearly double the time of this loop.
+  return rows.map((row) => ({
+    timestampMs: row[0],
+    lat: row[1] / 1e7,
+    lng: row[2] / 1e7,
+    speedKmh: row[3] === null ? null : row[3] / 100,
+    phase: row[0] >= arrivedAtMs ? 'onScene' : 'approach',
+  }));
 }
 
 export async function insertTrackGap(executor: SqlExecutor, operationId: string, gap: TrackGap): Promise<void> {
