@@ -41,6 +41,7 @@ function listSectorEvents(sector: Sector): TimelineEvent[] {
 export function listSearchEvents({ sightings, sectors }: SearchLog): TimelineEvent[] {
   const sightingEvents = sightings.map((sighting): TimelineEvent => ({
     at: sighting.seenAt,
+    isReported: true,
     kind: 'search',
     title: t('archive.timeline.sighting'),
     text: joinDetails(sighting.label, describeSightingHeading(sighting)),

@@ -31,10 +31,12 @@ export interface TimelineEvent {
   /** The previous version of a description, for highlighting the changes. */
   previousText?: string;
   audio?: AudioClip | null;
+  /** True when `at` was reported to the officer instead of read from the clock. */
+  isReported?: boolean;
 }
 
 export interface TimelineEntry extends TimelineEvent {
-  /** "01:12:07" in Berlin time. The time of the offence is only reported, so it has no seconds. */
+  /** "01:12:07" in Berlin time. A reported time has no seconds. */
   time: string;
   /** "MEZ" or "MESZ" on a day when the timeline has both; otherwise empty. */
   timeZone: string;
@@ -44,7 +46,15 @@ export interface TimelineEntry extends TimelineEvent {
 
 function listStatusEvents({ offenceAt, reason, arrivedAt, arrivalMode, endedAt }: Operation): TimelineEvent[] {
   const events: TimelineEvent[] = [];
-  if (offenceAt) events.push({ at: offenceAt, kind: 'offence', title: t('archive.timeline.offence'), text: reason });
+  if (offenceAt) {
+    events.push({
+      at: offenceAt,
+      isReported: true,
+      kind: 'offence',
+      title: t('archive.timeline.offence'),
+      text: reason,
+    });
+  }
   if (arrivedAt) {
     const text = arrivalMode === 'automatic' ? t('archive.timeline.automaticArrival') : '';
     events.push({ at: arrivedAt, kind: 'arrival', title: t('archive.timeline.arrival'), text });
@@ -133,7 +143,7 @@ export function buildTimeline(record: OperationRecord, searchEvents: TimelineEve
 
   return events.map((event, index) => ({
     ...event,
-    time: event.kind === 'offence' ? formatTime(event.at) : getBerlinTime(event.at),
+    time: event.isReported ? formatTime(event.at) : getBerlinTime(event.at),
     timeZone: clockChangeDates.includes(dates[index])
       ? t(offsets[index] === HOUR_MS ? 'archive.timeline.standardTime' : 'archive.timeline.summerTime')
       : '',

@@ -19,7 +19,7 @@ function buildSector(fields: Partial<Sector>): Sector {
   };
 }
 
-it('logs a sighting at the time it was made, with its direction', () => {
+it('logs a sighting at its reported time, with its direction', () => {
   const sighting = {
     ...POINT,
     id: 'sighting',
@@ -30,7 +30,7 @@ it('logs a sighting at the time it was made, with its direction', () => {
   };
 
   expect(listSearchEvents({ mode: null, sightings: [sighting], sectors: [] })).toMatchObject([
-    { at: TIME, text: 'Heußweg · Richtung Nordost' },
+    { at: TIME, isReported: true, text: 'Heußweg · Richtung Nordost' },
   ]);
 });
 
