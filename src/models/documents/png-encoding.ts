@@ -2,7 +2,7 @@
 import { zlibSync } from 'fflate';
 
 const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
-const BIT_DEPTH = 8;
+const BIT_DEPTH = 1;
 const GRAYSCALE_COLOR_TYPE = 0;
 
 function calculateCrc32(bytes: number[]): number {
@@ -23,17 +23,18 @@ function encodeChunk(type: string, data: number[]): number[] {
   return [...encodeUint32(data.length), ...body, ...encodeUint32(calculateCrc32(body))];
 }
 
-/** Encodes `pixels`, one byte each in row order. */
-export function encodeGrayscalePng(pixels: Uint8Array, width: number, height: number): Uint8Array {
+/** Encodes `bitmap`, which has one bit a pixel in row order; a set bit is white. `width` must be a multiple of 8. */
+export function encodeMonochromePng(bitmap: Uint8Array, width: number, height: number): Uint8Array {
+  const rowByteCount = width / 8;
   // Each scanline starts with a filter type, which stays 0 (none).
-  const scanlines = new Uint8Array((width + 1) * height);
+  const scanlines = new Uint8Array((rowByteCount + 1) * height);
   for (let y = 0; y < height; y += 1) {
-    scanlines.set(pixels.subarray(y * width, (y + 1) * width), y * (width + 1) + 1);
+    scanlines.set(bitmap.subarray(y * rowByteCount, (y + 1) * rowByteCount), y * (rowByteCount + 1) + 1);
   }
   return Uint8Array.from([
     ...PNG_SIGNATURE,
     ...encodeChunk('IHDR', [...encodeUint32(width), ...encodeUint32(height), BIT_DEPTH, GRAYSCALE_COLOR_TYPE, 0, 0, 0]),
-    ...encodeChunk('IDAT', [...zlibSync(scanlines, { level: 3 })]),
+    ...encodeChunk('IDAT', [...zlibSync(scanlines, { level: 1 })]),
     ...encodeChunk('IEND', []),
   ]);
 }

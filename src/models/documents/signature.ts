@@ -1,15 +1,18 @@
 import type { Point } from './pdf/page';
-import { encodeGrayscalePng } from './png-encoding';
+import { encodeMonochromePng } from './png-encoding';
 
 /** The points of one pen stroke in pad coordinates. A single point is a dot. */
 export type SignatureStroke = readonly Point[];
 
-export const SIGNATURE_WIDTH_PX = 880;
-export const SIGNATURE_HEIGHT_PX = 240;
-const PADDING_PX = 8;
-const PEN_RADIUS_PX = 2.2;
+/** Prints at more than 450 dpi, which needs no antialiasing. */
+export const SIGNATURE_WIDTH_PX = 1320;
+export const SIGNATURE_HEIGHT_PX = 360;
+const ROW_BYTE_COUNT = SIGNATURE_WIDTH_PX / 8;
+const PADDING_PX = 16;
+/** A disc of 7 by 7 pixels, one byte a row. */
+const PEN_BITMAP = [0b00111000, 0b01111100, 0b11111110, 0b11111110, 0b11111110, 0b01111100, 0b00111000];
 /** Keeps a tiny mark from being enlarged to the size of a signature. */
-const MAX_SCALE = 2;
+const MAX_SCALE = 3;
 /** A signature needs this much ink, in pad units, so that an accidental touch is refused. */
 const MIN_INK_LENGTH = 30;
 
@@ -45,12 +48,15 @@ export function getScaleToFit(strokes: readonly SignatureStroke[], padWidth: num
   return Math.min(1, padWidth / Math.max(1, right), padHeight / Math.max(1, bottom));
 }
 
+function interpolatePoint(from: Point, to: Point, fraction: number): Point {
+  return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
+}
+
 /** Cuts each corner (Chaikin), because touch events are too sparse for fast handwriting. Keeps both ends. */
 export function smoothStroke(stroke: SignatureStroke): SignatureStroke {
-  const blend = (near: Point, far: Point) => ({ x: 0.75 * near.x + 0.25 * far.x, y: 0.75 * near.y + 0.25 * far.y });
   const innerPoints = stroke
     .slice(1)
-    .flatMap((point, index) => [blend(stroke[index], point), blend(point, stroke[index])]);
+    .flatMap((point, index) => [0.25, 0.75].map((fraction) => interpolatePoint(stroke[index], point, fraction)));
   return [stroke[0], ...innerPoints, stroke[stroke.length - 1]];
 }
 
@@ -70,31 +76,30 @@ function fitStrokes(strokes: readonly SignatureStroke[]): SignatureStroke[] {
   );
 }
 
-/** Darkens an antialiased disc of the pen's radius. */
-function drawDot(pixels: Uint8Array, centerX: number, centerY: number): void {
-  const reach = PEN_RADIUS_PX + 0.5;
-  for (let y = Math.ceil(centerY - reach); y <= centerY + reach; y += 1) {
-    for (let x = Math.ceil(centerX - reach); x <= centerX + reach; x += 1) {
-      const coverage = Math.min(1, reach - Math.hypot(x - centerX, y - centerY));
-      const index = y * SIGNATURE_WIDTH_PX + x;
-      pixels[index] = Math.min(pixels[index], 255 * (1 - coverage));
-    }
+/** Clears the bits under `PEN_BITMAP`, whose rows straddle two bytes of `bitmap`. */
+function drawDot(bitmap: Uint8Array, left: number, top: number): void {
+  for (let rowIndex = 0; rowIndex < PEN_BITMAP.length; rowIndex += 1) {
+    const byteIndex = (top + rowIndex) * ROW_BYTE_COUNT + (left >> 3);
+    const mask = PEN_BITMAP[rowIndex] << (8 - (left % 8));
+    bitmap[byteIndex] &= ~(mask >> 8);
+    bitmap[byteIndex + 1] &= ~mask;
   }
 }
 
-function drawSegment(pixels: Uint8Array, from: Point, to: Point): void {
+function drawSegment(bitmap: Uint8Array, from: Point, to: Point): void {
   const stepCount = Math.max(1, Math.ceil(Math.hypot(to.x - from.x, to.y - from.y)));
   for (let step = 1; step <= stepCount; step += 1) {
-    drawDot(pixels, from.x + ((to.x - from.x) * step) / stepCount, from.y + ((to.y - from.y) * step) / stepCount);
+    const { x, y } = interpolatePoint(from, to, step / stepCount);
+    drawDot(bitmap, Math.round(x), Math.round(y));
   }
 }
 
 /** Returns a PNG of `strokes` in black on white. */
 export function renderSignaturePng(strokes: readonly SignatureStroke[]): Uint8Array {
   if (!hasSignatureInk(strokes)) throw new Error(`strokes must be at least ${MIN_INK_LENGTH} units long in total`);
-  const pixels = new Uint8Array(SIGNATURE_WIDTH_PX * SIGNATURE_HEIGHT_PX).fill(255);
+  const bitmap = new Uint8Array(ROW_BYTE_COUNT * SIGNATURE_HEIGHT_PX).fill(0xff);
   for (const stroke of fitStrokes(strokes.map(smoothStroke))) {
-    stroke.forEach((point, index) => drawSegment(pixels, stroke[index - 1] ?? point, point));
+    stroke.forEach((point, index) => drawSegment(bitmap, stroke[index - 1] ?? point, point));
   }
-  return encodeGrayscalePng(pixels, SIGNATURE_WIDTH_PX, SIGNATURE_HEIGHT_PX);
+  return encodeMonochromePng(bitmap, SIGNATURE_WIDTH_PX, SIGNATURE_HEIGHT_PX);
 }
