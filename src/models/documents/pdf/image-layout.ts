@@ -54,7 +54,7 @@ function createSignatureMark({ image, remark = '' }: PdfSignature, left: number)
   return { kind: 'image', dataUri: image.dataUri, x: left, y: SIGNATURE_HEIGHT - 2 - size.height, ...size };
 }
 
-/** Places one or two signatures side by side. */
+/** Lays out one or two signatures side by side. */
 export function layOutSignatures(signatures: PdfSignature[], metrics: FontMetrics): LayoutRow {
   const { small } = TEXT_STYLES;
   const labelTop = SIGNATURE_HEIGHT + 3;

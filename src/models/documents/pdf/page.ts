@@ -80,12 +80,12 @@ export interface LayoutRow {
   repeatedHeader?: LayoutRow;
 }
 
-export interface PlacedRow {
+interface PositionedRow {
   top: number;
   row: LayoutRow;
 }
 
-export type Page = PlacedRow[];
+export type Page = PositionedRow[];
 
 export function createText(
   text: string,

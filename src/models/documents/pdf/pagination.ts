@@ -23,7 +23,7 @@ export function paginateRows(rows: LayoutRow[], bodyTop: number, bodyBottom: num
   let page: Page = [];
   let y = bodyBottom;
 
-  function placeRow(row: LayoutRow): void {
+  function appendRow(row: LayoutRow): void {
     const top = page.length === 0 ? bodyTop : y + (row.marginTop ?? 0);
     page.push({ top, row });
     y = top + row.height;
@@ -34,9 +34,9 @@ export function paginateRows(rows: LayoutRow[], bodyTop: number, bodyBottom: num
     if (pages.length === 0 || startsPage || y + getGroupHeight(group) > bodyBottom) {
       page = [];
       pages.push(page);
-      if (repeatedHeader) placeRow(repeatedHeader);
+      if (repeatedHeader) appendRow(repeatedHeader);
     }
-    group.forEach(placeRow);
+    group.forEach(appendRow);
   }
   return pages;
 }

@@ -31,8 +31,8 @@ interface StreetSegment {
   rotationDegrees: number;
 }
 
-function projectPath(path: number[][], { project }: Projection): Point[] {
-  return path.map(([lng, lat]) => project({ lat, lng }));
+function projectPath(path: number[][], { projectPoint }: Projection): Point[] {
+  return path.map(([lng, lat]) => projectPoint({ lat, lng }));
 }
 
 function drawArea({ geometry, properties }: BaseFeature, projection: Projection): PageElement[] {

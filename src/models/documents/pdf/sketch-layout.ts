@@ -7,55 +7,27 @@ import {
   createText,
   type LayoutRow,
   type PageElement,
-  type Point,
   PRINT_COLORS,
   stackLines,
   TEXT_STYLES,
 } from './page';
+import { BADGE_RADIUS, drawBadge, drawBadges, positionBadges } from './sketch-badges';
 import { drawBaseMap } from './sketch-base-map';
 import { createProjection, type Projection, SKETCH_HEIGHT } from './sketch-projection';
 import { type FontMetrics, wrapText } from './text-wrapping';
 
-const BADGE_RADIUS = 7.5;
 const MAX_SCALE_BAR_WIDTH = 110;
 const LEGEND_INDENT = 22;
+const LEGEND_COLUMN_WIDTH = BODY_WIDTH / 2;
+/** Further rows of a long legend may continue on the next page. */
+const MAX_KEPT_LEGEND_ROW_COUNT = 8;
 
-function drawOutline(feature: SketchFeature, { project }: Projection): PageElement {
+function drawOutline(feature: SketchFeature, { projectPoint }: Projection): PageElement {
   const stroke = { stroke: feature.color, isDashed: feature.isDashed };
-  const points = feature.points.map(project);
+  const points = feature.points.map(projectPoint);
   return feature.geometry === 'area'
     ? { kind: 'path', points, isClosed: true, strokeWidth: 1.3, fill: feature.color, fillOpacity: 0.12, ...stroke }
     : { kind: 'path', points, strokeWidth: 2.2, ...stroke };
-}
-
-function drawBadge(number: number, color: string, center: Point): PageElement[] {
-  const style = TEXT_STYLES.cellBold;
-  return [
-    { kind: 'circle', ...center, radius: BADGE_RADIUS, fill: PRINT_COLORS.paper, stroke: color, strokeWidth: 1.6 },
-    createText(String(number), style, { x: center.x, y: center.y - style.lineHeight / 2 }, 'middle'),
-  ];
-}
-
-/** Returns the spot on an outline, or the point itself, that is farthest from the badges placed so far. */
-function findBadgeCenter(points: Point[], placedCenters: Point[]): Point {
-  const getClearance = ({ x, y }: Point) =>
-    Math.min(...placedCenters.map((other) => Math.hypot(other.x - x, other.y - y)));
-  const edgeCenters = points
-    .slice(1)
-    .map(({ x, y }, index) => ({ x: (x + points[index].x) / 2, y: (y + points[index].y) / 2 }));
-  return edgeCenters.reduce(
-    (best, center) => (getClearance(center) > getClearance(best) ? center : best),
-    edgeCenters[0] ?? points[0],
-  );
-}
-
-function drawBadges(features: SketchFeature[], { project }: Projection): PageElement[] {
-  const placedCenters = features.filter(({ geometry }) => geometry === 'point').map(({ points }) => project(points[0]));
-  return features.flatMap((feature, index) => {
-    const center = findBadgeCenter(feature.points.map(project), placedCenters);
-    placedCenters.push(center);
-    return drawBadge(index + 1, feature.color, center);
-  });
 }
 
 /** The bar's length is 1, 2 or 5 times a power of ten. */
@@ -92,34 +64,44 @@ function drawNorthArrow(): PageElement[] {
   ];
 }
 
-function layOutLegendEntry({ label = '', color }: SketchFeature, index: number, metrics: FontMetrics): LayoutRow {
+/** Lists `features` in two columns, down the left one first. */
+function layOutLegend(features: SketchFeature[], metrics: FontMetrics): LayoutRow[] {
   const style = TEXT_STYLES.cell;
-  const lines = wrapText(label, style, BODY_WIDTH - LEGEND_INDENT, metrics);
-  return {
-    height: lines.length * style.lineHeight + 2,
-    marginTop: index === 0 ? 10 : 4,
-    elements: [
-      ...drawBadge(index + 1, color, { x: BODY_LEFT + BADGE_RADIUS + 1, y: BADGE_RADIUS }),
-      ...stackLines(lines, style, { x: BODY_LEFT + LEGEND_INDENT, y: 1 }),
-    ],
-  };
+  const rowCount = Math.ceil(features.length / 2);
+  const entries = features.map(({ label = '', color }, index) => {
+    const left = index < rowCount ? BODY_LEFT : BODY_LEFT + LEGEND_COLUMN_WIDTH;
+    const lines = wrapText(label, style, LEGEND_COLUMN_WIDTH - LEGEND_INDENT - BADGE_RADIUS, metrics);
+    const elements = [
+      ...drawBadge(index + 1, color, { x: left + BADGE_RADIUS + 1, y: BADGE_RADIUS }),
+      ...stackLines(lines, style, { x: left + LEGEND_INDENT, y: 1 }),
+    ];
+    return { height: lines.length * style.lineHeight + 2, elements };
+  });
+  return Array.from({ length: rowCount }, (_, rowIndex) => {
+    const rowEntries = entries.filter((_entry, index) => index % rowCount === rowIndex);
+    return {
+      height: Math.max(...rowEntries.map(({ height }) => height)),
+      marginTop: rowIndex === 0 ? 10 : 5,
+      elements: rowEntries.flatMap(({ elements }) => elements),
+    };
+  });
 }
 
 /** Draws `features` to scale with a north arrow, a scale bar and a numbered legend. */
 export function layOutSketch({ features, baseMap = [] }: SketchBlock, metrics: FontMetrics): LayoutRow[] {
   const projection = createProjection(features);
   const labelledFeatures = features.filter((feature) => feature.label);
-  const badges = drawBadges(labelledFeatures, projection);
-  const badgeCenters = badges.filter((element) => element.kind === 'circle');
+  const badges = positionBadges(labelledFeatures, projection);
+  const badgeCenters = badges.map(({ center }) => center);
   const elements: PageElement[] = [
     { kind: 'clippedGroup', height: SKETCH_HEIGHT, elements: drawBaseMap(baseMap, badgeCenters, projection, metrics) },
     createBox(SKETCH_HEIGHT, { stroke: PRINT_COLORS.rule, strokeWidth: 0.6 }),
     ...features.filter(({ geometry }) => geometry !== 'point').map((feature) => drawOutline(feature, projection)),
-    ...badges,
+    ...drawBadges(badges),
     ...drawScaleBar(projection),
     ...drawNorthArrow(),
   ];
-  const legend = labelledFeatures.map((feature, index) => layOutLegendEntry(feature, index, metrics));
-  const rows = [{ height: SKETCH_HEIGHT, marginTop: 8, elements }, ...legend];
-  return rows.map((row, index) => ({ ...row, keepWithNext: index < rows.length - 1 }));
+  const rows = [{ height: SKETCH_HEIGHT, marginTop: 8, elements }, ...layOutLegend(labelledFeatures, metrics)];
+  const lastKeptIndex = Math.min(rows.length - 1, MAX_KEPT_LEGEND_ROW_COUNT);
+  return rows.map((row, index) => ({ ...row, keepWithNext: index < lastKeptIndex }));
 }

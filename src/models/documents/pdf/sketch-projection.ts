@@ -17,7 +17,7 @@ export interface Projection {
   pointsPerMeter: number;
   /** The ground that the sketch's frame covers. */
   bounds: Bounds;
-  project(coordinates: Coordinates): Point;
+  projectPoint(coordinates: Coordinates): Point;
 }
 
 /** Fits `features` into the frame. North is up, and both axes have the same scale. */
@@ -35,7 +35,7 @@ export function createProjection(features: SketchFeature[]): Projection {
   return {
     pointsPerMeter,
     bounds: getEnclosingBounds([getCorner(-1), getCorner(1)]),
-    project: ({ lat, lng }) => ({
+    projectPoint: ({ lat, lng }) => ({
       x: BODY_LEFT + BODY_WIDTH / 2 + (lng - center.lng) * metersPerLng * pointsPerMeter,
       y: SKETCH_HEIGHT / 2 - (lat - center.lat) * metersPerLat * pointsPerMeter,
     }),

@@ -6,12 +6,13 @@ import { readFontMetrics } from '../../../../../dev/fakes/documents/node-fonts';
 import type { FigureBlock, PdfBlock, PdfDocument } from '../blocks';
 import { BODY_BOTTOM, layOutDocument } from '../document-layout';
 import { renderHtml } from '../html-rendering';
-import { BODY_LEFT, BODY_RIGHT, type Page } from '../page';
+import { BODY_LEFT, BODY_RIGHT, type Page, type Point } from '../page';
+import { BADGE_RADIUS } from '../sketch-badges';
 import { measureText } from '../text-wrapping';
 
 const metrics = readFontMetrics();
 
-function layOut(blocks: PdfBlock[], overrides: Partial<PdfDocument> = {}) {
+function layOutBlocks(blocks: PdfBlock[], overrides: Partial<PdfDocument> = {}) {
   const document: PdfDocument = {
     title: 'Titel',
     subtitle: '',
@@ -38,7 +39,7 @@ function buildFigure(overrides: Partial<FigureBlock> = {}): FigureBlock {
 }
 
 it('puts the header and the page number on every page', () => {
-  const pages = layOut([buildLines(100)]);
+  const pages = layOutBlocks([buildLines(100)]);
 
   expect(pages.map(getTexts)).toEqual(
     [1, 2, 3].map((number) => expect.arrayContaining(['PK 23', 'Az. 023/1K', `Seite ${number} von 3`])),
@@ -46,7 +47,7 @@ it('puts the header and the page number on every page', () => {
 });
 
 it('adds no page for trailing blank lines and page breaks', () => {
-  const pages = layOut([
+  const pages = layOutBlocks([
     { kind: 'paragraph', text: `Ende${'\n'.repeat(200)}` },
     { kind: 'pageBreak' },
     { kind: 'pageBreak' },
@@ -57,7 +58,7 @@ it('adds no page for trailing blank lines and page breaks', () => {
 
 it('never ends a page with a heading', () => {
   const lastTexts = [38, 39, 40, 41, 42, 43].map((count) => {
-    const [firstPage] = layOut([buildLines(count), { kind: 'heading', text: 'Überschrift' }, buildLines(5)]);
+    const [firstPage] = layOutBlocks([buildLines(count), { kind: 'heading', text: 'Überschrift' }, buildLines(5)]);
     return getTexts(getBody(firstPage)).at(-1);
   });
 
@@ -67,13 +68,13 @@ it('never ends a page with a heading', () => {
 it('repeats a table header on the next page', () => {
   const rows = Array.from({ length: 50 }, () => ['01:00']);
 
-  const [, secondPage] = layOut([{ kind: 'table', columns: [{ title: 'Zeit', weight: 1 }], rows }]);
+  const [, secondPage] = layOutBlocks([{ kind: 'table', columns: [{ title: 'Zeit', weight: 1 }], rows }]);
 
   expect(getTexts(getBody(secondPage)).slice(0, 2)).toEqual(['Zeit', '01:00']);
 });
 
 it('rejects a table row with a missing cell', () => {
-  expect(() => layOut([{ kind: 'table', columns: [{ title: 'Zeit', weight: 1 }], rows: [[]] }])).toThrow(
+  expect(() => layOutBlocks([{ kind: 'table', columns: [{ title: 'Zeit', weight: 1 }], rows: [[]] }])).toThrow(
     '1 cells, received 0',
   );
 });
@@ -81,16 +82,16 @@ it('rejects a table row with a missing cell', () => {
 it.each([
   [1, [0, 1, 1, 1]],
   [2, [0, 2, 1]],
-] as const)('places %i figures a page', (figuresPerPage, expected) => {
+] as const)('prints %i figures a page', (figuresPerPage, expected) => {
   const figure = buildFigure({ figuresPerPage, caption: 'Beschädigung '.repeat(30) });
 
-  const pages = layOut([{ kind: 'pageBreak' }, figure, figure, figure]);
+  const pages = layOutBlocks([{ kind: 'pageBreak' }, figure, figure, figure]);
 
   expect(pages.map((page) => getImages(page).length)).toEqual(expected);
 });
 
 it('keeps the aspect ratio of a figure', () => {
-  const [image] = layOut([buildFigure()]).flatMap(getImages);
+  const [image] = layOutBlocks([buildFigure()]).flatMap(getImages);
 
   expect(image.width / image.height).toBeCloseTo(1200 / 1600);
 });
@@ -104,7 +105,7 @@ it('draws a square of a sketch as a square', () => {
   ];
   const points = corners.map(([east, north]) => offsetCoordinates({ lat: 53.5, lng: 10 }, east, north));
 
-  const [page] = layOut([{ kind: 'sketch', features: [{ geometry: 'area', points, color: 'red' }] }]);
+  const [page] = layOutBlocks([{ kind: 'sketch', features: [{ geometry: 'area', points, color: 'red' }] }]);
 
   const [southWest, , northEast] = getElements(page).flatMap((element) =>
     element.kind === 'path' && element.stroke === 'red' ? element.points : [],
@@ -112,8 +113,37 @@ it('draws a square of a sketch as a square', () => {
   expect(northEast.x - southWest.x).toBeCloseTo(southWest.y - northEast.y, 0);
 });
 
+describe('a sketch of many points at one position', () => {
+  const feature = { geometry: 'point' as const, points: [{ lat: 53.5, lng: 10 }], color: 'red', label: 'Ort' };
+
+  it('covers no number with another', () => {
+    const [page] = layOutBlocks([{ kind: 'sketch', features: Array(6).fill(feature) }]);
+
+    const [, { row: sketch }] = getBody(page);
+    const numbers = sketch.elements.filter(
+      (element) => element.kind === 'text' && /^\d$/.test(element.text),
+    ) as Point[];
+    const distances = numbers.flatMap(({ x, y }, index) =>
+      numbers.slice(index + 1).map((other) => Math.hypot(other.x - x, other.y - y)),
+    );
+    expect(numbers).toHaveLength(6);
+    expect(Math.min(...distances)).toBeGreaterThan(2 * BADGE_RADIUS);
+  });
+
+  it('stays with its heading when the legend is longer than a page', () => {
+    const sketch: PdfBlock = { kind: 'sketch', features: Array(60).fill(feature) };
+
+    const [firstPage] = layOutBlocks([buildLines(30), { kind: 'heading', text: 'Lageskizze' }, sketch]);
+
+    expect(getTexts(firstPage)).not.toContain('Lageskizze');
+  });
+});
+
 it('escapes text in the HTML', () => {
-  const html = renderHtml('</title>', layOut([{ kind: 'paragraph', text: '<b> & 5 < 7' }]), { regular: '', bold: '' });
+  const html = renderHtml('</title>', layOutBlocks([{ kind: 'paragraph', text: '<b> & 5 < 7' }]), {
+    regular: '',
+    bold: '',
+  });
 
   expect(html).toContain('>&lt;b&gt; &amp; 5 &lt; 7</text>');
   expect(html).toContain('<title>&lt;/title&gt;</title>');
@@ -138,7 +168,7 @@ describe('for any blocks', () => {
   );
 
   function findCounterexample(isValidBody: (body: Page) => boolean) {
-    const property = fc.property(fc.array(anyBlock), (blocks) => layOut(blocks).map(getBody).every(isValidBody));
+    const property = fc.property(fc.array(anyBlock), (blocks) => layOutBlocks(blocks).map(getBody).every(isValidBody));
     return fc.check(property, { seed: 1, numRuns: 60 }).counterexample;
   }
 

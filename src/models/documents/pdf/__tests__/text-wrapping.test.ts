@@ -7,8 +7,8 @@ import { measureText, truncateText, wrapText } from '../text-wrapping';
 
 const metrics = readFontMetrics();
 const style = TEXT_STYLES.body;
-const measure = (text: string) => measureText(text, style, metrics);
-const wrap = (text: string, maxWidth = 400) => wrapText(text, style, maxWidth, metrics);
+const getWidth = (text: string) => measureText(text, style, metrics);
+const getLines = (text: string, maxWidth = 400) => wrapText(text, style, maxWidth, metrics);
 const anyText = fc.string({ unit: fc.constantFrom(...'aiWß -\nŁї😀字'), maxLength: 300, size: 'max' });
 
 describe('readGlyphWidths', () => {
@@ -25,28 +25,28 @@ describe('readGlyphWidths', () => {
 
 describe('wrapText', () => {
   it('breaks between words', () => {
-    expect(wrap('rote Jacke mit Kapuze', measure('rote Jacke m'))).toEqual(['rote Jacke', 'mit Kapuze']);
+    expect(getLines('rote Jacke mit Kapuze', getWidth('rote Jacke m'))).toEqual(['rote Jacke', 'mit Kapuze']);
   });
 
   it('breaks after a hyphen between letters', () => {
-    expect(wrap('Max-Brauer-Allee', measure('Max-Brauer-Al'))).toEqual(['Max-Brauer-', 'Allee']);
+    expect(getLines('Max-Brauer-Allee', getWidth('Max-Brauer-Al'))).toEqual(['Max-Brauer-', 'Allee']);
   });
 
   it.each(['\n', '\r\n', '\r', '\u2028'])('keeps the line break %j', (lineBreak) => {
-    expect(wrap(['eins', '', 'zwei'].join(lineBreak))).toEqual(['eins', '', 'zwei']);
+    expect(getLines(['eins', '', 'zwei'].join(lineBreak))).toEqual(['eins', '', 'zwei']);
   });
 
   it('drops control characters and collapses spaces', () => {
-    expect(wrap('  ro\u0000te\t Ja\u00adcke ')).toEqual(['rote Jacke']);
+    expect(getLines('  ro\u0000te\t Ja\u00adcke ')).toEqual(['rote Jacke']);
   });
 
   it('composes decomposed umlauts', () => {
-    expect(wrap('Süd'.normalize('NFD'))).toEqual(['Süd']);
+    expect(getLines('Süd'.normalize('NFD'))).toEqual(['Süd']);
   });
 
   it('returns no line wider than maxWidth', () => {
     const property = fc.property(anyText, fc.integer({ min: 20, max: 200 }), (text, maxWidth) =>
-      wrap(text, maxWidth).every((line) => measure(line) <= maxWidth + 0.001),
+      getLines(text, maxWidth).every((line) => getWidth(line) <= maxWidth + 0.001),
     );
 
     expect(fc.check(property, { seed: 1 }).counterexample).toBeNull();
@@ -54,7 +54,7 @@ describe('wrapText', () => {
 
   it('loses no visible character', () => {
     const removeSpaces = (text: string) => text.replace(/\s/g, '');
-    const property = fc.property(anyText, (text) => removeSpaces(wrap(text, 50).join('')) === removeSpaces(text));
+    const property = fc.property(anyText, (text) => removeSpaces(getLines(text, 50).join('')) === removeSpaces(text));
 
     expect(fc.check(property, { seed: 1 }).counterexample).toBeNull();
   });
@@ -62,6 +62,6 @@ describe('wrapText', () => {
 
 describe('truncateText', () => {
   it('ends a shortened text with an ellipsis', () => {
-    expect(truncateText('rote Jacke mit Kapuze', style, measure('rote Jacke … '), metrics)).toBe('rote Jacke …');
+    expect(truncateText('rote Jacke mit Kapuze', style, getWidth('rote Jacke … '), metrics)).toBe('rote Jacke …');
   });
 });
