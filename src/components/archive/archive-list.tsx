@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { ErrorState, SkeletonList } from '@/components/common/query-state';
 import { Text } from '@/components/ui/text';
 import { useArchiveItems } from '@/hooks/archive/use-archive';
-import { useDependencies } from '@/hooks/use-app';
-import { addCalendarDays, getBerlinDate, type IsoDate } from '@/lib/berlin-time';
+import { useToday } from '@/hooks/shifts/use-today';
+import { addCalendarDays, type IsoDate } from '@/lib/berlin-time';
 import { formatDateWithWeekday, joinDetails } from '@/lib/format';
 import type { ArchiveItem } from '@/models/archive/archive-filter';
 
@@ -17,7 +17,7 @@ const styles = StyleSheet.create({ content: { paddingHorizontal: 16, paddingBott
 
 function DayHeading({ date }: { date: IsoDate }) {
   const { t } = useTranslation();
-  const today = getBerlinDate(useDependencies().clock.getNow());
+  const today = useToday();
   return (
     <Text variant="section" role="heading" className="pt-3 pb-2">
       {joinDetails(

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '@/components/common/date-time-field';
 import { Dialog, DialogActions } from '@/components/common/dialog';
 import { Chip, ChipRow } from '@/components/ui/chip';
-import { useDependencies } from '@/hooks/use-app';
-import { getBerlinDate } from '@/lib/berlin-time';
+import { useToday } from '@/hooks/shifts/use-today';
 import { formatDate } from '@/lib/format';
 import { createDateRange, type DateRange, getRecentDays } from '@/models/archive/archive-filter';
 
@@ -19,7 +18,7 @@ interface DateRangeChipsProps {
 
 export function DateRangeChips({ value, onChange }: DateRangeChipsProps) {
   const { t } = useTranslation();
-  const today = getBerlinDate(useDependencies().clock.getNow());
+  const today = useToday();
   const [editedRange, setEditedRange] = useState<DateRange | null>(null);
   const selectedDayCount = PRESET_DAY_COUNTS.find(
     (dayCount) => value?.to === today && value.from === getRecentDays(today, dayCount).from,

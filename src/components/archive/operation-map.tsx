@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { AppMap } from '@/components/maps/app-map';
+import { AppMap, type AppMapProps } from '@/components/maps/app-map';
 import { toSectorArea, toSightingPin } from '@/hooks/navigation/use-search-area-overlay';
 import type { OperationLog } from '@/models/archive/operation-log';
 import { type Coordinates, getEnclosingBounds } from '@/models/maps/coordinates';
@@ -14,12 +14,13 @@ interface OperationMapProps {
   trackSegments: Coordinates[][];
   position?: MapPosition;
   isInteractive?: boolean;
-  /** Leaves out drawings, sectors and pins, which overlap on a small map of a whole track. */
-  areOverlaysHidden?: boolean;
+  insets?: AppMapProps['insets'];
+  /** Fits only the scene's drawings if there are any: on a small map of a whole track they would overlap. */
+  isZoomedToDrawings?: boolean;
 }
 
-/** Fits the scene, the drawings and the track. */
-export function OperationMap({ log, trackSegments, areOverlaysHidden, ...mapProps }: OperationMapProps) {
+/** Shows the scene with everything placed on its map, and the track. */
+export function OperationMap({ log, trackSegments, isZoomedToDrawings, ...mapProps }: OperationMapProps) {
   const { operation, shapes, secondaryLocations, vehicles, search } = log;
   const pins = useMemo(
     () => [...secondaryLocations.map(({ address }) => address), ...search.sightings.map(toSightingPin)],
@@ -27,17 +28,21 @@ export function OperationMap({ log, trackSegments, areOverlaysHidden, ...mapProp
   );
   const areas = useMemo(() => getSectorStates(search.sectors, vehicles).map(toSectorArea), [search.sectors, vehicles]);
   const camera = useMemo(() => {
-    const points = [operation.address, ...pins, ...shapes.flatMap((shape) => shape.points), ...trackSegments.flat()];
-    return { bounds: getEnclosingBounds(points), maxZoom: MAX_ZOOM };
-  }, [operation.address, pins, shapes, trackSegments]);
+    const drawnPoints = [
+      ...shapes.flatMap(({ points }) => points),
+      ...areas.flatMap(({ polygons }) => polygons.flat(2)),
+    ];
+    const otherPoints = isZoomedToDrawings && drawnPoints.length > 0 ? [] : [...pins, ...trackSegments.flat()];
+    return { bounds: getEnclosingBounds([operation.address, ...drawnPoints, ...otherPoints]), maxZoom: MAX_ZOOM };
+  }, [operation.address, pins, shapes, areas, trackSegments, isZoomedToDrawings]);
 
   return (
     <AppMap
       camera={camera}
       incident={operation.address}
-      shapes={areOverlaysHidden ? undefined : shapes}
-      areas={areOverlaysHidden ? undefined : areas}
-      pins={areOverlaysHidden ? undefined : pins}
+      shapes={shapes}
+      areas={areas}
+      pins={pins}
       trackSegments={trackSegments}
       {...mapProps}
     />

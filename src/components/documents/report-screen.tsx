@@ -6,17 +6,16 @@ import { View } from 'react-native';
 
 import { Screen } from '@/components/common/screen';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
 import { ListGroup } from '@/components/ui/list';
-import { Text } from '@/components/ui/text';
 import { SwitchRow } from '@/components/ui/toggle-rows';
 import { useReport } from '@/hooks/documents/use-documents';
 import { useDependencies, useServices, useShowToast } from '@/hooks/use-app';
 import { useCommand } from '@/hooks/use-command';
-import { formatReportText, listReportSections } from '@/models/archive/report';
+import { formatReportText } from '@/models/archive/report';
 
 import { MissingProfileBanner } from './missing-profile-banner';
 import { PendingScreen } from './pending-screen';
+import { ReportPreview } from './report-preview';
 
 interface ReportScreenProps {
   operationId: string;
@@ -70,18 +69,7 @@ export function ReportScreen({ operationId }: ReportScreenProps) {
           onChange={setIncludesSpeeds}
         />
       </ListGroup>
-      {listReportSections(report).map(({ heading, lines }) => (
-        <Card key={heading} className="gap-2">
-          <Text variant="strong" role="heading">
-            {heading}
-          </Text>
-          {lines.map((line, index) => (
-            <Text key={index} selectable isTabular variant="secondary" className="text-foreground">
-              {line}
-            </Text>
-          ))}
-        </Card>
-      ))}
+      <ReportPreview report={report} />
     </Screen>
   );
 }

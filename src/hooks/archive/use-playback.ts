@@ -1,9 +1,11 @@
 import { useEffect, useState } from 'react';
+import { createStore, type StoreApi, useStore } from 'zustand';
 
 const FRAME_INTERVAL_MS = 100;
 
 export interface Playback {
-  timestampMs: number;
+  /** Read it with `usePlaybackTime`, in the smallest component that shows it. */
+  timeStore: StoreApi<{ timestampMs: number }>;
   isPlaying: boolean;
   /** Pauses at `timestampMs`, limited to the playback's range. */
   seekTo(timestampMs: number): void;
@@ -11,31 +13,35 @@ export interface Playback {
   togglePlaying(): void;
 }
 
-/** Moves a time from `startMs` to `endMs`, `rate` times as fast as real time. */
+/** Moves a time from `startMs` to `endMs`, `rate` times as fast as real time. A frame does not re-render the caller. */
 export function usePlayback(startMs: number, endMs: number, rate: number): Playback {
-  const [timestampMs, setTimestampMs] = useState(startMs);
-  const [isStarted, setIsStarted] = useState(false);
-  const isPlaying = isStarted && timestampMs < endMs;
+  const [timeStore] = useState(() => createStore(() => ({ timestampMs: startMs })));
+  const [isPlaying, setIsPlaying] = useState(false);
 
   useEffect(() => {
     if (!isPlaying) return;
-    const timer = setInterval(
-      () => setTimestampMs((previous) => Math.min(endMs, previous + FRAME_INTERVAL_MS * rate)),
-      FRAME_INTERVAL_MS,
-    );
+    const timer = setInterval(() => {
+      const timestampMs = Math.min(endMs, timeStore.getState().timestampMs + FRAME_INTERVAL_MS * rate);
+      timeStore.setState({ timestampMs });
+      if (timestampMs === endMs) setIsPlaying(false);
+    }, FRAME_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isPlaying, endMs, rate]);
+  }, [timeStore, isPlaying, endMs, rate]);
 
   return {
-    timestampMs,
+    timeStore,
     isPlaying,
     seekTo(targetMs) {
-      setIsStarted(false);
-      setTimestampMs(Math.max(startMs, Math.min(endMs, targetMs)));
+      setIsPlaying(false);
+      timeStore.setState({ timestampMs: Math.max(startMs, Math.min(endMs, targetMs)) });
     },
     togglePlaying() {
-      if (timestampMs >= endMs) setTimestampMs(startMs);
-      setIsStarted(!isPlaying);
+      if (timeStore.getState().timestampMs >= endMs) timeStore.setState({ timestampMs: startMs });
+      setIsPlaying(!isPlaying);
     },
   };
+}
+
+export function usePlaybackTime({ timeStore }: Playback): number {
+  return useStore(timeStore, (state) => state.timestampMs);
 }

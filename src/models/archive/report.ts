@@ -78,19 +78,14 @@ export function buildReport(log: OperationLog, fastestPoint: TrackPoint | null):
   };
 }
 
-export function listReportSections({ fields, rows, notes }: Report): { heading: string; lines: string[] }[] {
+export function formatReportText({ fields, rows, notes }: Report): string {
   const timelineLines = rows
     .flatMap(({ date, time, title, text }) => [date, `${time} ${text ? `${title} – ${text}` : title}`])
     .filter(Boolean);
-  return [
-    { heading: t('archive.report.title'), lines: fields.map(({ label, value }) => `${label}: ${value}`) },
-    { heading: t('archive.log.timeline'), lines: timelineLines },
-    ...(notes ? [{ heading: t('archive.fields.notes'), lines: [notes] }] : []),
+  const sections = [
+    [t('archive.report.title'), ...fields.map(({ label, value }) => `${label}: ${value}`)],
+    [t('archive.log.timeline'), ...timelineLines],
+    ...(notes ? [[t('archive.fields.notes'), notes]] : []),
   ];
-}
-
-export function formatReportText(report: Report): string {
-  return listReportSections(report)
-    .map(({ heading, lines }) => [heading, ...lines].join('\n'))
-    .join('\n\n');
+  return sections.map((lines) => lines.join('\n')).join('\n\n');
 }

@@ -1,3 +1,5 @@
+import { getBerlinTime } from '@/lib/berlin-time';
+import { t } from '@/lib/i18n';
 import { type Coordinates, METERS_PER_DEGREE } from '@/models/maps/coordinates';
 import { MAX_FIX_INTERVAL_MS, splitTrackAtGaps, type TrackPoint } from '@/models/operations/track';
 
@@ -27,8 +29,11 @@ function simplifySegment(points: readonly TrackPoint[]): TrackPoint[] {
     const y = (points[index].lat - anchor.lat) * METERS_PER_DEGREE;
     if (farthestMeters === 0) {
       const distance = Math.sqrt(x * x + y * y);
-      if (distance > SIMPLIFICATION_TOLERANCE_METERS)
-        [directionX, directionY, farthestMeters] = [x / distance, y / distance, distance];
+      if (distance > SIMPLIFICATION_TOLERANCE_METERS) {
+        directionX = x / distance;
+        directionY = y / distance;
+        farthestMeters = distance;
+      }
       continue;
     }
     const alongMeters = x * directionX + y * directionY;
@@ -50,15 +55,21 @@ export function simplifyTrack(points: readonly TrackPoint[]): TrackPoint[][] {
   return splitTrackAtGaps(points).map(simplifySegment);
 }
 
+/** `points` must not be empty. */
+export function getTrackRange(points: readonly TrackPoint[]): { startMs: number; endMs: number; durationMs: number } {
+  const startMs = points[0].timestampMs;
+  const endMs = points[points.length - 1].timestampMs;
+  return { startMs, endMs, durationMs: endMs - startMs };
+}
+
 /** Divides the track's duration evenly, and returns the highest speed of each part, or null where none is known. */
 export function getSpeedBars(points: readonly TrackPoint[]): (number | null)[] {
   if (points.length === 0) return [];
-  const startMs = points[0].timestampMs;
-  const durationMs = points[points.length - 1].timestampMs - startMs + 1;
+  const { startMs, durationMs } = getTrackRange(points);
   const barCount = Math.max(1, Math.min(MAX_SPEED_BAR_COUNT, Math.floor(durationMs / MIN_SPEED_BAR_DURATION_MS)));
   const bars = new Array<number | null>(barCount).fill(null);
   for (const { timestampMs, speedKmh } of points) {
-    const index = Math.floor(((timestampMs - startMs) / durationMs) * barCount);
+    const index = Math.floor(((timestampMs - startMs) / (durationMs + 1)) * barCount);
     if (speedKmh !== null && speedKmh >= (bars[index] ?? 0)) bars[index] = speedKmh;
   }
   return bars;
@@ -93,4 +104,17 @@ export function getReplayPosition(points: readonly TrackPoint[], timestampMs: nu
   if (intervalMs > MAX_FIX_INTERVAL_MS) return { lat, lng, speedKmh: null, isInGap: true };
   const fraction = (timestampMs - pointMs) / intervalMs;
   return { lat: lat + (next.lat - lat) * fraction, lng: lng + (next.lng - lng) * fraction, speedKmh, isInGap: false };
+}
+
+export function describeReplayMoment(
+  points: readonly TrackPoint[],
+  timestampMs: number,
+): { timeText: string; speedText: string; isInGap: boolean } {
+  const { speedKmh, isInGap } = getReplayPosition(points, timestampMs);
+  const speedText = t('archive.speed', { value: speedKmh === null ? '–' : Math.round(speedKmh) });
+  return {
+    timeText: t('common.units.clockTime', { value: getBerlinTime(timestampMs) }),
+    speedText: isInGap ? t('archive.timeline.gap') : speedText,
+    isInGap,
+  };
 }

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { DAY_MS } from '@/lib/berlin-time';
 import { insertOperation } from '@/repositories/operations/operations';
 import { insertTrackPoints } from '@/repositories/operations/tracks';
 
@@ -36,6 +37,16 @@ describe('the archive', () => {
 
     await waitFor(() => expect(screen.queryByText('Hauptstraße 12')).toBeNull());
     expect(screen.getByText('Steindamm 71')).toBeOnTheScreen();
+  });
+
+  it('relabels today as yesterday at midnight', async () => {
+    const { fakes } = await renderArchive();
+    await screen.findByText('Heute · So., 10.01.2027');
+
+    fakes.clock.advanceTime(DAY_MS);
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+    expect(screen.getByText('Gestern · So., 10.01.2027')).toBeOnTheScreen();
   });
 
   it('applies the date filter to the heatmap', async () => {
@@ -90,13 +101,36 @@ describe('the log', () => {
   });
 });
 
-it('replays the track to its end', async () => {
-  await renderArchive('/operations/today/replay');
+describe('the replay', () => {
+  it('plays the track to its end', async () => {
+    await renderArchive('/operations/today/replay');
 
-  await pressButton('Abspielen');
-  await act(() => jest.advanceTimersByTimeAsync(3000));
+    await pressButton('Abspielen');
+    await act(() => jest.advanceTimersByTimeAsync(3000));
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '10:00:20 Uhr, 50 km/h' });
+    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '10:00:20 Uhr, 50 km/h' });
+  });
+
+  it('re-renders neither the header, the controls nor the chart on a frame', async () => {
+    await renderArchive('/operations/today/replay');
+    await pressButton('Abspielen');
+    // Every render gives an element a new props object.
+    const listProps = () => ['Fahrtverlauf', '10×', 'max. 50 km/h'].map((text) => screen.getByText(text).props);
+    const propsBefore = listProps();
+
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
+    expect(screen.getByText('40 km/h')).toBeOnTheScreen();
+    expect(listProps().map((props, index) => props === propsBefore[index])).toEqual([true, true, true]);
+  });
+
+  it('shows the map alone for an operation without a track', async () => {
+    await renderArchive('/operations/old/log');
+
+    await pressButton('Lagekarte öffnen');
+
+    expect(await screen.findByText(/keine Positionen aufgezeichnet/)).toBeOnTheScreen();
+  });
 });
 
 it('copies the report', async () => {

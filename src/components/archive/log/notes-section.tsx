@@ -1,5 +1,4 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,11 +17,7 @@ import { MAX_TEXT_LENGTHS } from '@/models/operations/text-limits';
 
 const NOTE_FIELDS = ['fileRef', 'caseNumber', 'notes'] as const;
 
-interface NotesSectionProps {
-  operation: Operation;
-}
-
-function NotesForm({ operation, onClose }: NotesSectionProps & { onClose(): void }) {
+function NotesForm({ operation, onClose }: { operation: Operation; onClose(): void }) {
   const { t } = useTranslation();
   const { operations } = useServices();
   const { id, fileRef, caseNumber, notes } = operation;
@@ -61,14 +56,19 @@ function NotesForm({ operation, onClose }: NotesSectionProps & { onClose(): void
   );
 }
 
-export function NotesSection({ operation }: NotesSectionProps) {
+interface NotesSectionProps {
+  operation: Operation;
+  isEditing: boolean;
+  onEditingChange(isEditing: boolean): void;
+}
+
+export function NotesSection({ operation, isEditing, onEditingChange }: NotesSectionProps) {
   const { t } = useTranslation();
-  const [isEditing, setIsEditing] = useState(false);
 
   return (
     <Section title={t('archive.log.notesTitle')}>
       {isEditing ? (
-        <NotesForm operation={operation} onClose={() => setIsEditing(false)} />
+        <NotesForm operation={operation} onClose={() => onEditingChange(false)} />
       ) : (
         <Card className="flex-row items-start">
           <View className="flex-1 gap-2">
@@ -84,7 +84,7 @@ export function NotesSection({ operation }: NotesSectionProps) {
             color="accent"
             label={t('archive.log.editNotes')}
             className="-mt-2 -mr-2"
-            onPress={() => setIsEditing(true)}
+            onPress={() => onEditingChange(true)}
           />
         </Card>
       )}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/banner';
@@ -25,6 +26,7 @@ interface OperationLogScreenProps {
 export function OperationLogScreen({ operationId }: OperationLogScreenProps) {
   const { t } = useTranslation();
   const { operations } = useServices();
+  const [isEditingNotes, setIsEditingNotes] = useState(false);
   const query = useOperationLog(operationId);
   const log = query.data;
   if (!log) return <PendingScreen title={t('archive.log.title')} query={query} />;
@@ -44,7 +46,7 @@ export function OperationLogScreen({ operationId }: OperationLogScreenProps) {
     <Screen
       title={t('archive.log.title')}
       headerActions={headerActions}
-      footer={<NewDocumentButtons operationId={operationId} />}
+      footer={isEditingNotes ? null : <NewDocumentButtons operationId={operationId} />}
     >
       {log.operation.status === 'closed' ? null : (
         <Banner
@@ -63,7 +65,7 @@ export function OperationLogScreen({ operationId }: OperationLogScreenProps) {
           addAddendum={(text) => operations.addAddendum(operationId, text)}
         />
       </Section>
-      <NotesSection operation={log.operation} />
+      <NotesSection operation={log.operation} isEditing={isEditingNotes} onEditingChange={setIsEditingNotes} />
     </Screen>
   );
 }

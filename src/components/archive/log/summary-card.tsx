@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Play from 'lucide-react-native/icons/play';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,7 @@ import type { OperationLog } from '@/models/archive/operation-log';
 import { simplifyTrack } from '@/models/archive/track-replay';
 import { getOperationDurationMs, getTravelDurationMs } from '@/models/operations/lifecycle';
 
-function Figure({ label, value }: { label: string; value: string | null }) {
+function KeyFigure({ label, value }: { label: string; value: string | null }) {
   return (
     <View accessible aria-label={`${label}: ${value ?? '–'}`} role="group">
       <Text variant="secondary">{label}</Text>
@@ -51,17 +52,15 @@ export function SummaryCard({ log }: SummaryCardProps) {
 
   return (
     <Card className="p-0">
-      <View className="h-48">
-        <OperationMap log={log} trackSegments={trackSegments} isInteractive={false} areOverlaysHidden={hasTrack} />
-        {hasTrack ? (
-          <IconButton
-            variant="floating"
-            icon={Play}
-            label={t('archive.replay.open')}
-            className="absolute top-3 right-3"
-            onPress={() => router.push(`/operations/${operation.id}/replay`)}
-          />
-        ) : null}
+      <View className="h-52">
+        <OperationMap log={log} trackSegments={trackSegments} isInteractive={false} isZoomedToDrawings />
+        <IconButton
+          variant="floating"
+          icon={hasTrack ? Play : Maximize2}
+          label={t(hasTrack ? 'archive.replay.open' : 'archive.replay.openMap')}
+          className="absolute top-3 right-3"
+          onPress={() => router.push(`/operations/${operation.id}/replay`)}
+        />
       </View>
       <View className="gap-0.5 p-4 pt-3">
         <View className="flex-row items-start gap-2">
@@ -79,15 +78,15 @@ export function SummaryCard({ log }: SummaryCardProps) {
           )}
         </Text>
         <View className="mt-2.5 flex-row flex-wrap justify-between gap-x-3 gap-y-2">
-          <Figure
+          <KeyFigure
             label={t('archive.fields.travelDuration')}
             value={formatOptionalDuration(getTravelDurationMs(operation))}
           />
-          <Figure
+          <KeyFigure
             label={t('archive.fields.operationDuration')}
             value={formatOptionalDuration(getOperationDurationMs(operation))}
           />
-          <Figure
+          <KeyFigure
             label={t('archive.fields.distance')}
             value={operation.distanceMeters > 0 ? formatDistance(operation.distanceMeters) : null}
           />

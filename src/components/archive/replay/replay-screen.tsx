@@ -1,9 +1,10 @@
-import Route from 'lucide-react-native/icons/route';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { EmptyState } from '@/components/common/empty-state';
+import { OperationMap } from '@/components/archive/operation-map';
+import { Banner } from '@/components/common/banner';
 import { Screen } from '@/components/common/screen';
 import { PendingScreen } from '@/components/documents/pending-screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -16,6 +17,7 @@ import type { TrackPoint } from '@/models/operations/track';
 import { ReplayPlayer } from './replay-player';
 
 const RANGES = ['approach', 'all'] as const;
+const NO_TRACK_SEGMENTS: TrackPoint[][] = [];
 
 function RangedReplay({ log, points }: { log: OperationLog; points: TrackPoint[] }) {
   const { t } = useTranslation();
@@ -40,18 +42,28 @@ function RangedReplay({ log, points }: { log: OperationLog; points: TrackPoint[]
   );
 }
 
+function MapWithoutTrack({ log }: { log: OperationLog }) {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Screen isScrollable={false} title={t('archive.replay.mapTitle')}>
+      <View className="px-4 pb-3">
+        <Banner tone="info" message={t('archive.replay.noTrack')} />
+      </View>
+      <OperationMap log={log} trackSegments={NO_TRACK_SEGMENTS} insets={{ bottom }} />
+    </Screen>
+  );
+}
+
 function TrackScreen({ log }: { log: OperationLog }) {
   const { t } = useTranslation();
   const query = useTrack(log.operation);
   if (!query.data) return <PendingScreen title={t('archive.replay.title')} query={query} />;
+  if (query.data.length < 2) return <MapWithoutTrack log={log} />;
 
   return (
     <Screen isScrollable={false} title={t('archive.replay.title')}>
-      {query.data.length > 1 ? (
-        <RangedReplay log={log} points={query.data} />
-      ) : (
-        <EmptyState icon={Route} title={t('archive.replay.emptyTitle')} message={t('archive.replay.emptyMessage')} />
-      )}
+      <RangedReplay log={log} points={query.data} />
     </Screen>
   );
 }
