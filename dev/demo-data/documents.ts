@@ -43,10 +43,10 @@ async function addStatement({ fakes, services: { documents } }: FakeApp, operati
 async function addPhotoFolder({ fakes, services: { documents } }: FakeApp, operation: Operation): Promise<void> {
   const ref = { id: fakes.random.createId(), operationId: operation.id };
   for (let index = 0; index < CAPTIONS.length; index += 1) await documents.addPhotos(ref, 'camera');
-  const folder = await documents.openPhotoFolder(ref);
-  if (!folder) return;
-  const captionsById = Object.fromEntries(folder.photos.map(({ id }, index) => [id, CAPTIONS[index]]));
-  await documents.savePhotoFolderDraft(ref, { ...toPhotoFolderDraft(folder), captionsById });
+  const photoFolder = await documents.openPhotoFolder(ref);
+  if (!photoFolder) return;
+  const captionsById = Object.fromEntries(photoFolder.photos.map(({ id }, index) => [id, CAPTIONS[index]]));
+  await documents.savePhotoFolderDraft(ref, { ...toPhotoFolderDraft(photoFolder), captionsById });
 }
 
 /** Adds a profile unless there is one, and a statement and a photo folder to the latest robbery. */

@@ -20,15 +20,15 @@ function openStatement(operationId: string, statementId: string): void {
   router.push(`/operations/${operationId}/statements/${statementId}`);
 }
 
-function openPhotoFolder(operationId: string, folderId: string): void {
-  router.push(`/operations/${operationId}/photo-folders/${folderId}`);
+function openPhotoFolder(operationId: string, photoFolderId: string): void {
+  router.push(`/operations/${operationId}/photo-folders/${photoFolderId}`);
 }
 
 export function DocumentList({ operationId }: OperationProps) {
   const { t } = useTranslation();
-  const { statements = [], folders = [] } = useOperationDocuments(operationId).data ?? {};
+  const { statements = [], photoFolders = [] } = useOperationDocuments(operationId).data ?? {};
 
-  return statements.length + folders.length > 0 ? (
+  return statements.length + photoFolders.length > 0 ? (
     <Section title={t('documents.list.title')}>
       <ListGroup>
         {statements.map((statement) => (
@@ -43,17 +43,17 @@ export function DocumentList({ operationId }: OperationProps) {
             onPress={() => openStatement(operationId, statement.id)}
           />
         ))}
-        {folders.map((folder) => (
+        {photoFolders.map((photoFolder) => (
           <ListRow
-            key={folder.id}
+            key={photoFolder.id}
             icon={Images}
             title={t('documents.photoFolder.title')}
             subtitle={joinDetails(
-              t('documents.photoFolder.photoCount', { count: folder.photos.length }),
-              folder.subject,
-              folder.pdfPath && t('documents.list.pdfCreated'),
+              t('documents.photoFolder.photoCount', { count: photoFolder.photos.length }),
+              photoFolder.subject,
+              photoFolder.pdfPath && t('documents.list.pdfCreated'),
             )}
-            onPress={() => openPhotoFolder(operationId, folder.id)}
+            onPress={() => openPhotoFolder(operationId, photoFolder.id)}
           />
         ))}
       </ListGroup>

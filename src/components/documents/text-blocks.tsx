@@ -24,7 +24,11 @@ function Block({ block }: { block: TextBlock }) {
         </Text>
       );
     case 'paragraph':
-      return <Text>{block.text.trim()}</Text>;
+      // One Text for many pages can exceed the largest layer that iOS draws.
+      return block.text
+        .trim()
+        .split(/\n\s*\n/)
+        .map((paragraph, index) => <Text key={index}>{paragraph}</Text>);
     case 'note':
       return <Text variant="secondary">{block.text}</Text>;
     case 'fields':

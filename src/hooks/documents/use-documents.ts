@@ -35,13 +35,13 @@ export function usePhotoFolder(ref: DocumentRef): UseQueryResult<PhotoFolder | n
 
 export function useOperationDocuments(
   operationId: string,
-): UseQueryResult<{ statements: Statement[]; folders: PhotoFolder[] }> {
+): UseQueryResult<{ statements: Statement[]; photoFolders: PhotoFolder[] }> {
   const { documents } = useServices();
   return useQuery({
     queryKey: ['documents', 'list', operationId],
     queryFn: async () => ({
       statements: await documents.listStatements(operationId),
-      folders: await documents.listPhotoFolders(operationId),
+      photoFolders: await documents.listPhotoFolders(operationId),
     }),
   });
 }

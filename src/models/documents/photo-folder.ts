@@ -2,7 +2,7 @@ import { fromBerlinTime } from '@/lib/berlin-time';
 
 export const MAX_PHOTO_COUNT = 60;
 export const MAX_CAPTION_LENGTH = 400;
-export const MAX_FOLDER_FIELD_LENGTH = 120;
+export const MAX_PHOTO_FOLDER_FIELD_LENGTH = 120;
 
 /** 40 photos of this size and the fonts stay below 20 MB. */
 export const MAX_PHOTO_BYTE_COUNT = 470_000;

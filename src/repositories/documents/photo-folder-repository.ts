@@ -1,11 +1,11 @@
 import type { SqlExecutor, SqlReader } from '@/api/database';
 import type { Photo, PhotoFolder } from '@/models/documents/photo-folder';
 
-type FolderRow = Omit<PhotoFolder, 'photos' | 'printsCaptureTime'> & { printsCaptureTime: number };
+type PhotoFolderRow = Omit<PhotoFolder, 'photos' | 'printsCaptureTime'> & { printsCaptureTime: number };
 
-/** Returns the operation's folders in the order of creation. */
+/** Returns the operation's photo folders in the order of creation. */
 export async function selectPhotoFolders(database: SqlReader, operationId: string): Promise<PhotoFolder[]> {
-  const rows = await database.runQuery<FolderRow>(
+  const rows = await database.runQuery<PhotoFolderRow>(
     `SELECT id, operation_id AS operationId, created_at AS createdAt, file_ref AS fileRef, subject,
        photos_per_page AS photosPerPage, prints_capture_time AS printsCaptureTime, pdf_path AS pdfPath
      FROM photo_folders WHERE operation_id = ? ORDER BY rowid`,
@@ -20,29 +20,29 @@ export async function selectPhotoFolders(database: SqlReader, operationId: strin
   );
 }
 
-function selectPhotos(database: SqlReader, folderId: string): Promise<Photo[]> {
+function selectPhotos(database: SqlReader, photoFolderId: string): Promise<Photo[]> {
   return database.runQuery<Photo>(
     `SELECT id, image_path AS path, width_px AS widthPx, height_px AS heightPx, caption, captured_at AS capturedAt
-     FROM photos WHERE folder_id = ? ORDER BY sort_index`,
-    [folderId],
+     FROM photos WHERE photo_folder_id = ? ORDER BY sort_index`,
+    [photoFolderId],
   );
 }
 
-/** Writes the folder's own row, without its photos. */
-export async function upsertPhotoFolder(database: SqlExecutor, folder: PhotoFolder): Promise<void> {
+/** Writes the photo folder's own row, without its photos. */
+export async function upsertPhotoFolder(database: SqlExecutor, photoFolder: PhotoFolder): Promise<void> {
   await database.runStatement(
     `INSERT INTO photo_folders (id, operation_id, created_at, file_ref, subject, photos_per_page, prints_capture_time)
      VALUES (?, ?, ?, ?, ?, ?, ?)
      ON CONFLICT (id) DO UPDATE SET file_ref = excluded.file_ref, subject = excluded.subject,
        photos_per_page = excluded.photos_per_page, prints_capture_time = excluded.prints_capture_time`,
     [
-      folder.id,
-      folder.operationId,
-      folder.createdAt,
-      folder.fileRef,
-      folder.subject,
-      folder.photosPerPage,
-      Number(folder.printsCaptureTime),
+      photoFolder.id,
+      photoFolder.operationId,
+      photoFolder.createdAt,
+      photoFolder.fileRef,
+      photoFolder.subject,
+      photoFolder.photosPerPage,
+      Number(photoFolder.printsCaptureTime),
     ],
   );
 }
@@ -55,11 +55,20 @@ export async function deletePhotoFolderRow(database: SqlExecutor, id: string): P
   await database.runStatement('DELETE FROM photo_folders WHERE id = ?', [id]);
 }
 
-export async function appendPhotoRow(database: SqlExecutor, folderId: string, photo: Photo): Promise<void> {
+export async function appendPhotoRow(database: SqlExecutor, photoFolderId: string, photo: Photo): Promise<void> {
   await database.runStatement(
-    `INSERT INTO photos (id, folder_id, sort_index, image_path, width_px, height_px, caption, captured_at)
-     VALUES (?, ?, (SELECT coalesce(max(sort_index), -1) + 1 FROM photos WHERE folder_id = ?), ?, ?, ?, ?, ?)`,
-    [photo.id, folderId, folderId, photo.path, photo.widthPx, photo.heightPx, photo.caption, photo.capturedAt],
+    `INSERT INTO photos (id, photo_folder_id, sort_index, image_path, width_px, height_px, caption, captured_at)
+     VALUES (?, ?, (SELECT coalesce(max(sort_index), -1) + 1 FROM photos WHERE photo_folder_id = ?), ?, ?, ?, ?, ?)`,
+    [
+      photo.id,
+      photoFolderId,
+      photoFolderId,
+      photo.path,
+      photo.widthPx,
+      photo.heightPx,
+      photo.caption,
+      photo.capturedAt,
+    ],
   );
 }
 
@@ -73,15 +82,15 @@ export async function updatePhotoCaptions(database: SqlExecutor, captionsById: R
 /** Call it in a transaction. */
 export async function movePhotoRow(
   transaction: SqlExecutor,
-  folderId: string,
+  photoFolderId: string,
   photoId: string,
   targetIndex: number,
 ): Promise<void> {
-  const photoIds = (await selectPhotos(transaction, folderId)).map(({ id }) => id).filter((id) => id !== photoId);
+  const photoIds = (await selectPhotos(transaction, photoFolderId)).map(({ id }) => id).filter((id) => id !== photoId);
   photoIds.splice(Math.max(0, targetIndex), 0, photoId);
   await transaction.runStatement(
-    'UPDATE photos SET sort_index = (SELECT key FROM json_each(?) WHERE value = photos.id) WHERE folder_id = ?',
-    [JSON.stringify(photoIds), folderId],
+    'UPDATE photos SET sort_index = (SELECT key FROM json_each(?) WHERE value = photos.id) WHERE photo_folder_id = ?',
+    [JSON.stringify(photoIds), photoFolderId],
   );
 }
 

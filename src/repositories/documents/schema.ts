@@ -38,7 +38,7 @@ CREATE INDEX photo_folders_by_operation ON photo_folders (operation_id);
 
 CREATE TABLE photos (
   id TEXT PRIMARY KEY,
-  folder_id TEXT NOT NULL REFERENCES photo_folders (id) ON DELETE CASCADE,
+  photo_folder_id TEXT NOT NULL REFERENCES photo_folders (id) ON DELETE CASCADE,
   sort_index INTEGER NOT NULL,
   image_path TEXT NOT NULL,
   width_px INTEGER NOT NULL,
@@ -46,5 +46,5 @@ CREATE TABLE photos (
   caption TEXT NOT NULL,
   captured_at TEXT
 ) STRICT;
-CREATE INDEX photos_by_folder ON photos (folder_id, sort_index);
+CREATE INDEX photos_by_photo_folder ON photos (photo_folder_id, sort_index);
 `;

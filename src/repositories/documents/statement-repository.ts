@@ -57,13 +57,15 @@ export async function upsertStatementDraft(
   return changeCount > 0;
 }
 
+/** Also forgets the PDF of the draft, which lacks the signatures. */
 export async function updateStatementSigning(
   database: SqlExecutor,
   id: string,
   signing: StatementSigning,
 ): Promise<void> {
   await database.runStatement(
-    `UPDATE statements SET signed_at = ?, witness_signature_path = ?, officer_signature_path = ?, officer_json = ?
+    `UPDATE statements SET signed_at = ?, witness_signature_path = ?, officer_signature_path = ?, officer_json = ?,
+       pdf_path = NULL
      WHERE id = ? AND signed_at IS NULL`,
     [signing.signedAt, signing.witnessSignaturePath, signing.officerSignaturePath, JSON.stringify(signing.officer), id],
   );

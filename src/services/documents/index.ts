@@ -25,7 +25,7 @@ export function createDocumentServices(context: ReportContext): DocumentServices
     saveProfile: async (profile) => upsertProfile(context.database, profileSchema.parse(profile)),
     exportPdf: (request) => exportPdf(context, request),
     sharePdf: (path) => sharePdf(context, path),
-    // No screen is open to report a failure, and the folder shows which photos it holds.
+    // No screen is open to report a failure, and the photo folder shows which photos it holds.
     start: () => photoFolders.recoverPendingPhotos().catch(() => undefined),
     stop() {},
   };

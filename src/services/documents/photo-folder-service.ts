@@ -29,8 +29,8 @@ import { type DocumentRef, findOperation, getDocumentDirectory, requireOperation
 import { exportPdf } from './pdf-export';
 import { createTooManyPhotosError, importPhotos, type ImportProgress } from './photo-import';
 
-/** Holds the `DocumentRef` of the folder whose camera or picker is open. */
-const PENDING_FOLDER_KEY = 'documents.pendingPhotoFolder';
+/** Holds the `DocumentRef` of the photo folder whose camera or picker is open. */
+const PENDING_PHOTO_FOLDER_KEY = 'documents.pendingPhotoFolder';
 
 export type PhotoSource = 'library' | 'camera';
 
@@ -42,7 +42,7 @@ export class CameraDeniedError extends UserError {
 
 export interface PhotoFolderService {
   listPhotoFolders(operationId: string): Promise<PhotoFolder[]>;
-  /** An unknown `ref.id` gives a prefilled folder that is stored by its first change. Null means an unknown operation. */
+  /** An unknown `ref.id` gives a prefilled photo folder that is stored by its first change. Null means an unknown operation. */
   openPhotoFolder(ref: DocumentRef): Promise<PhotoFolder | null>;
   savePhotoFolderDraft(ref: DocumentRef, draft: PhotoFolderDraft): Promise<void>;
   addPhotos(ref: DocumentRef, source: PhotoSource, onProgress?: (progress: ImportProgress) => void): Promise<void>;
@@ -60,8 +60,8 @@ export function createPhotoFolderService(context: ServiceContext): PhotoFolderSe
   const { database, fileStore, clock, photoPicker, settingsStorage } = context;
 
   async function openPhotoFolder({ id, operationId }: DocumentRef): Promise<PhotoFolder | null> {
-    const folder = (await selectPhotoFolders(database, operationId)).find((candidate) => candidate.id === id);
-    if (folder) return folder;
+    const photoFolder = (await selectPhotoFolders(database, operationId)).find((candidate) => candidate.id === id);
+    if (photoFolder) return photoFolder;
     const operation = await findOperation(context, operationId);
     if (!operation) return null;
     const details: PhotoFolderDetails = {
@@ -73,30 +73,30 @@ export function createPhotoFolderService(context: ServiceContext): PhotoFolderSe
     return { id, operationId, ...details, createdAt: clock.getNow().toISOString(), photos: [], pdfPath: null };
   }
 
-  async function requireFolder(ref: DocumentRef): Promise<PhotoFolder> {
-    const folder = await openPhotoFolder(ref);
-    if (!folder) throw new Error(`No operation has operationId "${ref.operationId}"`);
-    return folder;
+  async function requirePhotoFolder(ref: DocumentRef): Promise<PhotoFolder> {
+    const photoFolder = await openPhotoFolder(ref);
+    if (!photoFolder) throw new Error(`No operation has operationId "${ref.operationId}"`);
+    return photoFolder;
   }
 
   async function requestPhotos({ id, operationId, photos }: PhotoFolder, source: PhotoSource): Promise<PickedPhoto[]> {
     if (photos.length >= MAX_PHOTO_COUNT) throw createTooManyPhotosError(photos.length + 1);
     if (source === 'camera' && !(await photoPicker.requestCameraPermission())) throw new CameraDeniedError();
-    settingsStorage.setItem(PENDING_FOLDER_KEY, JSON.stringify({ id, operationId }));
+    settingsStorage.setItem(PENDING_PHOTO_FOLDER_KEY, JSON.stringify({ id, operationId }));
     try {
       return await (source === 'camera'
         ? photoPicker.capturePhoto()
         : photoPicker.pickPhotos(MAX_PHOTO_COUNT - photos.length));
     } finally {
-      settingsStorage.removeItem(PENDING_FOLDER_KEY);
+      settingsStorage.removeItem(PENDING_PHOTO_FOLDER_KEY);
     }
   }
 
-  /** Stores a new folder, so that photos can refer to it. */
-  async function storeFolder(ref: DocumentRef): Promise<PhotoFolder> {
-    const folder = await requireFolder(ref);
-    await upsertPhotoFolder(database, folder);
-    return folder;
+  /** Stores a new photo folder, so that photos can refer to it. */
+  async function storePhotoFolder(ref: DocumentRef): Promise<PhotoFolder> {
+    const photoFolder = await requirePhotoFolder(ref);
+    await upsertPhotoFolder(database, photoFolder);
+    return photoFolder;
   }
 
   return {
@@ -104,24 +104,28 @@ export function createPhotoFolderService(context: ServiceContext): PhotoFolderSe
     openPhotoFolder,
 
     async savePhotoFolderDraft(ref, { captionsById, ...details }) {
-      await upsertPhotoFolder(database, { ...(await requireFolder(ref)), ...details });
+      await upsertPhotoFolder(database, { ...(await requirePhotoFolder(ref)), ...details });
       await updatePhotoCaptions(database, captionsById);
     },
 
     async addPhotos(ref, source, onProgress) {
-      const sources = await requestPhotos(await requireFolder(ref), source);
+      const sources = await requestPhotos(await requirePhotoFolder(ref), source);
       if (sources.length === 0) return;
       const defaultCapturedAt = source === 'camera' ? clock.getNow().toISOString() : null;
-      await importPhotos(context, { folder: await storeFolder(ref), sources, defaultCapturedAt, onProgress });
+      await importPhotos(context, { photoFolder: await storePhotoFolder(ref), sources, defaultCapturedAt, onProgress });
     },
 
     async recoverPendingPhotos() {
-      const refJson = settingsStorage.getItem(PENDING_FOLDER_KEY);
+      const refJson = settingsStorage.getItem(PENDING_PHOTO_FOLDER_KEY);
       if (refJson === null) return;
-      settingsStorage.removeItem(PENDING_FOLDER_KEY);
+      settingsStorage.removeItem(PENDING_PHOTO_FOLDER_KEY);
       const sources = await photoPicker.getPendingPhotos();
       if (sources.length === 0) return;
-      await importPhotos(context, { folder: await storeFolder(JSON.parse(refJson)), sources, defaultCapturedAt: null });
+      await importPhotos(context, {
+        photoFolder: await storePhotoFolder(JSON.parse(refJson)),
+        sources,
+        defaultCapturedAt: null,
+      });
     },
 
     movePhoto: (ref, photoId, targetIndex) =>
@@ -134,28 +138,32 @@ export function createPhotoFolderService(context: ServiceContext): PhotoFolderSe
       }),
 
     async exportPhotoFolder(ref) {
-      const folder = await requireFolder(ref);
-      if (folder.photos.length === 0) {
-        throw new UserError(`The folder with id "${ref.id}" has no photos`, t('documents.photoFolder.errors.empty'));
+      const photoFolder = await requirePhotoFolder(ref);
+      if (photoFolder.photos.length === 0) {
+        throw new UserError(
+          `The photo folder with id "${ref.id}" has no photos`,
+          t('documents.photoFolder.errors.empty'),
+        );
       }
       const operation = await requireOperation(context, ref.operationId);
-      const fileRef = folder.fileRef ?? operation.fileRef;
+      const fileRef = photoFolder.fileRef ?? operation.fileRef;
       const coverFields = [
         { label: t('documents.photoFolder.pdf.location'), value: formatFullAddress(operation.address) },
         { label: t('documents.photoFolder.pdf.operationStart'), value: formatDateTime(operation.startedAt) },
-        { label: t('documents.photoFolder.pdf.photoCount'), value: String(folder.photos.length) },
+        { label: t('documents.photoFolder.pdf.photoCount'), value: String(photoFolder.photos.length) },
         { label: t('documents.photoFolder.pdf.author'), value: formatOfficerName(await selectProfile(database)) },
         { label: t('documents.photoFolder.pdf.createdAt'), value: formatDateTime(clock.getNow()) },
       ];
       const dataUris: string[] = [];
-      for (const photo of folder.photos)
-        dataUris.push(`data:image/jpeg;base64,${await fileStore.readBase64(photo.path)}`);
+      for (const { path } of photoFolder.photos) {
+        dataUris.push(`data:image/jpeg;base64,${await fileStore.readBase64(path)}`);
+      }
       await exportPdf(context, {
         title: t('documents.photoFolder.title'),
-        subtitle: folder.subject,
+        subtitle: photoFolder.subject,
         fileName: `${t('documents.photoFolder.title')} ${fileRef}`,
         references: { fileRef, caseNumber: operation.caseNumber },
-        blocks: buildPhotoFolderBlocks(folder, coverFields, dataUris),
+        blocks: buildPhotoFolderBlocks(photoFolder, coverFields, dataUris),
         outputDirectory: getDocumentDirectory(ref),
         onStored: (path) => updatePhotoFolderPdfPath(database, ref.id, path),
       });

@@ -20,7 +20,7 @@ export interface ImportProgress {
 }
 
 export interface PhotoImport {
-  folder: PhotoFolder;
+  photoFolder: PhotoFolder;
   sources: PickedPhoto[];
   /** For sources without an EXIF capture time. */
   defaultCapturedAt: string | null;
@@ -55,15 +55,15 @@ async function storeJpeg(
 /** Resolves with false when `source` is no readable image. */
 async function importPhoto(
   context: ServiceContext,
-  { folder, defaultCapturedAt }: PhotoImport,
+  { photoFolder, defaultCapturedAt }: PhotoImport,
   source: PickedPhoto,
 ): Promise<boolean> {
   const id = context.random.createId();
-  const path = `${getDocumentDirectory(folder)}/${id}.jpg`;
+  const path = `${getDocumentDirectory(photoFolder)}/${id}.jpg`;
   const size = await storeJpeg(context, source.uri, path);
   if (!size) return false;
   const capturedAt = readCaptureTime(source.exif) ?? defaultCapturedAt;
-  await appendPhotoRow(context.database, folder.id, { id, path, caption: '', capturedAt, ...size });
+  await appendPhotoRow(context.database, photoFolder.id, { id, path, caption: '', capturedAt, ...size });
   return true;
 }
 
@@ -72,8 +72,8 @@ async function importPhoto(
  * survives a later failure. Unreadable and surplus photos are skipped, and reported by rejecting at the end.
  */
 export async function importPhotos(context: ServiceContext, photoImport: PhotoImport): Promise<void> {
-  const { folder, sources, onProgress } = photoImport;
-  const acceptedSources = sources.slice(0, MAX_PHOTO_COUNT - folder.photos.length);
+  const { photoFolder, sources, onProgress } = photoImport;
+  const acceptedSources = sources.slice(0, MAX_PHOTO_COUNT - photoFolder.photos.length);
   let unreadableCount = 0;
   try {
     for (const [index, source] of acceptedSources.entries()) {
@@ -84,7 +84,9 @@ export async function importPhotos(context: ServiceContext, photoImport: PhotoIm
   } finally {
     sources.forEach((source) => context.photoPicker.discardPhoto(source));
   }
-  if (acceptedSources.length < sources.length) throw createTooManyPhotosError(folder.photos.length + sources.length);
+  if (acceptedSources.length < sources.length) {
+    throw createTooManyPhotosError(photoFolder.photos.length + sources.length);
+  }
   if (unreadableCount > 0) {
     const userMessage = t('documents.photoFolder.errors.unreadable', { count: unreadableCount });
     throw new UserError(`unreadableCount is ${unreadableCount} of ${sources.length} sources`, userMessage);

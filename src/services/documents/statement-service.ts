@@ -33,7 +33,7 @@ import type { ServiceContext } from '@/services/service-context';
 import { type DocumentRef, findOperation, getDocumentDirectory, requireOperation } from './document-ref';
 import { exportPdf } from './pdf-export';
 
-export interface Signatures {
+interface Signatures {
   /** Null when the witness refused to sign. */
   witness: SignatureStroke[] | null;
   officer: SignatureStroke[];

@@ -15,7 +15,7 @@ import { pressButton, typeText } from '../../../../dev/testing/screen-actions';
 
 const LOG_PATH = `/operations/${REF.operationId}/log`;
 const STATEMENT_PATH = `/operations/${REF.operationId}/statements/${REF.id}`;
-const FOLDER_PATH = `/operations/${REF.operationId}/photo-folders/${REF.id}`;
+const PHOTO_FOLDER_PATH = `/operations/${REF.operationId}/photo-folders/${REF.id}`;
 
 async function renderDraft(content = buildContent({ cautionedAt: '2027-01-10T09:00:00.000Z' })) {
   const app = await startDocumentApp();
@@ -106,15 +106,15 @@ it('offers an addendum in place of the form once a statement is signed', async (
 });
 
 describe('the photo folder builder', () => {
-  async function renderFolder(uris: string[]) {
+  async function renderPhotoFolder(uris: string[]) {
     const app = await startDocumentApp();
     await pickPhotos(app, uris);
-    renderApp(app, FOLDER_PATH);
+    renderApp(app, PHOTO_FOLDER_PATH);
     return app;
   }
 
   it('prints a caption from a suggestion', async () => {
-    const app = await renderFolder(['a']);
+    const app = await renderPhotoFolder(['a']);
 
     await pressButton('Detailaufnahme');
     await pressButton('PDF erstellen');
@@ -123,7 +123,7 @@ describe('the photo folder builder', () => {
   });
 
   it('explains a denied camera', async () => {
-    const { fakes } = await renderFolder([]);
+    const { fakes } = await renderPhotoFolder([]);
     fakes.conditions.setState({ cameraPermission: 'denied' });
 
     await pressButton('Lichtbild aufnehmen');
@@ -132,7 +132,7 @@ describe('the photo folder builder', () => {
   });
 
   it('moves a caption with its photo', async () => {
-    await renderFolder(['a', 'b']);
+    await renderPhotoFolder(['a', 'b']);
     await typeText('Bildbeschreibung zu Lichtbild 2', 'Tür');
 
     await pressButton('Lichtbild 2 nach vorn');
@@ -141,7 +141,7 @@ describe('the photo folder builder', () => {
   });
 
   it('restores a removed photo with its caption', async () => {
-    await renderFolder(['a']);
+    await renderPhotoFolder(['a']);
     await typeText('Bildbeschreibung zu Lichtbild 1', 'Tür');
     await pressButton('Lichtbild 1 entfernen');
     await screen.findByText('Noch keine Lichtbilder');

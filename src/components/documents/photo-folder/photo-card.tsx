@@ -33,15 +33,15 @@ export interface IndexedPhoto {
 
 interface PhotoCardProps extends IndexedPhoto {
   control: Control<PhotoFolderDraft>;
-  folderRef: DocumentRef;
+  photoFolderRef: DocumentRef;
   isLast: boolean;
   onEnlarge(photo: IndexedPhoto): void;
 }
 
-/** Memoised, because the folder reloads after each imported photo. */
+/** Memoised, because the photo folder reloads after each imported photo. */
 export const PhotoCard = memo(function PhotoCard({
   control,
-  folderRef,
+  photoFolderRef,
   photo,
   index,
   isLast,
@@ -52,8 +52,10 @@ export const PhotoCard = memo(function PhotoCard({
   const { documents } = useServices();
   const showToast = useShowToast();
   const { field } = useController({ control, name: `captionsById.${photo.id}`, defaultValue: photo.caption });
-  const moveCommand = useCommand((targetIndex: number) => documents.movePhoto(folderRef, photo.id, targetIndex));
-  const restoreCommand = useCommand(() => documents.restorePhoto(folderRef, { ...photo, caption: field.value }, index));
+  const moveCommand = useCommand((targetIndex: number) => documents.movePhoto(photoFolderRef, photo.id, targetIndex));
+  const restoreCommand = useCommand(() =>
+    documents.restorePhoto(photoFolderRef, { ...photo, caption: field.value }, index),
+  );
   const removeCommand = useCommand(() => documents.removePhoto(photo.id), {
     onSuccess: () =>
       showToast({

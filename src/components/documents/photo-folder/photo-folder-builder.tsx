@@ -1,5 +1,4 @@
 import Camera from 'lucide-react-native/icons/camera';
-import FileText from 'lucide-react-native/icons/file-text';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
@@ -25,7 +24,7 @@ import { type PhotoFolder, type PhotoFolderDraft, toPhotoFolderDraft } from '@/m
 import { CameraDeniedError, type PhotoSource } from '@/services/documents/photo-folder-service';
 import type { ImportProgress } from '@/services/documents/photo-import';
 
-import { FolderDetails } from './folder-details';
+import { DetailsCard } from './details-card';
 import { PhotoList } from './photo-list';
 
 function ImportProgressBar({ finishedCount, totalCount }: ImportProgress) {
@@ -51,14 +50,14 @@ function ImportErrorBanner({ error }: { error: Error }) {
   return <Banner message={getUserMessage(error)} action={action} />;
 }
 
-interface FolderActionsProps {
+interface PhotoFolderActionsProps {
   hasPhotos: boolean;
   isExporting: boolean;
   onAdd(source: PhotoSource): void;
   onExport(): void;
 }
 
-function FolderActions({ hasPhotos, isExporting, onAdd, onExport }: FolderActionsProps) {
+function PhotoFolderActions({ hasPhotos, isExporting, onAdd, onExport }: PhotoFolderActionsProps) {
   const { t } = useTranslation();
   const captureProps = { icon: Camera, label: t('documents.photoFolder.capture'), onPress: () => onAdd('camera') };
   const pickProps = { icon: ImagePlus, label: t('documents.photoFolder.pick'), onPress: () => onAdd('library') };
@@ -69,7 +68,6 @@ function FolderActions({ hasPhotos, isExporting, onAdd, onExport }: FolderAction
       <IconButton variant="inset" className="h-14 w-14" {...pickProps} />
       <Button
         size="large"
-        icon={FileText}
         label={t('documents.pdf.create')}
         isLoading={isExporting}
         className="flex-1 px-2"
@@ -85,32 +83,32 @@ function FolderActions({ hasPhotos, isExporting, onAdd, onExport }: FolderAction
 }
 
 interface PhotoFolderBuilderProps {
-  folder: PhotoFolder;
+  photoFolder: PhotoFolder;
 }
 
-export function PhotoFolderBuilder({ folder }: PhotoFolderBuilderProps) {
+export function PhotoFolderBuilder({ photoFolder }: PhotoFolderBuilderProps) {
   const { t } = useTranslation();
   const { documents } = useServices();
   const [progress, setProgress] = useState<ImportProgress | null>(null);
-  const form = useForm<PhotoFolderDraft>({ defaultValues: toPhotoFolderDraft(folder) });
-  const autosave = useAutosave(form, (draft) => documents.savePhotoFolderDraft(folder, draft));
-  const hasPhotos = folder.photos.length > 0;
+  const form = useForm<PhotoFolderDraft>({ defaultValues: toPhotoFolderDraft(photoFolder) });
+  const autosave = useAutosave(form, (draft) => documents.savePhotoFolderDraft(photoFolder, draft));
+  const hasPhotos = photoFolder.photos.length > 0;
 
   const addCommand = useCommand(
-    (source: PhotoSource) => documents.addPhotos(folder, source, setProgress).finally(() => setProgress(null)),
+    (source: PhotoSource) => documents.addPhotos(photoFolder, source, setProgress).finally(() => setProgress(null)),
     // ImportErrorBanner replaces the toast, because a missing photo must not go unnoticed.
     { onError: () => undefined },
   );
   const exportCommand = useCommand(async () => {
     await autosave.flush();
-    await documents.exportPhotoFolder(folder);
+    await documents.exportPhotoFolder(photoFolder);
   });
 
   const menu = (
     <DocumentMenu
       kind="photoFolder"
-      pdfPath={folder.pdfPath}
-      deleteDocument={() => documents.deletePhotoFolder(folder)}
+      pdfPath={photoFolder.pdfPath}
+      deleteDocument={() => documents.deletePhotoFolder(photoFolder)}
     />
   );
   const footer = (
@@ -120,7 +118,7 @@ export function PhotoFolderBuilder({ folder }: PhotoFolderBuilderProps) {
       {progress ? (
         <ImportProgressBar {...progress} />
       ) : (
-        <FolderActions
+        <PhotoFolderActions
           hasPhotos={hasPhotos}
           isExporting={exportCommand.isPending}
           onAdd={addCommand.run}
@@ -133,9 +131,9 @@ export function PhotoFolderBuilder({ folder }: PhotoFolderBuilderProps) {
   return (
     <Screen title={t('documents.photoFolder.title')} headerActions={menu} footer={footer}>
       <MissingProfileBanner />
-      <FolderDetails control={form.control} operationId={folder.operationId} />
+      <DetailsCard control={form.control} operationId={photoFolder.operationId} />
       {hasPhotos ? (
-        <PhotoList folder={folder} control={form.control} />
+        <PhotoList photoFolder={photoFolder} control={form.control} />
       ) : (
         <EmptyState
           icon={Images}

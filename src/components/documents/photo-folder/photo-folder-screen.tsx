@@ -7,14 +7,14 @@ import { PhotoFolderBuilder } from './photo-folder-builder';
 
 interface PhotoFolderScreenProps {
   operationId: string;
-  folderId: string;
+  photoFolderId: string;
 }
 
-export function PhotoFolderScreen({ operationId, folderId }: PhotoFolderScreenProps) {
+export function PhotoFolderScreen({ operationId, photoFolderId }: PhotoFolderScreenProps) {
   const { t } = useTranslation();
-  const query = usePhotoFolder({ id: folderId, operationId });
+  const query = usePhotoFolder({ id: photoFolderId, operationId });
   return query.data ? (
-    <PhotoFolderBuilder folder={query.data} />
+    <PhotoFolderBuilder photoFolder={query.data} />
   ) : (
     <PendingScreen title={t('documents.photoFolder.title')} query={query} />
   );

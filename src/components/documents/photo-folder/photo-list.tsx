@@ -27,28 +27,28 @@ function EnlargedPhoto({ photo, index, onClose }: IndexedPhoto & { onClose(): vo
 }
 
 interface PhotoListProps {
-  folder: PhotoFolder;
+  photoFolder: PhotoFolder;
   control: Control<PhotoFolderDraft>;
 }
 
-export function PhotoList({ folder, control }: PhotoListProps) {
+export function PhotoList({ photoFolder, control }: PhotoListProps) {
   const { t } = useTranslation();
   const [enlarged, setEnlarged] = useState<IndexedPhoto | null>(null);
-  const folderRef = useMemo(
-    () => ({ id: folder.id, operationId: folder.operationId }),
-    [folder.id, folder.operationId],
+  const photoFolderRef = useMemo(
+    () => ({ id: photoFolder.id, operationId: photoFolder.operationId }),
+    [photoFolder.id, photoFolder.operationId],
   );
 
   return (
-    <Section title={t('documents.photoFolder.photoCount', { count: folder.photos.length })}>
-      {folder.photos.map((photo, index) => (
+    <Section title={t('documents.photoFolder.photoCount', { count: photoFolder.photos.length })}>
+      {photoFolder.photos.map((photo, index) => (
         <PhotoCard
           key={photo.id}
           control={control}
           photo={photo}
-          folderRef={folderRef}
+          photoFolderRef={photoFolderRef}
           index={index}
-          isLast={index === folder.photos.length - 1}
+          isLast={index === photoFolder.photos.length - 1}
           onEnlarge={setEnlarged}
         />
       ))}

@@ -5,13 +5,13 @@ import { waitForever } from '../../../../dev/fakes/conditions';
 import { restartTestApp, TEST_START_TIME } from '../../../../dev/testing/test-app';
 import { getSharedHtml, listFilePaths, pickPhotos, REF, startDocumentApp } from './document-fixtures';
 
-async function getFolder({ services }: FakeApp) {
+async function getPhotoFolder({ services }: FakeApp) {
   return (await services.documents.openPhotoFolder(REF))!;
 }
 
 /** The fake converter's file holds the source URI. */
 async function listSourceUris(app: FakeApp) {
-  const { photos } = await getFolder(app);
+  const { photos } = await getPhotoFolder(app);
   return Promise.all(
     photos.map(async ({ path }) => new TextDecoder().decode(await app.fakes.fileStore.readBytes(path))),
   );
@@ -58,7 +58,7 @@ describe('adding photos', () => {
     await pickPhotos(app, [{ uri: 'photo.jpg', exif: { DateTimeOriginal: '2027:01:10 01:12:07' } }]);
 
     expect(convertToJpeg).toHaveBeenCalledWith('photo.jpg', expect.anything());
-    expect((await getFolder(app)).photos[0].capturedAt).toBe('2027-01-10T00:12:07.000Z');
+    expect((await getPhotoFolder(app)).photos[0].capturedAt).toBe('2027-01-10T00:12:07.000Z');
   });
 
   it('invents no capture time for a picked photo', async () => {
@@ -66,7 +66,7 @@ describe('adding photos', () => {
 
     await pickPhotos(app, ['a']);
 
-    expect((await getFolder(app)).photos[0].capturedAt).toBeNull();
+    expect((await getPhotoFolder(app)).photos[0].capturedAt).toBeNull();
   });
 
   it('dates a camera photo by the clock', async () => {
@@ -74,7 +74,7 @@ describe('adding photos', () => {
 
     await app.documents.addPhotos(REF, 'camera');
 
-    expect((await getFolder(app)).photos[0].capturedAt).toBe(TEST_START_TIME);
+    expect((await getPhotoFolder(app)).photos[0].capturedAt).toBe(TEST_START_TIME);
   });
 
   it('compresses further until a photo fits its size limit', async () => {
@@ -86,7 +86,7 @@ describe('adding photos', () => {
 
     await pickPhotos(app, ['noisy']);
 
-    expect((await getFolder(app)).photos[0].widthPx).toBe(1400);
+    expect((await getPhotoFolder(app)).photos[0].widthPx).toBe(1400);
   });
 
   it('reports an unreadable image and keeps the others', async () => {
@@ -107,7 +107,7 @@ describe('adding photos', () => {
       userMessage: expect.stringContaining('höchstens 60'),
     });
 
-    expect((await getFolder(app)).photos).toHaveLength(MAX_PHOTO_COUNT);
+    expect((await getPhotoFolder(app)).photos).toHaveLength(MAX_PHOTO_COUNT);
   });
 
   it('discards the full-size copies, also when storage is full', async () => {
@@ -120,7 +120,7 @@ describe('adding photos', () => {
     expect(discardPhoto).toHaveBeenCalledTimes(2);
   });
 
-  it('stores no folder when the picker is cancelled', async () => {
+  it('stores no photo folder when the picker is cancelled', async () => {
     const app = await startDocumentApp();
 
     await pickPhotos(app, []);
@@ -157,7 +157,7 @@ it.each([
   const app = await startDocumentApp();
   await pickPhotos(app, ['a', 'b', 'c']);
 
-  await app.documents.movePhoto(REF, (await getFolder(app)).photos[1].id, targetIndex);
+  await app.documents.movePhoto(REF, (await getPhotoFolder(app)).photos[1].id, targetIndex);
 
   expect(await listSourceUris(app)).toEqual(expected);
 });
@@ -165,7 +165,7 @@ it.each([
 it('restores a removed photo at its index', async () => {
   const app = await startDocumentApp();
   await pickPhotos(app, ['a', 'b', 'c']);
-  const [, photo] = (await getFolder(app)).photos;
+  const [, photo] = (await getPhotoFolder(app)).photos;
   await app.documents.removePhoto(photo.id);
 
   await app.documents.restorePhoto(REF, photo, 1);
@@ -176,7 +176,7 @@ it('restores a removed photo at its index', async () => {
 it('saves a draft with its captions', async () => {
   const app = await startDocumentApp();
   await pickPhotos(app, ['a']);
-  const [{ id }] = (await getFolder(app)).photos;
+  const [{ id }] = (await getPhotoFolder(app)).photos;
   const draft = {
     fileRef: '1/2',
     subject: 'VU',
@@ -187,14 +187,14 @@ it('saves a draft with its captions', async () => {
 
   await app.documents.savePhotoFolderDraft(REF, draft);
 
-  expect(toPhotoFolderDraft(await getFolder(app))).toEqual(draft);
+  expect(toPhotoFolderDraft(await getPhotoFolder(app))).toEqual(draft);
 });
 
 it('prints no capture time when that is switched off', async () => {
   const app = await startDocumentApp();
   await app.documents.addPhotos(REF, 'camera');
   await app.documents.savePhotoFolderDraft(REF, {
-    ...toPhotoFolderDraft(await getFolder(app)),
+    ...toPhotoFolderDraft(await getPhotoFolder(app)),
     printsCaptureTime: false,
   });
 
@@ -203,13 +203,13 @@ it('prints no capture time when that is switched off', async () => {
   expect(getSharedHtml(app)).not.toContain('Aufgenommen am');
 });
 
-it('refuses to export a folder without photos', async () => {
+it('refuses to export a photo folder without photos', async () => {
   const { documents } = await startDocumentApp();
 
   await expect(documents.exportPhotoFolder(REF)).rejects.toThrow('has no photos');
 });
 
-it('removes the files of a deleted folder', async () => {
+it('removes the files of a deleted photo folder', async () => {
   const app = await startDocumentApp();
   await pickPhotos(app, ['a']);
   await app.documents.exportPhotoFolder(REF);

@@ -82,6 +82,16 @@ describe('signing', () => {
     expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected']);
   });
 
+  it('withdraws the PDF of the unsigned draft', async () => {
+    const { documents } = await startDocumentApp();
+    await documents.saveStatementDraft(REF, buildContent());
+    await documents.exportStatement(REF);
+
+    await documents.signStatement(REF, SIGNATURES);
+
+    expect((await documents.openStatement(REF))?.pdfPath).toBeNull();
+  });
+
   it('leaves a draft when storage is full', async () => {
     const { documents, fakes } = await startDocumentApp();
     await documents.saveStatementDraft(REF, buildContent());

@@ -5,6 +5,6 @@ import { PhotoFolderScreen } from '@/components/documents/photo-folder/photo-fol
 export { ErrorBoundary } from '@/components/common/route-error-boundary';
 
 export default function PhotoFolderRoute() {
-  const { id, folderId } = useLocalSearchParams<{ id: string; folderId: string }>();
-  return <PhotoFolderScreen operationId={id} folderId={folderId} />;
+  const { id, photoFolderId } = useLocalSearchParams<{ id: string; photoFolderId: string }>();
+  return <PhotoFolderScreen operationId={id} photoFolderId={photoFolderId} />;
 }

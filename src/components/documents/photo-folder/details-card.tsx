@@ -13,16 +13,16 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { TextField } from '@/components/ui/text-field';
 import { SwitchRow } from '@/components/ui/toggle-rows';
 import { useOperationRecord } from '@/hooks/operations/use-operation';
-import { MAX_FOLDER_FIELD_LENGTH, type PhotoFolderDraft } from '@/models/documents/photo-folder';
+import { MAX_PHOTO_FOLDER_FIELD_LENGTH, type PhotoFolderDraft } from '@/models/documents/photo-folder';
 
 const PHOTOS_PER_PAGE_OPTIONS = [1, 2] as const;
 
-interface FolderDetailsProps {
+interface DetailsCardProps {
   control: Control<PhotoFolderDraft>;
   operationId: string;
 }
 
-export function FolderDetails({ control, operationId }: FolderDetailsProps) {
+export function DetailsCard({ control, operationId }: DetailsCardProps) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const operation = useOperationRecord(operationId).data?.operation;
@@ -30,13 +30,14 @@ export function FolderDetails({ control, operationId }: FolderDetailsProps) {
   const { field: perPageField } = useController({ control, name: 'photosPerPage' });
   const { field: captureTimeField } = useController({ control, name: 'printsCaptureTime' });
   const fileRef = fileRefField.value ?? operation?.fileRef ?? '';
+  const placeholderTitle = t(operation ? 'documents.photoFolder.noFileRef' : 'documents.photoFolder.fileRef');
   const formatPerPage = (count: number) => t('documents.photoFolder.perPage', { count });
 
   return (
     <ListGroup>
       <ListRow
         icon={SlidersHorizontal}
-        title={fileRef ? `${t('documents.pdf.fileRef')} ${fileRef}` : t('documents.photoFolder.noFileRef')}
+        title={fileRef ? t('archive.fileRef', { fileRef }) : placeholderTitle}
         subtitle={formatPerPage(perPageField.value)}
         trailing={<Icon as={isExpanded ? ChevronUp : ChevronDown} color="muted" />}
         onPress={() => setIsExpanded(!isExpanded)}
@@ -46,7 +47,7 @@ export function FolderDetails({ control, operationId }: FolderDetailsProps) {
           <TextField
             label={t('documents.photoFolder.fileRef')}
             value={fileRef}
-            maxLength={MAX_FOLDER_FIELD_LENGTH}
+            maxLength={MAX_PHOTO_FOLDER_FIELD_LENGTH}
             autoCapitalize="characters"
             autoCorrect={false}
             onChangeText={fileRefField.onChange}
@@ -55,7 +56,7 @@ export function FolderDetails({ control, operationId }: FolderDetailsProps) {
             control={control}
             name="subject"
             label={t('documents.photoFolder.subject')}
-            maxLength={MAX_FOLDER_FIELD_LENGTH}
+            maxLength={MAX_PHOTO_FOLDER_FIELD_LENGTH}
           />
           <View className="gap-1">
             <SegmentedControl
