@@ -11,4 +11,4 @@ config.watchFolders = [path.resolve(__dirname, '..')];
 config.resolver.assetExts.push('wasm');
 config.server.enhanceMiddleware = addPrintMiddleware;
 
-module.exports = withNativewind(config, { inlineRem: 16, disableTypeScriptGeneration: true });
+module.exports = withNativewind(config, { disableTypeScriptGeneration: true });

@@ -26,7 +26,7 @@ const COMPILE_TAILWIND = `
 const css = execFileSync(process.execPath, ['--eval', COMPILE_TAILWIND], { encoding: 'utf8' });
 
 beforeEach(() => {
-  registerCSS(css, { inlineRem: 16 });
+  registerCSS(css);
 });
 
 function resolveStyle(className) {
@@ -57,4 +57,12 @@ it('gives every text size a line height of at most twice the size', () => {
 
 it('resolves body text to 16 on 24 in Inter', () => {
   expect(resolveStyle('font-inter text-base')).toEqual({ fontFamily: 'Inter', fontSize: 16, lineHeight: 24 });
+});
+
+it('gives a touch target 48 points', () => {
+  expect(resolveStyle('min-h-12')).toEqual({ minHeight: 48 });
+});
+
+it('has no class whose size depends on the rem', () => {
+  expect(compile(css).stylesheet().s).toEqual(compile(css, { inlineRem: 16 }).stylesheet().s);
 });
