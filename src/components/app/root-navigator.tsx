@@ -1,15 +1,15 @@
-import { OverlayProvider } from '@gluestack-ui/core/overlay/creator';
-import { Stack } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { OverlayHost } from '@/components/common/overlay';
 import { RetentionPrompt } from '@/components/settings/retention-prompt';
 import { useLockStatus } from '@/hooks/settings/use-settings';
 import { useServices } from '@/hooks/use-app';
-import { useThemeColors } from '@/hooks/use-theme-colors';
+import { useIsDarkTheme, useThemeColors } from '@/hooks/use-theme-colors';
 
 import { LockScreen } from './lock-screen';
 import { RecoveryScreen } from './recovery-screen';
@@ -18,8 +18,22 @@ import { ToastHost } from './toast-host';
 // A class name on a view around the whole app stops native scroll views from panning.
 const styles = StyleSheet.create({ content: { flex: 1, zIndex: 0 } });
 
-export function RootNavigator() {
+// Since iOS 26, a swipe to the right anywhere goes back by default, which would compete with maps and sliders.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
+// The theme colours the navigators' own views, which show during transitions.
+function ScreenStack() {
+  const isDarkTheme = useIsDarkTheme();
   const colors = useThemeColors();
+  const theme = { ...DefaultTheme, dark: isDarkTheme, colors: { ...DefaultTheme.colors, background: colors.screen } };
+  return (
+    <ThemeProvider value={theme}>
+      <Stack screenOptions={SCREEN_OPTIONS} />
+    </ThemeProvider>
+  );
+}
+
+export function RootNavigator() {
   const status = useStore(useServices().startup.store, (state) => state.status);
   const lockStatus = useLockStatus();
   const isCovered = status === 'ready' && lockStatus !== 'unlocked';
@@ -39,16 +53,16 @@ export function RootNavigator() {
     <>
       <StatusBar style="auto" />
       <View aria-hidden={isCovered} collapsable={false} style={styles.content}>
-        <OverlayProvider>
+        <OverlayHost>
           {status === 'ready' ? (
             <>
-              <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.screen } }} />
+              <ScreenStack />
               <RetentionPrompt />
             </>
           ) : (
             <RecoveryScreen failure={status} />
           )}
-        </OverlayProvider>
+        </OverlayHost>
         <ToastHost />
       </View>
       {isCovered ? (

@@ -11,8 +11,8 @@ import { Text } from '@/components/ui/text';
 import { useToastStore } from '@/hooks/use-app';
 
 const TOAST_DURATION_MS = 6000;
-/** Keeps the toast above the tab bar and a screen's main action. */
-const BOTTOM_OFFSET = 92;
+/** Keeps the toast above a main action that stands on the tab bar, so that a tap meant for it cannot hit "undo". */
+const BOTTOM_OFFSET = 148;
 
 const styles = StyleSheet.create({
   host: { position: 'absolute', left: 16, right: 16, zIndex: 10_000, pointerEvents: 'box-none' },

@@ -1,11 +1,13 @@
-import { Overlay } from '@gluestack-ui/core/overlay/creator';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+
+import { Overlay, Scrim } from './overlay';
 
 const styles = StyleSheet.create({ center: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' } });
 
@@ -18,15 +20,11 @@ export interface DialogProps {
 
 /** `children` render in a portal, one render late: keep the state of text inputs in a component inside them. */
 export function Dialog({ isOpen, title, onClose, children }: DialogProps) {
+  const { top } = useSafeAreaInsets();
   return isOpen ? (
-    <Overlay isOpen onRequestClose={onClose}>
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={onClose}
-        className="absolute top-0 right-0 bottom-0 left-0 bg-scrim"
-      />
-      <KeyboardAvoidingView behavior="padding" style={styles.center}>
+    <Overlay title={title} onClose={onClose}>
+      <Scrim onPress={onClose} />
+      <KeyboardAvoidingView behavior="padding" style={[styles.center, { paddingTop: top }]}>
         <View
           role="dialog"
           aria-modal

@@ -1,9 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+
+/** In landscape, a footer above the keyboard would leave no room for the focused field. */
+const MIN_STICKY_FOOTER_FRAME_HEIGHT = 500;
 
 const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1, width: '100%', maxWidth: 720, alignSelf: 'center' },
@@ -33,6 +36,7 @@ interface ScreenProps extends ScreenHeaderProps {
 
 export function Screen({ children, footer, isScrollable = true, ...header }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const isFooterSticky = useSafeAreaFrame().height >= MIN_STICKY_FOOTER_FRAME_HEIGHT;
   const [footerHeight, setFooterHeight] = useState(0);
   // On a tab's own screen, the tab bar covers the home bar.
   const bottomInset = header.isTabRoot ? 0 : insets.bottom;
@@ -42,7 +46,7 @@ export function Screen({ children, footer, isScrollable = true, ...header }: Scr
       <ScreenHeader {...header} />
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={(footer ? footerHeight : 0) + 24}
+          bottomOffset={(footer && isFooterSticky ? footerHeight : 0) + 24}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scrollContent}
         >
@@ -54,7 +58,7 @@ export function Screen({ children, footer, isScrollable = true, ...header }: Scr
         <View className="flex-1">{children}</View>
       )}
       {footer ? (
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <KeyboardStickyView enabled={isFooterSticky} offset={{ opened: bottomInset }}>
           <View
             className="border-t border-line bg-screen px-4 pt-3"
             style={{ paddingBottom: bottomInset + 12 }}

@@ -1,9 +1,8 @@
-import { Overlay } from '@gluestack-ui/core/overlay/creator';
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/icon-button';
@@ -11,6 +10,7 @@ import { Text } from '@/components/ui/text';
 import { useThemeColors } from '@/hooks/use-theme-colors';
 
 import type { DialogProps } from './dialog';
+import { Overlay, Scrim } from './overlay';
 
 const MAX_HEIGHT_FRACTION = 0.85;
 
@@ -32,13 +32,8 @@ export function Sheet({ isOpen, title, onClose, children }: DialogProps) {
   }, [isOpen]);
 
   return isOpen ? (
-    <Overlay isOpen onRequestClose={onClose}>
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={onClose}
-        className="absolute top-0 right-0 bottom-0 left-0 bg-scrim"
-      />
+    <Overlay title={title} onClose={onClose}>
+      <Scrim onPress={onClose} />
       <BottomSheet
         enablePanDownToClose
         accessible={false}

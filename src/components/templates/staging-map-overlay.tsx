@@ -1,9 +1,9 @@
-import { Overlay } from '@gluestack-ui/core/overlay/creator';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Overlay } from '@/components/common/overlay';
 import { Screen } from '@/components/common/screen';
 import { AppMap } from '@/components/maps/app-map';
 import { Button } from '@/components/ui/button';
@@ -50,7 +50,7 @@ export function StagingMapOverlay({ address, positions, onChange, onClose }: Sta
   );
 
   return (
-    <Overlay isOpen onRequestClose={onClose}>
+    <Overlay title={t('templates.staging.title')} onClose={onClose}>
       <View
         role="dialog"
         aria-modal

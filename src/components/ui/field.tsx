@@ -32,7 +32,7 @@ export function Field({
       {isLabelHidden ? null : <Text variant="label">{label}</Text>}
       {children}
       {error ? (
-        <Text variant="secondary" role="alert" className="text-error">
+        <Text variant="secondary" role="alert" aria-live="polite" className="text-error">
           {error}
         </Text>
       ) : hint ? (

@@ -5,10 +5,13 @@ import { useThemeColors } from '@/hooks/use-theme-colors';
 
 import { Field, fieldBoxStyle, type FieldProps } from './field';
 
-// A line height from a text class would push the text of a single-line input off centre on iOS.
+const LINE_HEIGHT = 24;
+const VERTICAL_PADDING = 10;
+
+// Not class names: their line height pushes a single line off centre on iOS, and Android's theme overrides their padding.
 const styles = StyleSheet.create({
-  singleLine: { fontSize: 16 },
-  multiline: { fontSize: 16, lineHeight: 24, textAlignVertical: 'top' },
+  input: { fontSize: 16, paddingHorizontal: 0, paddingVertical: VERTICAL_PADDING },
+  multiline: { lineHeight: LINE_HEIGHT, textAlignVertical: 'top' },
 });
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
@@ -23,6 +26,7 @@ export function TextField(props: TextFieldProps) {
   const { label, isLabelHidden, hint, error, className, leading, trailing, minLineCount = 3, ...inputProps } = props;
   const colors = useThemeColors();
   const [isFocused, setIsFocused] = useState(false);
+  const minHeight = minLineCount * LINE_HEIGHT + 2 * VERTICAL_PADDING;
 
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} className={className}>
@@ -31,10 +35,12 @@ export function TextField(props: TextFieldProps) {
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.muted}
+          cursorColor={colors.accent}
+          selectionHandleColor={colors.accent}
           maxFontSizeMultiplier={2}
           {...inputProps}
-          className="min-w-0 flex-1 self-stretch py-2.5 font-inter text-foreground"
-          style={props.multiline ? [styles.multiline, { minHeight: minLineCount * 24 + 20 }] : styles.singleLine}
+          className="min-w-0 flex-1 self-stretch font-inter text-foreground"
+          style={props.multiline ? [styles.input, styles.multiline, { minHeight }] : styles.input}
           onFocus={(event) => {
             setIsFocused(true);
             props.onFocus?.(event);
