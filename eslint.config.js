@@ -27,6 +27,16 @@ const BARREL_IMPORTS = [
   { name: 'date-fns', message: 'Import date-fns/<name>.' },
 ];
 
+const OVERLAY_IMPORTS = [
+  {
+    name: 'react-native',
+    importNames: ['Alert', 'Modal'],
+    message: 'It would cover the app lock: use Dialog, Sheet or Overlay.',
+  },
+];
+
+const THIRD_PARTY_VIEWS = '/^(BottomSheet\\w*|FlashList|Image|Keyboard\\w+View|SafeAreaView|Svg)$/';
+
 const MISSING_IN_HERMES = 'Hermes lacks this feature.';
 const ITERATOR_HELPERS = '/^(map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray)$/';
 
@@ -76,7 +86,7 @@ module.exports = defineConfig([
           ],
         },
       ],
-      'no-restricted-imports': ['error', { paths: BARREL_IMPORTS }],
+      'no-restricted-imports': ['error', { paths: [...BARREL_IMPORTS, ...OVERLAY_IMPORTS] }],
       'no-restricted-globals': [
         'error',
         ...['WebAssembly', 'Temporal', 'Iterator'].map((name) => ({ name, message: MISSING_IN_HERMES })),
@@ -87,7 +97,7 @@ module.exports = defineConfig([
       ],
       'no-restricted-properties': [
         'error',
-        ...['toSorted', 'groupBy', 'fromAsync', 'isSubsetOf', 'symmetricDifference'].map((property) => ({
+        ...['toSorted', 'groupBy', 'fromAsync', 'isSubsetOf', 'symmetricDifference', 'throwIfAborted'].map((property) => ({
           property,
           message: MISSING_IN_HERMES,
         })),
@@ -103,6 +113,14 @@ module.exports = defineConfig([
         {
           selector: `MemberExpression[property.name=${ITERATOR_HELPERS}][object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"]`,
           message: 'Hermes lacks iterator helpers: spread the iterator into an array first.',
+        },
+        {
+          selector: `JSXOpeningElement[name.name=${THIRD_PARTY_VIEWS}] > JSXAttribute[name.name=/[cC]lassName$/]`,
+          message: 'A phone drops class names on third-party components, though the preview applies them: use style.',
+        },
+        {
+          selector: ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > LogicalExpression[operator="&&"]',
+          message: 'A left side of 0 or "" is text outside Text, which fails on a phone: use a conditional expression.',
         },
       ],
     },
