@@ -12,6 +12,11 @@ const ENVIRONMENTS = {
 const environment = z.enum(['development', 'preview', 'production']).default('development').parse(process.env.APP_ENV);
 const { name, identifier, scheme } = ENVIRONMENTS[environment];
 
+// Without a token, Mapbox draws no map, not even from a region pack.
+if (process.env.EAS_BUILD && environment === 'production' && !process.env.EXPO_PUBLIC_MAPBOX_ACCESS_TOKEN) {
+  throw new Error('EXPO_PUBLIC_MAPBOX_ACCESS_TOKEN must be set for a production build');
+}
+
 const BRAND_COLOR = '#0F172B';
 
 const FONTS = Object.entries({ 400: 'Regular', 500: 'Medium', 600: 'SemiBold', 700: 'Bold' }).map(

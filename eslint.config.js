@@ -97,10 +97,12 @@ module.exports = defineConfig([
       ],
       'no-restricted-properties': [
         'error',
-        ...['toSorted', 'groupBy', 'fromAsync', 'isSubsetOf', 'symmetricDifference', 'throwIfAborted'].map((property) => ({
-          property,
-          message: MISSING_IN_HERMES,
-        })),
+        ...['toSorted', 'groupBy', 'fromAsync', 'isSubsetOf', 'symmetricDifference', 'throwIfAborted'].map(
+          (property) => ({
+            property,
+            message: MISSING_IN_HERMES,
+          }),
+        ),
         ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter'].map((property) => ({
           object: 'Intl',
           property,

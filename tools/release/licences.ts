@@ -7,6 +7,8 @@ import { type Licences, loadLicences } from '@/data/licences';
 import { dependencies } from '../../package.json';
 
 const LICENCES_PATH = 'src/data/licence-texts.json';
+/** Development dependencies from which files in assets/ are built. */
+const ASSET_PACKAGE_NAMES = ['@mdi/js'];
 
 function readPackage(directory: string): { name: string; licence: string; text: string } {
   const { name, license = 'siehe Text' } = JSON.parse(readFileSync(path.join(directory, 'package.json'), 'utf8'));
@@ -26,7 +28,7 @@ function collectLicences(modulePaths: string[]): Licences {
   );
   const directories = new Set([
     ...bundledDirectories,
-    ...Object.keys(dependencies).map((name) => `node_modules/${name}`),
+    ...[...Object.keys(dependencies), ...ASSET_PACKAGE_NAMES].map((name) => `node_modules/${name}`),
   ]);
   const packagesByName = new Map(
     [...directories]
