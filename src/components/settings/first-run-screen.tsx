@@ -20,6 +20,7 @@ import { Text } from '@/components/ui/text';
 import { useInstalledPacks } from '@/hooks/regions/use-packs';
 import { usePermissions } from '@/hooks/settings/use-settings';
 import { useServices } from '@/hooks/use-app';
+import { useBackButton } from '@/hooks/use-back-button';
 import { useCommand } from '@/hooks/use-command';
 
 import { Emblem } from './emblem';
@@ -56,8 +57,9 @@ function WelcomeStep() {
   );
 }
 
-function SetupStep() {
+function SetupStep({ onBack }: { onBack(): void }) {
   const { t } = useTranslation();
+  useBackButton(onBack);
   const packNames = useInstalledPacks().data?.packs.flatMap(({ info }) => info?.name ?? []) ?? [];
   const locationStatus = usePermissions().data?.find(({ kind }) => kind === 'location')?.status ?? 'undetermined';
   const accessRequest = useCommand(useServices().operations.position.requestAccess);
@@ -108,6 +110,10 @@ export function FirstRunScreen() {
   const { firstRun } = useServices().settings;
   const [isSetupStep, setIsSetupStep] = useState(false);
 
+  function handleBack(): void {
+    setIsSetupStep(false);
+  }
+
   function handleFinish(): void {
     firstRun.setState({ isComplete: true });
     router.replace('/');
@@ -116,10 +122,10 @@ export function FirstRunScreen() {
   return isSetupStep ? (
     <Screen
       title={t('settings.firstRun.setupTitle')}
-      onBack={() => setIsSetupStep(false)}
+      onBack={handleBack}
       footer={<Button size="large" label={t('settings.firstRun.finish')} onPress={handleFinish} />}
     >
-      <SetupStep />
+      <SetupStep onBack={handleBack} />
     </Screen>
   ) : (
     <Screen

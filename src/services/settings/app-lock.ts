@@ -49,7 +49,7 @@ export function createAppLockService(context: ServiceContext): AppLockService {
     }
   }
 
-  async function authenticate(): Promise<boolean> {
+  async function authenticateUser(): Promise<boolean> {
     const isAuthenticated = await deviceAuthentication.authenticate(t('settings.lock.prompt'));
     if (isAuthenticated) {
       // Android's passcode screen is another activity; the time spent there is no absence.
@@ -68,10 +68,10 @@ export function createAppLockService(context: ServiceContext): AppLockService {
     },
     stop: () => unsubscribe?.(),
     async unlockApp() {
-      await authenticate();
+      await authenticateUser();
     },
     async setEnabled(isEnabled) {
-      if (await authenticate()) {
+      if (await authenticateUser()) {
         preferences.setState({ isEnabled });
       }
     },

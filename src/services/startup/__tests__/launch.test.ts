@@ -3,9 +3,8 @@ import { createServices } from '@/services/create-services';
 
 import { installPack } from '../../../../dev/demo-data/install-pack';
 import { buildDemoPack } from '../../../../dev/demo-region/build-demo-pack';
+import { waitForever } from '../../../../dev/fakes/conditions';
 import { createFakes, startTestApp } from '../../../../dev/testing/test-app';
-
-const hang = () => new Promise(() => undefined);
 
 /** Resolves with the status at which the first frame is drawn. */
 async function launchUntilFirstFrame(fakes) {
@@ -19,14 +18,14 @@ async function launchUntilFirstFrame(fakes) {
 it('draws the first frame while a pack is still opening', async () => {
   const app = await startTestApp();
   await installPack(app, await buildDemoPack('demo-hamburg'));
-  app.fakes.packOpener.openPackFile = hang;
+  app.fakes.packOpener.openPackFile = waitForever;
 
   expect(await launchUntilFirstFrame(app.fakes)).toBe('ready');
 });
 
 it('draws the first frame while the files are still being listed', async () => {
   const fakes = createFakes();
-  fakes.fileStore.listFiles = hang;
+  fakes.fileStore.listFiles = waitForever;
 
   expect(await launchUntilFirstFrame(fakes)).toBe('ready');
 });
