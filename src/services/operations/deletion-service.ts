@@ -1,4 +1,7 @@
 import { TEMPORARY_DIRECTORY } from '@/api/files';
+import { type AddressRef, createAddressRef } from '@/models/addresses/address-ref';
+import type { OperationRecord } from '@/models/operations/operation-record';
+import { findSightings } from '@/repositories/navigation/searches';
 import { deleteAddenda } from '@/repositories/operations/addenda';
 import { deleteVersions } from '@/repositories/operations/descriptions';
 import { deleteDrafts } from '@/repositories/operations/drafts';
@@ -31,13 +34,22 @@ export function createDeletionService(
     await database.runQuery('PRAGMA wal_checkpoint(TRUNCATE)');
   }
 
+  async function listAddresses({ operation, secondaryLocations }: OperationRecord): Promise<AddressRef[]> {
+    const sightings = await findSightings(database, operation.id);
+    return [
+      operation.address,
+      ...secondaryLocations.map(({ address }) => address),
+      ...sightings.map(({ label, lat, lng }) => createAddressRef({ kind: 'point', label, lat, lng })),
+    ];
+  }
+
   return {
     async deleteOperation(operationId) {
       const record = await findOperationRecord(database, operationId);
       if (record === null) {
         return;
       }
-      for (const { address } of [record.operation, ...record.secondaryLocations]) {
+      for (const address of await listAddresses(record)) {
         await addresses.removeRecentLocation(address);
       }
       await deleteOperation(database, operationId);

@@ -2,7 +2,7 @@ import { FIRST_SUSPECT } from '@/models/operations/description';
 
 import { DEMO_ADDRESSES, DEMO_START_POSITION } from '../../../../dev/demo-region/locations';
 import { startTestOperation } from '../../../../dev/testing/start-test-operation';
-import { startTestApp } from '../../../../dev/testing/test-app';
+import { startTestApp, TEST_START_TIME } from '../../../../dev/testing/test-app';
 
 async function startFilledOperation() {
   const app = await startTestOperation();
@@ -47,6 +47,19 @@ it('leaves no file of a deleted operation', async () => {
   await operations.deleteOperation(id);
 
   expect(await fakes.fileStore.listFiles('operations')).toEqual([]);
+});
+
+it('removes the scene, secondary locations and sightings from the search history', async () => {
+  const { operations, services, id } = await startFilledOperation();
+  const { hauptstrasse12, steindamm71, osterstrasse12, osterstrasse40 } = DEMO_ADDRESSES;
+  await services.navigation.addSighting(id, { ...osterstrasse12, seenAt: TEST_START_TIME, headingDegrees: null });
+  for (const address of [hauptstrasse12, steindamm71, osterstrasse12, osterstrasse40]) {
+    await services.addresses.addRecentLocation(address);
+  }
+
+  await operations.deleteOperation(id);
+
+  expect(await services.addresses.getRecentLocations()).toEqual([osterstrasse40]);
 });
 
 it('stops tracking when the active operation is deleted', async () => {
