@@ -1,8 +1,9 @@
-import type { AudioPlayer, AudioRecorder } from '@/api/operations/audio';
+import type { AudioPlayer, AudioRecorder, RecordedFile } from '@/api/operations/audio';
 
 import type { FakeContext } from '../fake-context';
 
 const PROGRESS_INTERVAL_MS = 250;
+const START_TIME_KEY = 'recording-start';
 
 export interface FakeAudioRecorder extends AudioRecorder {
   /** Pauses the running recording, as a phone call does. */
@@ -14,8 +15,21 @@ export function encodeFakeClip(durationMs: number): Uint8Array {
   return new TextEncoder().encode(String(durationMs));
 }
 
-export function createFakeAudioRecorder({ conditions, clock, fileStore }: FakeContext): FakeAudioRecorder {
+/** A recording that was never stopped lasts until the next launch finds it. */
+export function createFakeAudioRecorder({
+  conditions,
+  clock,
+  fileStore,
+  deviceStorage,
+}: FakeContext): FakeAudioRecorder {
   let interruptRecording: (() => void) | null = null;
+
+  function createFile(startedAtMs: number): RecordedFile {
+    deviceStorage.removeItem(START_TIME_KEY);
+    const durationMs = Math.max(0, clock.getNow().getTime() - startedAtMs);
+    return { uri: fileStore.createCacheFile(encodeFakeClip(durationMs)), durationMs };
+  }
+
   return {
     getPermission: async () => conditions.getState().microphonePermission,
     async requestPermission() {
@@ -26,16 +40,20 @@ export function createFakeAudioRecorder({ conditions, clock, fileStore }: FakeCo
     },
     async startRecording(onInterrupted) {
       const startedAtMs = clock.getNow().getTime();
+      deviceStorage.setItem(START_TIME_KEY, String(startedAtMs));
       interruptRecording = onInterrupted;
       return {
         async stop() {
           interruptRecording = null;
-          const durationMs = Math.max(0, clock.getNow().getTime() - startedAtMs);
-          return { uri: fileStore.createCacheFile(encodeFakeClip(durationMs)), durationMs };
+          return createFile(startedAtMs);
         },
       };
     },
-    deleteUnfinishedRecording: async () => undefined,
+    async findUnfinishedRecording() {
+      const startedAtMs = deviceStorage.getItem(START_TIME_KEY);
+      return startedAtMs === null ? null : createFile(Number(startedAtMs));
+    },
+    deleteUnfinishedRecording: async () => deviceStorage.removeItem(START_TIME_KEY),
     interruptRecording: () => interruptRecording?.(),
   };
 }

@@ -13,8 +13,15 @@ import { Platform } from 'react-native';
 
 import type { SettingsStorage } from '@/api/device';
 import type { AudioPlayer, AudioRecorder, RunningRecording } from '@/api/operations/audio';
+import { measureAdtsDurationMs } from '@/models/operations/adts';
 
-const RECORDING_OPTIONS: RecordingOptions = { ...RecordingPresets.HIGH_QUALITY, directory: 'document' };
+const RECORDING_OPTIONS: RecordingOptions = {
+  ...RecordingPresets.HIGH_QUALITY,
+  directory: 'document',
+  // iOS derives the ADTS container from the extension.
+  extension: '.aac',
+  android: { outputFormat: 'aac_adts', audioEncoder: 'aac' },
+};
 const STATUS_INTERVAL_MS = 250;
 const LAST_RECORDING_KEY = 'last-recording-path';
 
@@ -65,6 +72,13 @@ function observeRecording(recorder: NativeRecorder, uri: string, onInterrupted: 
 }
 
 export function createAudioRecorder(storage: SettingsStorage): AudioRecorder {
+  /** A saved recording has been moved away from its path. */
+  function findUnfinishedFile(): File | null {
+    const path = storage.getItem(LAST_RECORDING_KEY);
+    const file = path === null ? null : new File(Paths.document, path);
+    return file?.exists ? file : null;
+  }
+
   return {
     getPermission: async () => (await getRecordingPermissionsAsync()).status,
     requestPermission: async () => (await requestRecordingPermissionsAsync()).status,
@@ -90,13 +104,13 @@ export function createAudioRecorder(storage: SettingsStorage): AudioRecorder {
       }
     },
 
+    async findUnfinishedRecording() {
+      const file = findUnfinishedFile();
+      return file && { uri: file.uri, durationMs: measureAdtsDurationMs(await file.bytes()) };
+    },
+
     async deleteUnfinishedRecording() {
-      const path = storage.getItem(LAST_RECORDING_KEY);
-      // A saved recording has been moved away from this path.
-      const file = path === null ? null : new File(Paths.document, path);
-      if (file?.exists) {
-        file.delete();
-      }
+      findUnfinishedFile()?.delete();
       storage.removeItem(LAST_RECORDING_KEY);
     },
   };

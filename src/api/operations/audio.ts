@@ -11,22 +11,24 @@ export interface RunningRecording {
   stop(): Promise<RecordedFile>;
 }
 
+/** Records ADTS AAC, which has no trailer and so stays playable when the process dies. */
 export interface AudioRecorder {
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
   /** Calls `onInterrupted` once if the system pauses the recording, as it does for a phone call. */
   startRecording(onInterrupted: () => void): Promise<RunningRecording>;
-  /** Deletes the unplayable file that process death during a recording leaves behind. */
+  /** Returns the last recording if it was never imported, as after process death. An unplayable one lasts 0 ms. */
+  findUnfinishedRecording(): Promise<RecordedFile | null>;
   deleteUnfinishedRecording(): Promise<void>;
 }
 
-export interface PlaybackListeners {
+interface PlaybackListeners {
   onProgress(positionMs: number): void;
   onEnd(): void;
   onError(): void;
 }
 
-export interface RunningPlayback {
+interface RunningPlayback {
   /** Releases the player. Also required after `onEnd` and `onError`. */
   stop(): void;
 }

@@ -6,7 +6,7 @@ import type { LocationFix } from '@/models/operations/location-fix';
 export type LocationAccess = PermissionStatus | 'approximate' | 'servicesDisabled';
 
 /** The text of Android's foreground service notification. */
-export interface TrackingNotification {
+interface TrackingNotification {
   title: string;
   body: string;
 }

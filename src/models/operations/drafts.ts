@@ -33,6 +33,8 @@ export interface OperationDrafts {
   /** The subject that is being edited. */
   subject?: SubjectRef;
   [key: `description:${SubjectKind}:${number}`]: DescriptionDraft | undefined;
+  /** The subject of the latest recording, to which it is added if the process dies before it is saved. */
+  recordedSubject?: SubjectRef;
   notes?: Partial<OperationNotes>;
 }
 

@@ -69,6 +69,7 @@ export function createOperationServices(
     recorder,
     async start() {
       await Promise.all([lifecycle.restoreOperation(), position.start(), recorder.start()]);
+      await recorder.recoverRecording();
     },
     stop() {
       position.stop();

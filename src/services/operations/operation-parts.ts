@@ -18,9 +18,11 @@ export interface OperationParts {
 }
 
 /** Stops tracking and forgets the drafts once no operation is active. */
-export async function releaseActiveOperation({ writer, position, tracking, drafts }: OperationParts): Promise<void> {
+export async function releaseActiveOperation(parts: OperationParts): Promise<void> {
+  const { writer, position, tracking, drafts, recorder } = parts;
   writer.activeStore.setState({ operation: null, isLoaded: true, isReopenPending: false });
   tracking.publishStatus(null);
   drafts.resetDrafts(null);
+  recorder.store.setState({ hasLostClip: false });
   await position.releaseBackgroundUpdates('operation');
 }

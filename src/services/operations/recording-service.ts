@@ -22,12 +22,14 @@ interface RecordingTarget {
   subject: SubjectRef;
 }
 
-export interface RecordingState {
+interface RecordingState {
   permission: PermissionStatus;
   /** Set while the microphone is on. */
   recording: (RecordingTarget & { startedAtMs: number }) | null;
   /** True from a failed save until `stopRecording` succeeds. */
   hasUnsavedClip: boolean;
+  /** True if process death left a recording that is unplayable, until the user has seen the notice. */
+  hasLostClip: boolean;
 }
 
 export interface RecordingService extends BackgroundService {
@@ -37,6 +39,8 @@ export interface RecordingService extends BackgroundService {
   /** Saves the clip and the subject's draft as a new version. After a failure, a further call saves the same clip. */
   stopRecording(): Promise<void>;
   discardRecording(): Promise<void>;
+  /** Saves the recording that process death interrupted. Call it once the drafts are loaded. */
+  recoverRecording(): Promise<void>;
 }
 
 interface UnsavedClip extends RecordingTarget, RecordedFile {
@@ -54,19 +58,24 @@ export function createRecordingService(
     permission: 'undetermined',
     recording: null,
     hasUnsavedClip: false,
+    hasLostClip: false,
   }));
   const enqueueTask = createTaskQueue();
   let running: (RecordingTarget & { handle: RunningRecording }) | null = null;
   let unsavedClip: UnsavedClip | null = null;
   let unsubscribeLifecycle: Unsubscribe | null = null;
 
+  function createClip(target: RecordingTarget, file: RecordedFile, wasInterrupted: boolean): UnsavedClip {
+    const path = `${getAudioDirectory(target.operationId)}/${context.random.createId()}.aac`;
+    return { ...target, ...file, path, wasInterrupted };
+  }
+
   async function finalizeFile(wasInterrupted: boolean): Promise<void> {
     if (running !== null) {
       const { handle, ...target } = running;
       running = null;
       store.setState({ recording: null });
-      const path = `${getAudioDirectory(target.operationId)}/${context.random.createId()}.m4a`;
-      unsavedClip = { ...target, ...(await handle.stop()), path, wasInterrupted };
+      unsavedClip = createClip(target, await handle.stop(), wasInterrupted);
     }
   }
 
@@ -106,6 +115,7 @@ export function createRecordingService(
     if (freeByteCount < MIN_FREE_BYTE_COUNT) {
       throw new StorageFullError(MIN_FREE_BYTE_COUNT, freeByteCount);
     }
+    drafts.setDraft('recordedSubject', subject);
     const handle = await audioRecorder.startRecording(handleInterruption).catch((cause) => {
       throw new UserError('audioRecorder.startRecording rejected', t('operations.errors.recordingFailed'), { cause });
     });
@@ -120,6 +130,23 @@ export function createRecordingService(
       await audioRecorder.deleteUnfinishedRecording();
       unsavedClip = null;
       store.setState({ hasUnsavedClip: false });
+    }
+  }
+
+  async function recoverRecording(): Promise<void> {
+    const file = await audioRecorder.findUnfinishedRecording();
+    if (file === null) {
+      return;
+    }
+    const { operationId, drafts: storedDrafts } = drafts.store.getState();
+    const subject = storedDrafts.recordedSubject;
+    if (operationId !== null && subject !== undefined && file.durationMs > 0) {
+      unsavedClip = createClip({ operationId, subject }, file, true);
+      // `hasUnsavedClip` shows a failure.
+      await finishRecording(true).then(context.notifyDataChanged, () => undefined);
+    } else {
+      await audioRecorder.deleteUnfinishedRecording();
+      store.setState({ hasLostClip: operationId !== null });
     }
   }
 
@@ -140,10 +167,10 @@ export function createRecordingService(
     startRecording: (operationId, subject) => enqueueTask(() => startRecording(operationId, subject)),
     stopRecording: () => enqueueTask(() => finishRecording(false)),
     discardRecording: () => enqueueTask(discardRecording),
-    async start() {
+    recoverRecording: () => enqueueTask(recoverRecording),
+    start() {
       unsubscribeLifecycle = context.appLifecycle.subscribe(handleLifecycleChange);
-      await refreshPermission();
-      await audioRecorder.deleteUnfinishedRecording();
+      return refreshPermission();
     },
     stop: () => unsubscribeLifecycle?.(),
   };

@@ -1,6 +1,7 @@
 import { FIRST_SUSPECT } from '@/models/operations/description';
 
 import { startTestOperation } from '../../../../dev/testing/start-test-operation';
+import { restartTestApp } from '../../../../dev/testing/test-app';
 
 async function recordTenSeconds() {
   const app = await startTestOperation();
@@ -40,6 +41,38 @@ it.each([
   await new Promise(setImmediate);
 
   expect(await getVersions()).toMatchObject([{ audio: { durationMs: 10_000, wasInterrupted: true } }]);
+});
+
+it('adds a recording to its subject after process death', async () => {
+  const app = await startTestOperation();
+  await app.operations.recorder.startRecording(app.id, { kind: 'vehicle', number: 1 });
+  await app.operations.drafts.flushDrafts();
+  app.fakes.clock.advanceTime(10_000);
+
+  await restartTestApp(app);
+
+  expect((await app.getRecord()).subjects).toMatchObject([
+    { kind: 'vehicle', versions: [{ audio: { durationMs: 10_000, wasInterrupted: true } }] },
+  ]);
+});
+
+it('reports an unplayable recording after process death', async () => {
+  const app = await recordTenSeconds();
+  app.fakes.audioRecorder.findUnfinishedRecording = async () => ({ uri: 'cache:///damaged', durationMs: 0 });
+
+  const { services } = await restartTestApp(app);
+
+  expect(services.operations.recorder.store.getState().hasLostClip).toBe(true);
+  expect(await app.getVersions()).toBeUndefined();
+});
+
+it('does not add a saved recording again at the next launch', async () => {
+  const app = await recordTenSeconds();
+  await app.operations.recorder.stopRecording();
+
+  await restartTestApp(app);
+
+  expect(await app.getVersions()).toHaveLength(1);
 });
 
 it('saves a running recording when the operation ends', async () => {
