@@ -1,4 +1,4 @@
-import { NavigationSettingsScreen } from '@/components/settings/navigation-settings-screen';
+import { NavigationSettingsScreen } from '@/components/navigation/navigation-settings-screen';
 
 export { ErrorBoundary } from '@/components/common/route-error-boundary';
 

@@ -9,7 +9,6 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useGuidance, useNavigationPreference } from '@/hooks/navigation/use-guidance';
 import { useNow } from '@/hooks/use-now';
-import { MINUTE_MS } from '@/lib/berlin-time';
 import { formatDistance, formatDuration, formatTime, joinDetails } from '@/lib/format';
 import {
   describeInstruction,
@@ -17,7 +16,7 @@ import {
   describeRoad,
   describeShortAction,
 } from '@/models/navigation/guidance/instructions';
-import type { GuidanceStep } from '@/models/navigation/guidance/route-progress';
+import { getRemainingDurationMs, type GuidanceStep } from '@/models/navigation/guidance/route-progress';
 import type { Manoeuvre } from '@/models/navigation/routing/route';
 import { isFixStale } from '@/models/operations/location-fix';
 
@@ -43,8 +42,9 @@ function MuteButton() {
 
 function ArrivalEstimate({ step, nowMs }: { step: GuidanceStep; nowMs: number }) {
   const { t } = useTranslation();
-  const time = formatTime(nowMs + step.remainingSeconds * 1000);
-  const duration = formatDuration(Math.max(1, Math.round(step.remainingSeconds / 60)) * MINUTE_MS);
+  const durationMs = getRemainingDurationMs(step);
+  const time = formatTime(nowMs + durationMs);
+  const duration = formatDuration(durationMs);
   const distance = formatDistance(step.remainingMeters);
   return (
     <View

@@ -4,19 +4,17 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
-import { useLoggedNowMs } from '@/hooks/operations/use-logged-now';
-import { toEpochMs } from '@/lib/berlin-time';
-import { formatStopwatch } from '@/lib/format';
+import { useStopwatchText } from '@/hooks/operations/use-log-clock';
 import type { Operation } from '@/models/operations/operation';
 
 import type { GuidancePanelProps } from './guidance-panel';
 
-export function Stopwatch({ operation }: { operation: Operation }) {
+export function Stopwatch({ operation, isCompact }: { operation: Operation; isCompact?: boolean }) {
   const { t } = useTranslation();
-  const elapsedMs = Math.max(0, useLoggedNowMs() - toEpochMs(operation.startedAt));
+  const time = useStopwatchText(operation.startedAt);
   const isEnRoute = operation.status === 'enRoute';
   const phase = t(isEnRoute ? 'navigation.guidance.enRoute' : 'navigation.guidance.operation');
-  return <Badge tone={isEnRoute ? 'accent' : 'success'} label={`${phase} ${formatStopwatch(elapsedMs)}`} />;
+  return <Badge tone={isEnRoute ? 'accent' : 'success'} label={isCompact ? time : `${phase} ${time}`} />;
 }
 
 interface PanelLayoutProps extends GuidancePanelProps {
@@ -40,7 +38,7 @@ export function PanelLayout(props: PanelLayoutProps) {
       <Text variant="strong" isTabular numberOfLines={1} className="flex-1 text-on-panel">
         {summary}
       </Text>
-      <Stopwatch operation={operation} />
+      <Stopwatch isCompact operation={operation} />
     </View>
   ) : (
     <View className="gap-2 px-4 pt-2 pb-3">

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Banner } from '@/components/common/banner';
-import { Text } from '@/components/ui/text';
+import { SubviewHeader } from '@/components/operations/active/panel-parts';
 import { useSearchArea } from '@/hooks/navigation/use-search-area';
 import { getUserMessage } from '@/lib/errors';
 import { formatDistance, formatTime, joinDetails } from '@/lib/format';
@@ -14,9 +13,12 @@ interface RadiusSummaryProps {
   origin: SearchOrigin;
   mode: TravelMode | null;
   action: ReactNode;
+  onBack(): void;
+  /** The choice of the travel mode, between the estimate and its notices. */
+  children: ReactNode;
 }
 
-export function RadiusSummary({ origin, mode, action }: RadiusSummaryProps) {
+export function RadiusSummary({ origin, mode, action, onBack, children }: RadiusSummaryProps) {
   const { t } = useTranslation();
   const { data, error, refetch } = useSearchArea(origin, mode);
   const area = mode === null ? undefined : data;
@@ -34,18 +36,15 @@ export function RadiusSummary({ origin, mode, action }: RadiusSummaryProps) {
   ].filter(Boolean);
 
   return (
-    <View className="gap-2">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <Text variant="strong" isTabular>
-            {title}
-          </Text>
-          <Text variant="secondary" isTabular>
-            {mode === null ? t('navigation.searchArea.intro') : joinDetails(originText, elapsedText)}
-          </Text>
-        </View>
-        {action}
-      </View>
+    <>
+      <SubviewHeader
+        title={title}
+        subtitle={mode === null ? t('navigation.searchArea.intro') : joinDetails(originText, elapsedText)}
+        backLabel={t('navigation.searchArea.back')}
+        onBack={onBack}
+        trailing={action}
+      />
+      {children}
       {error ? (
         <Banner
           tone="error"
@@ -55,6 +54,6 @@ export function RadiusSummary({ origin, mode, action }: RadiusSummaryProps) {
       ) : hints.length > 0 ? (
         <Banner tone="info" message={hints.join(' ')} />
       ) : null}
-    </View>
+    </>
   );
 }

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { QueryState } from '@/components/common/query-state';
+import { ErrorState, SkeletonList } from '@/components/common/query-state';
+import { SubviewHeader } from '@/components/operations/active/panel-parts';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useSearchOverview } from '@/hooks/navigation/use-search-area';
 import { useServices } from '@/hooks/use-app';
@@ -19,37 +20,47 @@ const MODE_OPTIONS = ['off', ...TRAVEL_MODES] as const;
 
 interface SearchAreaPanelProps {
   operation: Operation;
+  onBack(): void;
 }
 
 /** The controls of a close-range search: radius, sightings and sectors. */
-export function SearchAreaPanel({ operation }: SearchAreaPanelProps) {
+export function SearchAreaPanel({ operation, onBack }: SearchAreaPanelProps) {
   const { t } = useTranslation();
   const { navigation } = useServices();
-  const overviewQuery = useSearchOverview(operation.id);
+  const { data: overview, error, refetch } = useSearchOverview(operation.id);
   const setMode = useCommand((mode: TravelMode | null) => navigation.setTravelMode(operation.id, mode));
 
+  if (overview === undefined) {
+    return (
+      <>
+        <SubviewHeader
+          title={t('navigation.searchArea.title')}
+          backLabel={t('navigation.searchArea.back')}
+          onBack={onBack}
+        />
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonList rowCount={2} />}
+      </>
+    );
+  }
+
+  const origin = getSearchOrigin(operation, overview.sightings);
   return (
-    <QueryState query={overviewQuery}>
-      {(overview) => {
-        const origin = getSearchOrigin(operation, overview.sightings);
-        return (
-          <View className="gap-3">
-            <SegmentedControl
-              label={t('navigation.searchArea.modeLabel')}
-              options={MODE_OPTIONS.map((value) => ({ value, label: t(`navigation.searchArea.modes.${value}`) }))}
-              value={overview.mode ?? 'off'}
-              onChange={(value) => setMode.run(value === 'off' ? null : value)}
-            />
-            <RadiusSummary
-              origin={origin}
-              mode={overview.mode}
-              action={<AddSightingButton operationId={operation.id} />}
-            />
-            <SectorSection operationId={operation.id} overview={overview} origin={origin} />
-            <SightingList operationId={operation.id} sightings={overview.sightings} />
-          </View>
-        );
-      }}
-    </QueryState>
+    <View className="gap-2">
+      <RadiusSummary
+        origin={origin}
+        mode={overview.mode}
+        action={<AddSightingButton operationId={operation.id} />}
+        onBack={onBack}
+      >
+        <SegmentedControl
+          label={t('navigation.searchArea.modeLabel')}
+          options={MODE_OPTIONS.map((value) => ({ value, label: t(`navigation.searchArea.modes.${value}`) }))}
+          value={overview.mode ?? 'off'}
+          onChange={(value) => setMode.run(value === 'off' ? null : value)}
+        />
+      </RadiusSummary>
+      <SectorSection operationId={operation.id} overview={overview} origin={origin} />
+      <SightingList operationId={operation.id} sightings={overview.sightings} />
+    </View>
   );
 }

@@ -13,7 +13,12 @@ import { Section } from '@/components/ui/section';
 import { useServices } from '@/hooks/use-app';
 import { useCommand } from '@/hooks/use-command';
 import { formatTime, joinDetails } from '@/lib/format';
-import { getSectorName, type SectorState, type SectorStatus } from '@/models/navigation/search-area/search';
+import {
+  findLaterTask,
+  getSectorName,
+  type SectorState,
+  type SectorStatus,
+} from '@/models/navigation/search-area/search';
 import type { VehicleDeployment } from '@/models/operations/vehicle';
 
 const STATUS_TONES: Record<SectorStatus, BadgeTone> = { open: 'warning', assigned: 'accent', searched: 'success' };
@@ -85,10 +90,11 @@ export function SectorRow(props: SectorRowProps) {
     vehicle === null
       ? t('navigation.sectors.noFreeVehicle')
       : t('navigation.sectors.proposal', { callSign: vehicle.callSign });
-  const subtitle =
-    status === 'open'
-      ? proposal
-      : joinDetails(vehicle?.callSign, changedAt && t('common.units.clockTime', { value: formatTime(changedAt) }));
+  const laterTask = findLaterTask(props.state);
+  const detail = laterTask
+    ? t('navigation.sectors.laterTask', { task: laterTask.text })
+    : changedAt && t('common.units.clockTime', { value: formatTime(changedAt) });
+  const subtitle = status === 'open' ? proposal : joinDetails(vehicle?.callSign, detail);
 
   return (
     <View>

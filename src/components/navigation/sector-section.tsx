@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ConfirmDialog } from '@/components/common/dialog';
+import { DoubleTapBoundary } from '@/components/operations/double-tap-boundary';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useSectorStates } from '@/hooks/navigation/use-search-area';
@@ -55,9 +56,10 @@ export function SectorSection({ operationId, overview, origin }: SectorSectionPr
     );
   }
 
+  const hasProposals = states.some(({ status, vehicle }) => status === 'open' && vehicle !== null);
   return (
-    <View className="gap-2">
-      {states.some(({ status, vehicle }) => status === 'open' && vehicle !== null) ? (
+    <DoubleTapBoundary className="gap-2">
+      {hasProposals ? (
         <Button
           icon={Send}
           label={t('navigation.sectors.assignAll')}
@@ -86,6 +88,6 @@ export function SectorSection({ operationId, overview, origin }: SectorSectionPr
         onConfirm={divide.run}
         onCancel={() => setIsConfirming(false)}
       />
-    </View>
+    </DoubleTapBoundary>
   );
 }

@@ -1,16 +1,14 @@
 import { Text, type TextProps } from '@/components/ui/text';
-import { useLoggedNowMs } from '@/hooks/operations/use-logged-now';
-import { formatStopwatch } from '@/lib/format';
+import { useStopwatchText } from '@/hooks/operations/use-log-clock';
 
 interface OperationStopwatchProps extends TextProps {
   startedAt: string;
 }
 
 export function OperationStopwatch({ startedAt, ...textProps }: OperationStopwatchProps) {
-  const elapsedMs = Math.max(0, useLoggedNowMs() - Date.parse(startedAt));
   return (
     <Text isTabular {...textProps}>
-      {formatStopwatch(elapsedMs)}
+      {useStopwatchText(startedAt)}
     </Text>
   );
 }

@@ -1,8 +1,9 @@
 import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { usePackRevision } from '@/hooks/regions/use-pack-revision';
-import { useDependencies, useServices } from '@/hooks/use-app';
+import { useServices } from '@/hooks/use-app';
+import { useClockValue } from '@/hooks/use-clock-value';
 import {
   createReachQuery,
   getEscapeSeconds,
@@ -13,8 +14,6 @@ import {
 import type { SearchArea } from '@/models/navigation/search-area/search-area';
 import type { TravelMode } from '@/models/navigation/search-area/travel-mode';
 import type { SearchOverview } from '@/services/navigation/search-service';
-
-const CLOCK_POLL_INTERVAL_MS = 1000;
 
 export function useSearchOverview(operationId: string): UseQueryResult<SearchOverview> {
   const { navigation } = useServices();
@@ -28,31 +27,11 @@ export function useSectorStates(overview: SearchOverview | undefined): SectorSta
   return useMemo(() => (overview ? getSectorStates(overview.sectors, overview.vehicles) : []), [overview]);
 }
 
-/** Re-renders only when the area grows by a step. */
-function useEscapeSeconds(originTime: string): number {
-  const { clock } = useDependencies();
-  const [nowMs, setNowMs] = useState(() => clock.getNow().getTime());
-
-  useEffect(() => {
-    function pollClock(): void {
-      const currentMs = clock.getNow().getTime();
-      setNowMs((previousMs) =>
-        getEscapeSeconds(originTime, previousMs) === getEscapeSeconds(originTime, currentMs) ? previousMs : currentMs,
-      );
-    }
-    pollClock();
-    const timer = setInterval(pollClock, CLOCK_POLL_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [clock, originTime]);
-
-  return getEscapeSeconds(originTime, nowMs);
-}
-
 /** Computes the area around `origin` and keeps it growing. Without a `mode`, nothing is computed. */
 export function useSearchArea(origin: SearchOrigin, mode: TravelMode | null): UseQueryResult<SearchArea> {
   const { navigation } = useServices();
   const packRevision = usePackRevision();
-  const elapsedSeconds = useEscapeSeconds(origin.time);
+  const elapsedSeconds = useClockValue((nowMs) => getEscapeSeconds(origin.time, nowMs));
   const query = mode === null ? null : createReachQuery(origin, mode, elapsedSeconds);
   return useQuery({
     queryKey: ['navigation', 'searchArea', packRevision, query],

@@ -4,7 +4,7 @@ export const QUICK_EVENT_KINDS = ['arrest', 'caution', 'search', 'find', 'ambula
 export type QuickEventKind = (typeof QUICK_EVENT_KINDS)[number];
 
 /** The events that the app logs. */
-export type SystemEventKind = 'arrivalUndone' | 'clockSetBack';
+type SystemEventKind = 'arrivalUndone' | 'clockSetBack';
 
 export interface OperationEvent {
   id: string;

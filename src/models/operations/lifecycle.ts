@@ -35,12 +35,11 @@ export function recordArrival(operation: Operation, arrivedAt: string, arrivalMo
   return { ...operation, status: 'onScene', arrivedAt: getLaterTimestamp(arrivedAt, operation.startedAt), arrivalMode };
 }
 
-export function undoAutomaticArrival(operation: Operation): Operation {
+/** Undoing an automatic arrival also turns the detection off, which would otherwise repeat it with the next fix. */
+export function undoArrival(operation: Operation): Operation {
   assertStatus(operation, 'onScene');
-  if (operation.arrivalMode !== 'automatic') {
-    throw new Error(`operation.arrivalMode must be "automatic", received "${operation.arrivalMode}"`);
-  }
-  return { ...operation, status: 'enRoute', arrivedAt: null, arrivalMode: null, isArrivalDetectionEnabled: false };
+  const isArrivalDetectionEnabled = operation.isArrivalDetectionEnabled && operation.arrivalMode === 'manual';
+  return { ...operation, status: 'enRoute', arrivedAt: null, arrivalMode: null, isArrivalDetectionEnabled };
 }
 
 export function endOperation(operation: Operation, endedAt: string): Operation {

@@ -1,6 +1,6 @@
 import type { AddressRef } from '@/models/addresses/address-ref';
 
-export type OperationStatus = 'draft' | 'enRoute' | 'onScene' | 'closed';
+type OperationStatus = 'draft' | 'enRoute' | 'onScene' | 'closed';
 
 export type ArrivalMode = 'manual' | 'automatic';
 

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@/models/maps/coordinates';
 
-export type TrackPhase = 'approach' | 'onScene';
+type TrackPhase = 'approach' | 'onScene';
 
 export interface TrackPoint extends Coordinates {
   timestampMs: number;

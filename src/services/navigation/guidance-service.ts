@@ -22,7 +22,7 @@ import type { NavigationContext } from './navigation-context';
 export type GuidanceFailure = 'noPermission' | 'noPack' | 'noRoute';
 export type GuidanceStatus = 'idle' | 'locating' | 'calculating' | 'guiding' | 'rerouting' | GuidanceFailure;
 
-export interface ActiveGuidance {
+interface ActiveGuidance {
   route: Route;
   progress: RouteProgress;
   step: GuidanceStep;

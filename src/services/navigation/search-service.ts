@@ -30,7 +30,7 @@ import type { LoggedWrite } from '@/services/operations/operation-writer';
 import { computeSearchArea } from './compute-search-area';
 import type { NavigationContext } from './navigation-context';
 
-export type NewSighting = Omit<Sighting, 'id' | 'recordedAt'>;
+type NewSighting = Omit<Sighting, 'id' | 'recordedAt'>;
 
 export interface SearchOverview extends SearchLog {
   vehicles: VehicleDeployment[];
@@ -46,6 +46,8 @@ export interface SearchService {
   /** Also shows the radius on foot, if none is shown yet. */
   addSighting(operationId: string, sighting: NewSighting): Promise<void>;
   removeSighting(operationId: string, sightingId: string): Promise<void>;
+  /** Undoes `removeSighting`, and keeps the original time of entry. */
+  restoreSighting(operationId: string, sighting: Sighting): Promise<void>;
   /** Replaces the sectors by one open sector for each deployed vehicle, at most 12. */
   divideSearchArea(operationId: string, query: ReachQuery): Promise<void>;
   /** Logs a task for the vehicle. A sector that the vehicle held before is open again. */
@@ -106,6 +108,9 @@ export function createSearchService({ database, random, regions, operations }: N
 
     removeSighting: (operationId, sightingId) =>
       runLoggedWrite(operationId, ({ transaction }) => deleteSighting(transaction, operationId, sightingId)),
+
+    restoreSighting: (operationId, sighting) =>
+      runLoggedWrite(operationId, ({ transaction }) => insertSighting(transaction, operationId, sighting)),
 
     async divideSearchArea(operationId, query) {
       const vehicleCount = getDeployedVehicles(await findVehicles(database, operationId)).length;

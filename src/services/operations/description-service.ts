@@ -14,7 +14,7 @@ import type { ServiceContext } from '@/services/service-context';
 
 import type { OperationWriter } from './operation-writer';
 
-export interface DescriptionChange {
+interface DescriptionChange {
   /** When left out, the content of the latest version is kept. */
   content?: DescriptionContent;
   audio?: AudioClip;

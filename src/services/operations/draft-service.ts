@@ -5,7 +5,7 @@ import type { OperationDrafts } from '@/models/operations/drafts';
 import { deleteDraft, findDrafts, upsertDraft } from '@/repositories/operations/drafts';
 import type { ServiceContext } from '@/services/service-context';
 
-export interface DraftState {
+interface DraftState {
   operationId: string | null;
   drafts: OperationDrafts;
   hasWriteFailed: boolean;

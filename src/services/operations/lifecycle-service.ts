@@ -2,7 +2,7 @@ import { UserError } from '@/lib/errors';
 import { t } from '@/lib/i18n';
 import { type AddressRef, addressRefSchema } from '@/models/addresses/address-ref';
 import { getDescriptionDrafts } from '@/models/operations/drafts';
-import { endOperation, recordArrival, startOperation, undoAutomaticArrival } from '@/models/operations/lifecycle';
+import { endOperation, recordArrival, startOperation, undoArrival } from '@/models/operations/lifecycle';
 import type { Operation, OperationDraft } from '@/models/operations/operation';
 import { findGap } from '@/models/operations/tracker';
 import { deleteDrafts } from '@/repositories/operations/drafts';
@@ -25,7 +25,7 @@ export interface LifecycleService {
   startOperation(start: OperationStart): Promise<Operation>;
   /** Logs the arrival now, or at the time of stopping that was offered. An earlier arrival is kept. */
   recordArrival(operationId: string, stoppedAt?: string): Promise<void>;
-  undoAutomaticArrival(operationId: string): Promise<void>;
+  undoArrival(operationId: string): Promise<void>;
   /** Saves a running recording, typed notes and changed descriptions, then closes the operation. */
   endOperation(operationId: string): Promise<void>;
   /** Continues the operation that was active when the process ended. */
@@ -94,9 +94,9 @@ export function createLifecycleService(
         }
       }),
 
-    undoAutomaticArrival: (operationId) =>
+    undoArrival: (operationId) =>
       writer.runLoggedWrite(operationId, async ({ transaction, operation, loggedAt, saveOperation }) => {
-        await saveOperation(undoAutomaticArrival(operation));
+        await saveOperation(undoArrival(operation));
         await insertEvent(transaction, {
           id: random.createId(),
           operationId,

@@ -11,9 +11,9 @@ import { createPersistedStore } from '@/stores/create-persisted-store';
 /** The watcher and the background task deliver the same fix up to this far apart. */
 const MAX_DELIVERY_DELAY_MS = 10_000;
 
-export type BackgroundReason = 'operation' | 'shift';
+type BackgroundReason = 'operation' | 'shift';
 
-export interface PositionState {
+interface PositionState {
   /** The latest fix. It may be inaccurate: check `isUsableFix` where that matters. */
   fix: LocationFix | null;
   /** Null until the device has been asked. */

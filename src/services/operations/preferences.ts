@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { SettingsStorage } from '@/api/device';
 import { createPersistedStore } from '@/stores/create-persisted-store';
 
-export interface OperationPreferences {
+interface OperationPreferences {
   /** When false, track points are stored without a speed. */
   isSpeedLoggingEnabled: boolean;
   hasSeenConsentNote: boolean;

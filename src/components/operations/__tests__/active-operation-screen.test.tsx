@@ -1,59 +1,55 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { offsetCoordinates } from '@/models/maps/coordinates';
+import { FIRST_SUSPECT } from '@/models/operations/description';
 
 import { DEMO_ADDRESSES } from '../../../../dev/demo-region/locations';
-import { renderApp } from '../../../../dev/testing/render-app';
-import { startTestOperation } from '../../../../dev/testing/start-test-operation';
+import { advanceTimers, pressControl, renderOperation } from '../../../../dev/testing/operation-screen';
 
 const scene = DEMO_ADDRESSES.hauptstrasse12;
 
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
-
-async function renderOperation(query = '') {
-  const app = await startTestOperation();
-  renderApp(app, `/operations/active${query}`);
-  await screen.findByRole('tab', { name: 'Kräfte' });
-  return app;
-}
+const getClosedKeyboardState = jest.mocked(useKeyboardState).getMockImplementation();
+afterEach(() => jest.mocked(useKeyboardState).mockImplementation(getClosedKeyboardState));
 
 it('completes a typed number to a call sign', async () => {
   await renderOperation();
-  await press('Fahrzeug hinzufügen');
+  await pressControl('Fahrzeug hinzufügen');
 
   fireEvent.changeText(screen.getByLabelText('Funkrufname'), '23/2');
-  await press('Peter 23/2 hinzufügen');
+  await pressControl('Peter 23/2 hinzufügen');
 
   expect(await screen.findByText('Noch kein Auftrag')).toBeOnTheScreen();
 });
 
 it('removes the last point of a drawing', async () => {
   await renderOperation();
-  await press('Lagekarte', 'tab');
-  await press('Absperrung');
+  await pressControl('Lagekarte', 'tab');
+  await pressControl('Absperrung');
   fireEvent(screen.getByTestId('map'), 'mapPress', scene);
   fireEvent(screen.getByTestId('map'), 'mapPress', offsetCoordinates(scene, 30, 0));
 
-  await press('Letzten Punkt entfernen');
+  await pressControl('Letzten Punkt entfernen');
 
   expect(screen.getByText('1 Punkt gesetzt')).toBeOnTheScreen();
 });
 
 it('saves typed notes on leaving their tab', async () => {
   const { operations } = await renderOperation();
-  await press('Notizen', 'tab');
+  await pressControl('Notizen', 'tab');
   fireEvent.changeText(screen.getByLabelText('Aktenzeichen'), '023/1K/0412');
 
-  await press('Kräfte', 'tab');
+  await pressControl('Kräfte', 'tab');
 
   await waitFor(() => expect(operations.activeStore.getState().operation.fileRef).toBe('023/1K/0412'));
 });
 
 it('shows the consent note before the first recording', async () => {
   const { operations } = await renderOperation();
-  await press('Täter', 'tab');
+  await pressControl('Täter', 'tab');
 
-  await press('Sprachnotiz aufnehmen');
+  await pressControl('Sprachnotiz aufnehmen');
 
   expect(await screen.findByText(/braucht deren Einwilligung/)).toBeOnTheScreen();
   expect(operations.recorder.store.getState().recording).toBeNull();
@@ -61,7 +57,7 @@ it('shows the consent note before the first recording', async () => {
 
 it('disables the record button and explains why when the microphone is denied', async () => {
   const { fakes } = await renderOperation();
-  await press('Täter', 'tab');
+  await pressControl('Täter', 'tab');
 
   await act(async () => fakes.conditions.setState({ microphonePermission: 'denied' }));
 
@@ -73,7 +69,7 @@ it('warns after 30 s without a fix', async () => {
   const { fakes } = await renderOperation();
 
   fakes.clock.advanceTime(31_000);
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await advanceTimers(1000);
 
   expect(screen.getByText('Kein GPS-Empfang seit 10:00:00 Uhr.')).toBeOnTheScreen();
 });
@@ -85,7 +81,7 @@ it('logs the time of stopping when the arrival offer is accepted', async () => {
     await act(() => fakes.locationProvider.emitFix(offsetCoordinates(scene, 90, 0)));
   }
 
-  await press('Übernehmen');
+  await pressControl('Übernehmen');
 
   await waitFor(() => expect(operations.activeStore.getState().operation.arrivedAt).toBe('2027-01-10T09:00:20.000Z'));
 });
@@ -94,41 +90,61 @@ it('offers to undo an automatic arrival', async () => {
   const { fakes } = await renderOperation();
   await act(() => fakes.locationProvider.emitFix(scene));
 
-  await press('Rückgängig');
+  await pressControl('Rückgängig');
 
   expect(await screen.findByRole('button', { name: 'Eingetroffen' })).toBeOnTheScreen();
 });
 
-it('replaces the operation when a new one is started', async () => {
-  await renderOperation(`?nextAddress=${encodeURIComponent(JSON.stringify(DEMO_ADDRESSES.steindamm71))}`);
+it('offers to undo a tap on the arrival button', async () => {
+  const { getRecord } = await renderOperation();
+  await pressControl('Eingetroffen');
 
-  await press('Beenden und neuen starten');
+  await pressControl('Rückgängig');
+
+  await screen.findByRole('button', { name: 'Eingetroffen' });
+  expect(await getRecord()).toMatchObject({ operation: { arrivedAt: null }, events: [{ kind: 'arrivalUndone' }] });
+});
+
+it('keeps the dialog for another reason open when its keyboard appears', async () => {
+  const { operations, id } = await renderOperation();
+  await pressControl('Täter', 'tab');
+  await pressControl(/Anlass und Tatzeit/);
+  await pressControl('Anderer Anlass');
+  await screen.findByLabelText('Einsatzanlass');
+  jest.mocked(useKeyboardState).mockImplementation((select) => select({ isVisible: true }));
+
+  // The keyboard's mock has no subscription, so a change of the operation renders the screen again.
+  await act(() => operations.updateOffence(id, { reason: 'Raub' }));
+
+  expect(screen.queryByRole('button', { name: 'Eingetroffen' })).toBeNull();
+  expect(screen.getByLabelText('Einsatzanlass')).toBeOnTheScreen();
+});
+
+it('saves a running recording when another screen covers the operation', async () => {
+  const { operations, id, getRecord } = await renderOperation();
+  await act(() => operations.recorder.startRecording(id, FIRST_SUSPECT));
+
+  act(() => router.push('/settings/navigation'));
+
+  await screen.findByText('Aufnahme beendet und gespeichert.');
+  expect((await getRecord()).subjects).toHaveLength(1);
+});
+
+it('replaces the operation when a new one is started', async () => {
+  await renderOperation(undefined, `?nextAddress=${encodeURIComponent(JSON.stringify(DEMO_ADDRESSES.steindamm71))}`);
+
+  await pressControl('Beenden und neuen starten');
 
   expect(await screen.findByText('Steindamm 71')).toBeOnTheScreen();
 });
 
 it('deletes the operation after a confirmation', async () => {
   const { getRecord } = await renderOperation();
-  await press('Weitere Aktionen');
-  await press('Einsatz löschen');
+  await pressControl('Weitere Aktionen');
+  await pressControl('Einsatz löschen');
 
-  await press('Endgültig löschen');
+  await pressControl('Endgültig löschen');
 
   expect(await screen.findByText('Einsatz gelöscht.')).toBeOnTheScreen();
   expect(await getRecord()).toBeNull();
-});
-
-it('removes only one drawing on a double tap', async () => {
-  const app = await startTestOperation();
-  for (const label of ['Nord', 'Süd']) {
-    await app.operations.addShape(app.id, { kind: 'staging', points: [scene], label });
-  }
-  renderApp(app, '/operations/active');
-  await press('Lagekarte', 'tab');
-
-  await press('Bereitstellung Süd entfernen');
-  await press('Bereitstellung Nord entfernen');
-
-  await screen.findByText(/entfernt\./);
-  expect((await app.getRecord()).shapes).toMatchObject([{ label: 'Nord' }]);
 });

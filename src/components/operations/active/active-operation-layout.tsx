@@ -8,7 +8,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { navigateBack } from '@/components/common/navigate-back';
 import { GuidancePanel } from '@/components/navigation/guidance-panel';
 import { IconButton } from '@/components/ui/icon-button';
-import { useStopRecordingOnUnmount } from '@/hooks/operations/use-stop-recording-on-unmount';
+import { useStopRecordingOnLeave } from '@/hooks/operations/use-stop-recording-on-leave';
 import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import type { OperationRecord } from '@/models/operations/operation-record';
 
@@ -43,7 +43,7 @@ export function ActiveOperationLayout({ record }: ActiveOperationLayoutProps) {
   const insets = useSafeAreaInsets();
   const isTyping = useKeyboardState((state) => state.isVisible) && view.isExpanded;
   const [headerHeight, setHeaderHeight] = useState(0);
-  useStopRecordingOnUnmount();
+  useStopRecordingOnLeave();
 
   const panelHeight = Math.min(frame.height * PANEL_HEIGHT_FRACTION, MAX_PANEL_HEIGHT);
   const panelWidth = Math.min(frame.width * PANEL_WIDTH_FRACTION, MAX_PANEL_WIDTH);
@@ -76,7 +76,11 @@ export function ActiveOperationLayout({ record }: ActiveOperationLayoutProps) {
             />
             {isTyping ? null : <OperationNotices operation={operation} />}
           </View>
-          <View className={isMapCovered ? 'flex-1 opacity-0' : 'flex-1'} aria-hidden={isMapCovered}>
+          <View
+            testID="operation-map"
+            className={isMapCovered ? 'flex-1 opacity-0' : 'flex-1'}
+            aria-hidden={isMapCovered}
+          >
             <OperationMap record={record} bottomInset={isWide ? 0 : PANEL_OVERLAP} />
           </View>
           {isWide ? (
@@ -91,8 +95,8 @@ export function ActiveOperationLayout({ record }: ActiveOperationLayoutProps) {
         >
           <KeyboardAvoidingView
             behavior="padding"
-            enabled={view.isExpanded}
-            keyboardVerticalOffset={panelFrame.top}
+            // `enabled={false}` would keep the last padding, so a collapsed panel moves the threshold off the screen.
+            keyboardVerticalOffset={view.isExpanded ? panelFrame.top : -frame.height}
             style={styles.fill}
           >
             <OperationPanel record={record} isTyping={isTyping} isWide={isWide} />

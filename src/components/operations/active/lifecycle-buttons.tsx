@@ -11,6 +11,8 @@ import { Button } from '@/components/ui/button';
 import { useOperationCommand } from '@/hooks/operations/use-operation-command';
 import type { Operation } from '@/models/operations/operation';
 
+import { DoubleTapBoundary } from '../double-tap-boundary';
+
 interface LifecycleButtonsProps {
   operation: Operation;
 }
@@ -44,14 +46,16 @@ export function LifecycleButtons({ operation }: LifecycleButtonsProps) {
           className="flex-1 px-2"
         />
       ) : (
-        <Button
-          size="large"
-          variant="secondary"
-          icon={ScrollText}
-          label={t('operations.lifecycle.openLog')}
-          onPress={() => router.push(`/operations/${id}/log`)}
-          className="flex-1 px-2"
-        />
+        <DoubleTapBoundary className="flex-1">
+          <Button
+            size="large"
+            variant="secondary"
+            icon={ScrollText}
+            label={t('operations.lifecycle.openLog')}
+            onPress={() => router.push(`/operations/${id}/log`)}
+            className="px-2"
+          />
+        </DoubleTapBoundary>
       )}
       <Button
         size="large"

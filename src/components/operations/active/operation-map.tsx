@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { AppMap } from '@/components/maps/app-map';
 import { IconButton } from '@/components/ui/icon-button';
+import { useOwnPosition } from '@/hooks/maps/use-own-position';
 import { useRouteCoordinates } from '@/hooks/navigation/use-route-coordinates';
 import { useSearchAreaOverlay } from '@/hooks/navigation/use-search-area-overlay';
 import { useDraft } from '@/hooks/operations/use-draft';
-import { usePosition } from '@/hooks/operations/use-position';
 import { useDependencies } from '@/hooks/use-app';
 import { type Bounds, type Coordinates, getEnclosingBounds } from '@/models/maps/coordinates';
-import type { MapPosition } from '@/models/maps/overlays';
 import { addDraftPoint } from '@/models/operations/drafts';
 import type { OperationRecord } from '@/models/operations/operation-record';
 
@@ -51,15 +50,6 @@ function chooseCamera(
   return { key: 'scene', bounds: getEnclosingBounds([scene]) };
 }
 
-/** Keeps its identity while the phone stands still, so that the map does not redraw with every fix. */
-function useMapPosition(): MapPosition | null {
-  const { lat, lng, headingDegrees } = usePosition() ?? {};
-  return useMemo(
-    () => (lat === undefined || lng === undefined ? null : { lat, lng, headingDegrees }),
-    [lat, lng, headingDegrees],
-  );
-}
-
 interface OperationMapProps {
   record: OperationRecord;
   bottomInset: number;
@@ -70,7 +60,7 @@ export function OperationMap({ record, bottomInset }: OperationMapProps) {
   const { haptics } = useDependencies();
   const { operation, shapes, secondaryLocations } = record;
   const view = useOperationView();
-  const position = useMapPosition();
+  const position = useOwnPosition();
   const route = useRouteCoordinates();
   const search = useSearchAreaOverlay(operation);
   const [shapeDraft, setShapeDraft] = useDraft('shape');

@@ -21,7 +21,7 @@ interface OperationMenuProps {
 export function OperationMenu({ operation, onClose }: OperationMenuProps) {
   const { t } = useTranslation();
   const [isDeleting, setIsDeleting] = useState(false);
-  const undoArrival = useOperationCommand((operations) => operations.undoAutomaticArrival(operation.id), onClose);
+  const undoArrival = useOperationCommand((operations) => operations.undoArrival(operation.id), onClose);
 
   function handleOpenLog(): void {
     onClose();
@@ -44,7 +44,7 @@ export function OperationMenu({ operation, onClose }: OperationMenuProps) {
           subtitle={t('operations.menu.logHint')}
           onPress={handleOpenLog}
         />
-        {operation.arrivalMode === 'automatic' && operation.arrivedAt !== null ? (
+        {operation.arrivedAt !== null ? (
           <ListRow
             icon={Undo2}
             title={t('operations.lifecycle.undoArrival')}

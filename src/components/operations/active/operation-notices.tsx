@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Flag from 'lucide-react-native/icons/flag';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import Mic from 'lucide-react-native/icons/mic';
+import MicOff from 'lucide-react-native/icons/mic-off';
 import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,19 +12,20 @@ import { useStore } from 'zustand';
 import { Icon, type IconComponent } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
-import { useLoggedNowMs } from '@/hooks/operations/use-logged-now';
+import { useHasDeadlinePassed } from '@/hooks/operations/use-log-clock';
 import { useTrackingStatus } from '@/hooks/operations/use-operation';
 import { useOperationCommand } from '@/hooks/operations/use-operation-command';
 import { useLocationAccess } from '@/hooks/operations/use-position';
 import { useDependencies, useServices } from '@/hooks/use-app';
 import { getBerlinTime } from '@/lib/berlin-time';
-import type { Operation } from '@/models/operations/operation';
+import type { ArrivalMode, Operation } from '@/models/operations/operation';
 import { MAX_FIX_INTERVAL_MS } from '@/models/operations/track';
 
+import { DoubleTapBoundary } from '../double-tap-boundary';
 import { useOperationView } from './view-state';
 
 /** Afterwards, the undo stays in the menu. */
-const ARRIVAL_NOTICE_DURATION_MS = 60_000;
+const ARRIVAL_NOTICE_DURATIONS_MS: Record<ArrivalMode, number> = { automatic: 60_000, manual: 15_000 };
 
 const TONES = {
   warning: { root: 'bg-warning-soft', text: 'text-warning', color: 'warning' },
@@ -70,7 +72,7 @@ interface OperationNoticesProps {
 function SignalNotice({ operation }: OperationNoticesProps) {
   const { t } = useTranslation();
   const lastFixMs = useTrackingStatus((status) => status.lastFixMs) ?? Date.parse(operation.startedAt);
-  const isSignalLost = useLoggedNowMs() - lastFixMs > MAX_FIX_INTERVAL_MS;
+  const isSignalLost = useHasDeadlinePassed(lastFixMs + MAX_FIX_INTERVAL_MS);
   return isSignalLost ? (
     <Notice
       tone="warning"
@@ -101,7 +103,7 @@ function TrackingNotice({ operation }: OperationNoticesProps) {
       icon={LocateOff}
       message={t(`operations.tracking.${isUndetermined ? 'denied' : access}`)}
       action={{
-        label: t('operations.tracking.allow'),
+        label: t(access === 'servicesDisabled' ? 'operations.tracking.enable' : 'operations.tracking.allow'),
         onPress: isUndetermined ? position.requestAccess : links.openSystemSettings,
       }}
     />
@@ -124,17 +126,20 @@ function ArrivalOffer({ operation }: OperationNoticesProps) {
   );
 }
 
-function AutomaticArrivalNotice({ operation }: OperationNoticesProps) {
+function ArrivalNotice({ operation, mode }: OperationNoticesProps & { mode: ArrivalMode }) {
   const { t } = useTranslation();
-  const undoArrival = useOperationCommand((operations) => operations.undoAutomaticArrival(operation.id));
-  const elapsedMs = useLoggedNowMs() - Date.parse(operation.arrivedAt ?? operation.startedAt);
-  return elapsedMs > ARRIVAL_NOTICE_DURATION_MS ? null : (
-    <Notice
-      tone="info"
-      icon={Flag}
-      message={t('operations.lifecycle.automaticArrival')}
-      action={{ label: t('common.actions.undo'), onPress: undoArrival.run }}
-    />
+  const undoArrival = useOperationCommand((operations) => operations.undoArrival(operation.id));
+  const arrivedAtMs = Date.parse(operation.arrivedAt ?? operation.startedAt);
+  const isExpired = useHasDeadlinePassed(arrivedAtMs + ARRIVAL_NOTICE_DURATIONS_MS[mode]);
+  return isExpired ? null : (
+    <DoubleTapBoundary>
+      <Notice
+        tone="info"
+        icon={Flag}
+        message={t(`operations.lifecycle.arrivals.${mode}`)}
+        action={{ label: t('common.actions.undo'), onPress: undoArrival.run }}
+      />
+    </DoubleTapBoundary>
   );
 }
 
@@ -157,13 +162,28 @@ function RecordingNotice() {
   ) : null;
 }
 
+function LostRecordingNotice() {
+  const { t } = useTranslation();
+  const { store } = useServices().operations.recorder;
+  const hasLostClip = useStore(store, (state) => state.hasLostClip);
+  return hasLostClip ? (
+    <Notice
+      tone="error"
+      icon={MicOff}
+      message={t('operations.audio.lost')}
+      action={{ label: t('common.actions.close'), onPress: () => store.setState({ hasLostClip: false }) }}
+    />
+  ) : null;
+}
+
 export function OperationNotices({ operation }: OperationNoticesProps) {
   return (
     <>
       <TrackingNotice operation={operation} />
       {operation.status === 'enRoute' ? <ArrivalOffer operation={operation} /> : null}
-      {operation.arrivalMode === 'automatic' ? <AutomaticArrivalNotice operation={operation} /> : null}
+      {operation.arrivalMode ? <ArrivalNotice operation={operation} mode={operation.arrivalMode} /> : null}
       <RecordingNotice />
+      <LostRecordingNotice />
     </>
   );
 }

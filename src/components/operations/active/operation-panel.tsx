@@ -69,7 +69,10 @@ export function OperationPanel({ record, isTyping, isWide }: OperationPanelProps
   const { Content } = TABS[useOperationView().tab];
   return (
     <>
-      {isTyping ? null : <PanelHeader record={record} canExpand={!isWide} />}
+      {/* The header stays mounted, because the keyboard may belong to one of its dialogs. */}
+      <View className={isTyping ? 'hidden' : 'flex'}>
+        <PanelHeader record={record} canExpand={!isWide} />
+      </View>
       {isTyping && isWide ? null : <PanelTabs />}
       <Content record={record} />
     </>

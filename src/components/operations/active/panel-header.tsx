@@ -10,6 +10,7 @@ import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Pressable } from '@/components/ui/pressable';
 import { Text, TextSpan } from '@/components/ui/text';
+import { useBackButton } from '@/hooks/use-back-button';
 import { formatTime, joinDetails } from '@/lib/format';
 import { formatPrecinct } from '@/models/addresses/format-address';
 import { getWeapons } from '@/models/operations/description';
@@ -19,6 +20,14 @@ import { OffenceSheet } from './offence-sheet';
 import { OperationMenu } from './operation-menu';
 import { useOperationView } from './view-state';
 
+/** Android's back button uncovers the map before it leaves the screen. */
+function CollapseButton() {
+  const { t } = useTranslation();
+  const { collapsePanel } = useOperationView();
+  useBackButton(collapsePanel);
+  return <IconButton icon={ChevronDown} label={t('operations.screen.collapsePanel')} onPress={collapsePanel} />;
+}
+
 interface PanelHeaderProps {
   record: OperationRecord;
   canExpand: boolean;
@@ -26,7 +35,7 @@ interface PanelHeaderProps {
 
 export function PanelHeader({ record, canExpand }: PanelHeaderProps) {
   const { t } = useTranslation();
-  const { isExpanded, expandPanel, collapsePanel } = useOperationView();
+  const { isExpanded, expandPanel } = useOperationView();
   const [openSheet, setOpenSheet] = useState<'offence' | 'menu' | null>(null);
   const { operation } = record;
   const { address, reason, offenceAt } = operation;
@@ -45,7 +54,7 @@ export function PanelHeader({ record, canExpand }: PanelHeaderProps) {
         <Text variant="heading" numberOfLines={2}>
           {address.label}
           {address.detail ? (
-            <TextSpan className="text-sm font-normal text-muted">{` ${address.detail}`}</TextSpan>
+            <TextSpan className="text-sm font-normal text-muted">{` · ${address.detail}`}</TextSpan>
           ) : null}
         </Text>
         <Text variant="secondary" isTabular numberOfLines={2}>
@@ -61,12 +70,9 @@ export function PanelHeader({ record, canExpand }: PanelHeaderProps) {
           </View>
         ) : null}
       </Pressable>
-      {canExpand ? (
-        <IconButton
-          icon={isExpanded ? ChevronDown : ChevronUp}
-          label={t(isExpanded ? 'operations.screen.collapsePanel' : 'operations.screen.expandPanel')}
-          onPress={isExpanded ? collapsePanel : expandPanel}
-        />
+      {canExpand && isExpanded ? <CollapseButton /> : null}
+      {canExpand && !isExpanded ? (
+        <IconButton icon={ChevronUp} label={t('operations.screen.expandPanel')} onPress={expandPanel} />
       ) : null}
       <IconButton icon={EllipsisVertical} label={t('operations.menu.open')} onPress={() => setOpenSheet('menu')} />
       {openSheet === 'offence' ? <OffenceSheet operation={operation} onClose={closeSheet} /> : null}

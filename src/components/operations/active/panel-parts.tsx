@@ -1,6 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { Children, isValidElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { Icon, type IconComponent } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
@@ -10,7 +11,13 @@ import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 import { useBackButton } from '@/hooks/use-back-button';
 import { getBerlinTime } from '@/lib/berlin-time';
 
+import { DoubleTapBoundary } from '../double-tap-boundary';
 import { useOperationView } from './view-state';
+
+/** Keeps a focused field above the keyboard and the description's row of buttons. */
+const FIELD_CLEARANCE = 80;
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
 
 interface PanelScrollViewProps {
   children: ReactNode;
@@ -18,14 +25,14 @@ interface PanelScrollViewProps {
 
 export function PanelScrollView({ children }: PanelScrollViewProps) {
   return (
-    <ScrollView
+    <KeyboardAwareScrollView
       tabIndex={0}
+      bottomOffset={FIELD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
-      className="flex-1"
-      contentContainerClassName="gap-2 px-4 pt-2 pb-3"
+      style={styles.fill}
     >
-      {children}
-    </ScrollView>
+      <DoubleTapBoundary className="gap-2 px-4 pt-2 pb-3">{children}</DoubleTapBoundary>
+    </KeyboardAwareScrollView>
   );
 }
 
@@ -49,8 +56,8 @@ export function SubviewHeader({ title, subtitle, backLabel, onBack, trailing }: 
   return (
     <View className="-mt-1 -mb-1 -ml-3 flex-row items-center">
       <IconButton icon={ChevronLeft} label={backLabel} onPress={onBack} />
-      <View className="flex-1">
-        <Text variant="strong" role="heading">
+      <View className="flex-1 pr-2">
+        <Text variant="strong" role="heading" isTabular>
           {title}
         </Text>
         {subtitle ? (

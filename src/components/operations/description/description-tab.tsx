@@ -15,6 +15,7 @@ import { type DescriptionDraft, getDescriptionDraftKey } from '@/models/operatio
 import type { OperationRecord } from '@/models/operations/operation-record';
 import { MAX_TEXT_LENGTHS } from '@/models/operations/text-limits';
 
+import { DoubleTapBoundary } from '../double-tap-boundary';
 import { AttributeFields } from './attribute-fields';
 import { RadioMessageSheet } from './radio-message-sheet';
 import { RecordButton, RecordingProblem } from './recording-controls';
@@ -52,7 +53,8 @@ export function DescriptionTab({ record: { operation, subjects } }: DescriptionT
 
   return (
     <>
-      <PanelScrollView>
+      {/* A new version scrolls back to the top, where its card confirms the save. */}
+      <PanelScrollView key={subjects.flatMap((described) => described.versions).length}>
         <SubjectChips subjects={subjects} selected={subject} onSelect={setSubject} />
         <RecordingProblem />
         <PanelTextField
@@ -79,7 +81,9 @@ export function DescriptionTab({ record: { operation, subjects } }: DescriptionT
         ) : null}
       </PanelScrollView>
       <View className="flex-row items-center gap-2 border-t border-line px-4 py-2">
-        <RecordButton operationId={operation.id} subject={subject} />
+        <DoubleTapBoundary key={String(isRecording)}>
+          <RecordButton operationId={operation.id} subject={subject} />
+        </DoubleTapBoundary>
         <Button
           label={t('common.actions.save')}
           accessibilityLabel={t('operations.description.save')}

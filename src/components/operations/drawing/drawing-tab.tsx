@@ -2,7 +2,7 @@ import Radar from 'lucide-react-native/icons/radar';
 import { useTranslation } from 'react-i18next';
 
 import { SearchAreaPanel } from '@/components/navigation/search-area-panel';
-import { PanelList, PanelScrollView, SubviewHeader } from '@/components/operations/active/panel-parts';
+import { PanelList, PanelScrollView } from '@/components/operations/active/panel-parts';
 import { useOperationView } from '@/components/operations/active/view-state';
 import { DeparturesRow } from '@/components/operations/locations/departures-row';
 import { Chip, ChipRow } from '@/components/ui/chip';
@@ -29,12 +29,7 @@ export function DrawingTab({ record: { operation, shapes } }: DrawingTabProps) {
   if (view.isSearchOpen) {
     return (
       <PanelScrollView key="search">
-        <SubviewHeader
-          title={t('operations.drawing.searchTitle')}
-          backLabel={t('operations.drawing.showTools')}
-          onBack={() => view.selectTab('drawing')}
-        />
-        <SearchAreaPanel operation={operation} />
+        <SearchAreaPanel operation={operation} onBack={() => view.selectTab('drawing')} />
         <DeparturesRow scene={operation.address} since={operation.offenceAt ?? operation.startedAt} />
       </PanelScrollView>
     );

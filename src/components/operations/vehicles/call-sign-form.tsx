@@ -41,7 +41,7 @@ export function CallSignForm({ record: { operation, vehicles } }: CallSignFormPr
     (operations, callSign: string) => operations.addVehicle(operation.id, callSign),
     handleClose,
   );
-  const isInHamburg = operation.address.precinctId !== null;
+  const isInHamburg = operation.address.precinctId !== null || operation.address.city === 'Hamburg';
   const prefix = findUsualPrefix(recentCallSigns) ?? (isInHamburg ? t('operations.vehicles.hamburgPrefix') : null);
   const typed = formatCallSign(text);
   const completed = completeCallSign(text, prefix);

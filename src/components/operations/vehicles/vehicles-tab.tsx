@@ -2,6 +2,7 @@ import Car from 'lucide-react-native/icons/car';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { PanelHint, PanelList, PanelScrollView } from '@/components/operations/active/panel-parts';
 import { Chip, ChipRow } from '@/components/ui/chip';
@@ -16,6 +17,9 @@ import { CallSignForm } from './call-sign-form';
 import { RecentCallSignChips } from './recent-call-sign-chips';
 import { VehicleTasks } from './vehicle-tasks';
 
+/** On a narrower phone, a long task word needs the chevron's width. */
+const MIN_WIDTH_FOR_CHEVRON = 360;
+
 interface VehicleRowProps {
   vehicle: VehicleDeployment;
   onPress(): void;
@@ -23,6 +27,7 @@ interface VehicleRowProps {
 
 function VehicleRow({ vehicle, onPress }: VehicleRowProps) {
   const { t } = useTranslation();
+  const hasChevron = useSafeAreaFrame().width >= MIN_WIDTH_FOR_CHEVRON;
   const task = vehicle.tasks.at(-1);
   return vehicle.releasedAt === null ? (
     <ListRow
@@ -30,6 +35,7 @@ function VehicleRow({ vehicle, onPress }: VehicleRowProps) {
       title={vehicle.callSign}
       subtitle={task?.text ?? t('operations.vehicles.noTask')}
       value={getBerlinTime(task?.assignedAt ?? vehicle.addedAt)}
+      hasChevron={hasChevron}
       onPress={onPress}
     />
   ) : (

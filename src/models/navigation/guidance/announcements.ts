@@ -2,7 +2,7 @@ import type { Manoeuvre } from '../routing/route';
 import type { GuidanceStep } from './route-progress';
 
 /** A manoeuvre is announced when it becomes the next one, on the approach, and right before it. */
-export type AnnouncementStage = 'preview' | 'approach' | 'now';
+type AnnouncementStage = 'preview' | 'approach' | 'now';
 
 export interface Announcement {
   manoeuvre: Manoeuvre;

@@ -6,7 +6,7 @@ import type { Operation } from '@/models/operations/operation';
 
 import type { ManoeuvreType } from '../routing/route';
 import { describeManoeuvreDistance, describeRoad, describeShortAction } from './instructions';
-import type { GuidanceStep } from './route-progress';
+import { getRemainingDurationMs, type GuidanceStep } from './route-progress';
 
 export type LiveSymbol = ManoeuvreType | 'enRoute' | 'onScene' | 'shift';
 
@@ -53,7 +53,7 @@ function buildOperationLines(operation: NonNullable<LiveInput['operation']>, inp
   const address = isAddressHidden ? '' : operation.addressLabel;
   if (operation.arrivedAt === null && step !== null && hasSignal) {
     const distance = describeManoeuvreDistance(step.manoeuvreDistanceMeters);
-    const time = formatTime(nowMs + step.remainingSeconds * 1000);
+    const time = formatTime(nowMs + getRemainingDurationMs(step));
     return {
       symbol: step.manoeuvre.type,
       title: joinDetails(distance, describeShortAction(step.manoeuvre)),

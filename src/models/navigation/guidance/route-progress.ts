@@ -1,5 +1,6 @@
 import CheapRuler from 'cheap-ruler';
 
+import { MINUTE_MS } from '@/lib/berlin-time';
 import { getBearingDegrees, getBearingDifference, getDistanceMeters } from '@/models/maps/coordinates';
 import type { LocationFix } from '@/models/operations/location-fix';
 
@@ -152,4 +153,9 @@ export function getGuidanceStep(route: Route, progress: RouteProgress): Guidance
     remainingMeters: Math.max(0, route.distanceMeters - progress.offsetMeters),
     remainingSeconds: Math.max(0, route.durationSeconds - progress.offsetSeconds),
   };
+}
+
+/** Rounds to whole minutes, at least one, so that the displayed arrival time is the clock plus the displayed duration. */
+export function getRemainingDurationMs({ remainingSeconds }: GuidanceStep): number {
+  return Math.max(1, Math.round(remainingSeconds / 60)) * MINUTE_MS;
 }

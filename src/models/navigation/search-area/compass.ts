@@ -1,5 +1,5 @@
 // prettier-ignore
-export const COMPASS_POINTS = [
+const COMPASS_POINTS = [
   'N', 'NNE', 'NE', 'ENE', 'E', 'ESE', 'SE', 'SSE', 'S', 'SSW', 'SW', 'WSW', 'W', 'WNW', 'NW', 'NNW',
 ] as const;
 

@@ -3,7 +3,7 @@ import { joinDetails } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import type { Coordinates } from '@/models/maps/coordinates';
 import type { Operation } from '@/models/operations/operation';
-import { getDeployedVehicles, type VehicleDeployment } from '@/models/operations/vehicle';
+import { getDeployedVehicles, type VehicleDeployment, type VehicleTask } from '@/models/operations/vehicle';
 
 import { getCompassPoint } from './compass';
 import type { SectorOutline } from './divide-area';
@@ -96,6 +96,13 @@ export function getSectorStates(sectors: readonly Sector[], vehicles: readonly V
     (vehicle) => !states.some((state) => state.status === 'assigned' && state.vehicle === vehicle),
   );
   return states.map((state) => (state.status === 'open' ? { ...state, vehicle: freeVehicles.shift() ?? null } : state));
+}
+
+/** Returns the task that the vehicle of an assigned sector was given afterwards, which may have taken it elsewhere. */
+export function findLaterTask({ sector, status, vehicle }: SectorState): VehicleTask | null {
+  const task = vehicle?.tasks.at(-1);
+  const change = sector.changes.at(-1);
+  return status === 'assigned' && task && change && task.assignedAt > change.changedAt ? task : null;
 }
 
 /** The last known position of the person. */

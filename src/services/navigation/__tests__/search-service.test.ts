@@ -1,4 +1,4 @@
-import { getSearchOrigin, getSectorStates } from '@/models/navigation/search-area/search';
+import { findLaterTask, getSearchOrigin, getSectorStates } from '@/models/navigation/search-area/search';
 
 import { SCENE, startGuidanceApp, startOperationAt } from '../../../../dev/testing/guidance-app';
 import { toPosition } from '../../../../dev/testing/street-map';
@@ -47,6 +47,18 @@ describe('search area', () => {
   });
 });
 
+it('restores a removed sighting with its time of entry', async () => {
+  const { app, navigation, id } = await startSearch(0);
+  await navigation.addSighting(id, sighting);
+  const { sightings } = await navigation.getSearchLog(id);
+  await navigation.removeSighting(id, sightings[0].id);
+  app.fakes.clock.advanceTime(5000);
+
+  await navigation.restoreSighting(id, sightings[0]);
+
+  expect((await navigation.getSearchLog(id)).sightings).toEqual(sightings);
+});
+
 describe('sectors', () => {
   it('creates one open sector for each vehicle, with a proposal', async () => {
     expect(await (await startSearch(2)).describeSectors()).toEqual(['open Peter 23/1', 'open Peter 23/2']);
@@ -60,6 +72,19 @@ describe('sectors', () => {
     const { navigation, id } = await startSearch(0);
 
     await expect(navigation.divideSearchArea(id, query)).rejects.toThrow('has no deployed vehicle');
+  });
+
+  it('points out a task that a vehicle was given after its sector', async () => {
+    const { navigation, operations, id, vehicles } = await startSearch(2);
+    await navigation.assignOpenSectors(id);
+
+    await operations.assignTask(id, vehicles[1].id, 'Tatort sichern');
+
+    const overview = await navigation.getSearchOverview(id);
+    expect(getSectorStates(overview.sectors, overview.vehicles).map(findLaterTask)).toMatchObject([
+      null,
+      { text: 'Tatort sichern' },
+    ]);
   });
 
   it('logs a timed task for each assignment', async () => {

@@ -101,21 +101,21 @@ it('assigns the phase by the time of arrival', async () => {
 });
 
 describe('an undone automatic arrival', () => {
-  async function undoArrival() {
+  async function undoDetectedArrival() {
     const app = await startTestOperation();
     await app.fakes.locationProvider.emitFix(scene);
-    await app.operations.undoAutomaticArrival(app.id);
+    await app.operations.undoArrival(app.id);
     return app;
   }
 
   it('is logged', async () => {
-    const { getRecord } = await undoArrival();
+    const { getRecord } = await undoDetectedArrival();
 
     expect(await getRecord()).toMatchObject({ operation: { arrivedAt: null }, events: [{ kind: 'arrivalUndone' }] });
   });
 
   it('is not detected again', async () => {
-    const { fakes, operations } = await undoArrival();
+    const { fakes, operations } = await undoDetectedArrival();
     fakes.clock.advanceTime(MINUTE_MS);
 
     await fakes.locationProvider.emitFix(scene);

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/banner';
+import { Screen } from '@/components/common/screen';
 import { ListGroup } from '@/components/ui/list';
-import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/toggle-rows';
 import { useIsLiveDisplayBlocked, useNavigationPreference } from '@/hooks/navigation/use-guidance';
 import { useDependencies } from '@/hooks/use-app';
 
-export function NavigationSettings() {
+export function NavigationSettingsScreen() {
   const { t } = useTranslation();
   const { links } = useDependencies();
   const [isVoiceMuted, setIsVoiceMuted] = useNavigationPreference('isVoiceMuted');
@@ -15,7 +15,7 @@ export function NavigationSettings() {
   const isDisplayBlocked = useIsLiveDisplayBlocked();
 
   return (
-    <Section title={t('navigation.settings.title')}>
+    <Screen title={t('settings.titles.navigation')}>
       {isDisplayBlocked ? (
         <Banner
           message={t('navigation.settings.displayBlocked')}
@@ -36,6 +36,6 @@ export function NavigationSettings() {
           onChange={setIsAddressHidden}
         />
       </ListGroup>
-    </Section>
+    </Screen>
   );
 }
