@@ -19,12 +19,12 @@ export async function getRoute(page: Page) {
 }
 
 /** Drives along the current route from where the vehicle is to `endMeters` from the route's start. */
-export async function driveRoute(page: Page, endMeters = Infinity) {
+export async function driveRoute(page: Page, endMeters = Infinity, speedKmh = DRIVE_SPEED_KMH) {
   const { points } = await getRoute(page);
   const { offsetMeters, position } = await page.evaluate(() => ({
     offsetMeters: window.preview.services.navigation.guidanceStore.getState().guidance?.progress.offsetMeters ?? 0,
     position: window.preview.fakes.locationProvider.getPosition(),
   }));
   const pointsAhead = points.filter((point) => point.offsetMeters > offsetMeters && point.offsetMeters <= endMeters);
-  await driveAlong(page, [position, ...pointsAhead], DRIVE_SPEED_KMH);
+  await driveAlong(page, [position, ...pointsAhead], speedKmh);
 }
