@@ -20,6 +20,6 @@ export async function pressControl(name: string | RegExp, role = 'button'): Prom
 export async function renderOperation(app?: TestOperation, query = ''): Promise<TestOperation> {
   const operationApp = app ?? (await startTestOperation());
   renderApp(operationApp, `/operations/active${query}`);
-  await screen.findByRole('tab', { name: 'Kräfte' });
+  await screen.findByText('Kräfte', { includeHiddenElements: true });
   return operationApp;
 }

@@ -116,7 +116,7 @@ it('keeps the dialog for another reason open when its keyboard appears', async (
   // The keyboard's mock has no subscription, so a change of the operation renders the screen again.
   await act(() => operations.updateOffence(id, { reason: 'Raub' }));
 
-  expect(screen.queryByRole('button', { name: 'Eingetroffen' })).toBeNull();
+  expect(screen.queryByText('Eingetroffen', { includeHiddenElements: true })).toBeNull();
   expect(screen.getByLabelText('Einsatzanlass')).toBeOnTheScreen();
 });
 
