@@ -1,7 +1,8 @@
 import type { SharedDependencies } from '@/api/dependencies';
 import type { OperationDependencies } from '@/api/operations/dependencies';
 
-import { audioPlayer, createAudioRecorder } from './audio';
+import { audioPlayer } from './audio-player';
+import { createAudioRecorder } from './audio-recorder';
 import { locationProvider } from './location-provider';
 
 export function createOperationAdapters(shared: SharedDependencies): OperationDependencies {

@@ -2,26 +2,26 @@ import { isUsableFix } from '@/models/operations/tracker';
 
 import { toLocationAccess, toLocationFix } from '../location-conversion';
 
-const convert = (coords) =>
+const convertCoords = (coords) =>
   toLocationFix({
     timestamp: 1000.4,
     coords: { latitude: 53.6, longitude: 10, accuracy: 5, speed: 10, heading: 90, ...coords },
   });
 
 it('converts the speed to km/h and the timestamp to whole milliseconds', () => {
-  expect(convert({})).toMatchObject({ speedKmh: 36, timestampMs: 1000 });
+  expect(convertCoords({})).toMatchObject({ speedKmh: 36, timestampMs: 1000 });
 });
 
 it('stores a negative speed as null', () => {
-  expect(convert({ speed: -1 }).speedKmh).toBeNull();
+  expect(convertCoords({ speed: -1 }).speedKmh).toBeNull();
 });
 
 it('drops the heading of a device that stands still', () => {
-  expect(convert({ speed: 0, heading: 0 }).headingDegrees).toBeNull();
+  expect(convertCoords({ speed: 0, heading: 0 }).headingDegrees).toBeNull();
 });
 
 it.each([null, -1])('makes a fix with accuracy %s unusable', (accuracy) => {
-  expect(isUsableFix(convert({ accuracy }))).toBe(false);
+  expect(isUsableFix(convertCoords({ accuracy }))).toBe(false);
 });
 
 it.each([

@@ -1,19 +1,20 @@
 import {
   AudioModule,
   type AudioRecorder as NativeRecorder,
-  createAudioPlayer,
   getRecordingPermissionsAsync,
   type RecordingOptions,
   RecordingPresets,
   requestRecordingPermissionsAsync,
-  setAudioModeAsync,
 } from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import type { SettingsStorage } from '@/api/device';
-import type { AudioPlayer, AudioRecorder, RunningRecording } from '@/api/operations/audio';
+import type { AudioRecorder, RunningRecording } from '@/api/operations/audio';
 import { measureAdtsDurationMs } from '@/models/operations/adts';
+
+import { toPermissionStatus } from '../permission-status';
+import { acquireAudioSession, type ReleaseAudioSession } from './audio-session';
 
 const RECORDING_OPTIONS: RecordingOptions = {
   ...RecordingPresets.HIGH_QUALITY,
@@ -25,27 +26,19 @@ const RECORDING_OPTIONS: RecordingOptions = {
 const STATUS_INTERVAL_MS = 250;
 const LAST_RECORDING_KEY = 'last-recording-path';
 
-let isRecording = false;
-
-/** The only caller of `setAudioModeAsync`: on iOS, a mode without `allowsRecording` stops a running recording. */
-function applyAudioMode(): Promise<void> {
-  return setAudioModeAsync({
-    allowsRecording: isRecording,
-    playsInSilentMode: true,
-    interruptionMode: isRecording ? 'doNotMix' : 'duckOthers',
-    shouldPlayInBackground: false,
-    shouldRouteThroughEarpiece: false,
-  });
-}
-
-async function releaseRecorder(recorder: NativeRecorder): Promise<void> {
-  recorder.release();
-  isRecording = false;
-  await applyAudioMode();
+function createNativeRecorder(): NativeRecorder {
+  // The native constructor takes the platform's options at the top level.
+  const platformOptions = Platform.OS === 'ios' ? RECORDING_OPTIONS.ios : RECORDING_OPTIONS.android;
+  return new AudioModule.AudioRecorder({ ...RECORDING_OPTIONS, ...platformOptions });
 }
 
 /** expo-audio sends no event when an interruption pauses the recorder, so its status is polled. */
-function observeRecording(recorder: NativeRecorder, uri: string, onInterrupted: () => void): RunningRecording {
+function observeRecording(
+  recorder: NativeRecorder,
+  uri: string,
+  releaseSession: ReleaseAudioSession,
+  onInterrupted: () => void,
+): RunningRecording {
   let durationMs = 0;
   const timer = setInterval(() => {
     const status = recorder.getStatus();
@@ -65,7 +58,8 @@ function observeRecording(recorder: NativeRecorder, uri: string, onInterrupted: 
         await recorder.stop();
         return { uri, durationMs };
       } finally {
-        await releaseRecorder(recorder);
+        recorder.release();
+        await releaseSession();
       }
     },
   };
@@ -80,16 +74,14 @@ export function createAudioRecorder(storage: SettingsStorage): AudioRecorder {
   }
 
   return {
-    getPermission: async () => (await getRecordingPermissionsAsync()).status,
+    getPermission: async () => toPermissionStatus(await getRecordingPermissionsAsync()),
     requestPermission: async () => (await requestRecordingPermissionsAsync()).status,
 
     async startRecording(onInterrupted) {
-      // The native constructor takes the platform's options at the top level.
-      const platformOptions = Platform.OS === 'ios' ? RECORDING_OPTIONS.ios : RECORDING_OPTIONS.android;
-      const recorder = new AudioModule.AudioRecorder({ ...RECORDING_OPTIONS, ...platformOptions });
+      const releaseSession = await acquireAudioSession('recording');
+      let recorder: NativeRecorder | undefined;
       try {
-        isRecording = true;
-        await applyAudioMode();
+        recorder = createNativeRecorder();
         await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
         const { uri } = recorder;
         if (uri === null) {
@@ -97,9 +89,10 @@ export function createAudioRecorder(storage: SettingsStorage): AudioRecorder {
         }
         storage.setItem(LAST_RECORDING_KEY, Paths.relative(Paths.document, uri));
         recorder.record();
-        return observeRecording(recorder, uri, onInterrupted);
+        return observeRecording(recorder, uri, releaseSession, onInterrupted);
       } catch (error) {
-        await releaseRecorder(recorder);
+        recorder?.release();
+        await releaseSession();
         throw error;
       }
     },
@@ -115,28 +108,3 @@ export function createAudioRecorder(storage: SettingsStorage): AudioRecorder {
     },
   };
 }
-
-export const audioPlayer: AudioPlayer = {
-  async startPlayback(uri, listeners) {
-    await applyAudioMode();
-    const player = createAudioPlayer(uri, { updateInterval: STATUS_INTERVAL_MS });
-    const subscription = player.addListener('playbackStatusUpdate', (status) => {
-      if (status.error) {
-        listeners.onError();
-      } else if (status.didJustFinish) {
-        listeners.onEnd();
-      } else {
-        listeners.onProgress(status.currentTime * 1000);
-      }
-    });
-    player.play();
-    return {
-      stop() {
-        subscription.remove();
-        player.pause();
-        player.remove();
-        player.release();
-      },
-    };
-  },
-};
