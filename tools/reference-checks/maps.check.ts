@@ -2,7 +2,7 @@ import { getViewport } from '@/models/maps/camera';
 import { getBoundsAround } from '@/models/maps/coordinates';
 import { isInsideRings } from '@/models/maps/polygon';
 import { getTileWindow } from '@/models/maps/tile-window';
-import { createBaseMapLoader, findWaterFeatures } from '@/services/maps/base-map';
+import { findWaterFeatures, loadBaseMap } from '@/services/maps/base-map';
 import { findPackPois } from '@/services/maps/nearby-pois';
 
 import { getReferencePath } from '../lib/reference-data';
@@ -24,7 +24,7 @@ beforeAll(async () => {
 it('names the streets around Bismarckplatz', async () => {
   const tileWindow = getTileWindow(getViewport({ center: BISMARCKPLATZ, zoom: 16 }, { width: 390, height: 844 }));
 
-  const { features } = await createBaseMapLoader(async () => [pack])(tileWindow);
+  const { features } = await loadBaseMap([pack], tileWindow);
 
   expect(features.map(({ properties }) => properties.name)).toEqual(
     expect.arrayContaining(['Hauptstraße', 'Sofienstraße', 'Bergheimer Straße']),

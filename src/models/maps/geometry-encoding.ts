@@ -17,7 +17,7 @@ export function fromLngLat([lng, lat]: readonly number[]): Coordinates {
 }
 
 /** Writes the point count, then each point as zigzag varint offsets from the previous one. */
-export function writePath(writer: PbfWriter, path: readonly LngLat[]): void {
+function writePath(writer: PbfWriter, path: readonly LngLat[]): void {
   writer.writeVarint(path.length);
   let previousX = 0;
   let previousY = 0;
@@ -32,7 +32,7 @@ export function writePath(writer: PbfWriter, path: readonly LngLat[]): void {
 }
 
 /** Decodes the varints inline: Hermes has no JIT, so the calls to `readSVarint` would dominate. */
-export function readPath(reader: PbfReader): LngLat[] {
+function readPath(reader: PbfReader): LngLat[] {
   const path = new Array<LngLat>(reader.readVarint());
   const bytes = reader.buf;
   let position = reader.pos;

@@ -2,6 +2,7 @@ import type { SqlReader } from '@/api/database';
 import type { Bounds } from '@/models/maps/coordinates';
 import { buildCellCondition } from '@/models/maps/grid';
 import type { Poi, PoiKind } from '@/models/maps/poi';
+import type { EncodedTile } from '@/models/maps/tile-encoding';
 
 export const POI_GRID_LEVEL = 14;
 
@@ -9,6 +10,7 @@ export const PACK_MAP_SCHEMA = `
   CREATE TABLE map_tiles (
     grid_level INTEGER NOT NULL,
     cell INTEGER NOT NULL,
+    names_json TEXT NOT NULL,
     content BLOB NOT NULL,
     PRIMARY KEY (grid_level, cell)
   ) STRICT;
@@ -23,15 +25,12 @@ export const PACK_MAP_SCHEMA = `
   CREATE INDEX map_pois_by_cell ON map_pois (cell, kind);
 `;
 
-export interface TileRow {
-  cell: number;
-  content: Uint8Array;
-}
-
-export function findTiles(pack: SqlReader, gridLevel: number, cells: readonly number[]): Promise<TileRow[]> {
-  return pack.runQuery(`SELECT cell, content FROM map_tiles WHERE grid_level = ? AND cell IN (${cells.join()})`, [
-    gridLevel,
-  ]);
+export function findTiles(pack: SqlReader, gridLevel: number, cells: readonly number[]): Promise<EncodedTile[]> {
+  return pack.runQuery(
+    `SELECT names_json AS namesJson, content FROM map_tiles
+     WHERE grid_level = ? AND cell IN (SELECT value FROM json_each(?))`,
+    [gridLevel, JSON.stringify(cells)],
+  );
 }
 
 /** Returns null for a pack without tiles at `gridLevel`. */

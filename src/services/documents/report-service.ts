@@ -7,11 +7,9 @@ import { findFastestPoint } from '@/models/archive/track-replay';
 import type { SketchFeature } from '@/models/documents/pdf/blocks';
 import { createProjection } from '@/models/documents/pdf/sketch-projection';
 import { buildReportBlocks, listSketchFeatures } from '@/models/documents/report-blocks';
-import { type BaseFeature, decodeTile, DETAIL_LEVELS } from '@/models/maps/base-tile';
-import { doBoundsOverlap } from '@/models/maps/coordinates';
-import { getGridCells } from '@/models/maps/grid';
-import { findTiles } from '@/repositories/maps/pack-map';
+import { type BaseFeature, DETAIL_LEVELS } from '@/models/maps/base-tile';
 import type { ArchiveServices } from '@/services/archive';
+import { loadBaseMap } from '@/services/maps/base-map';
 import type { OperationServices } from '@/services/operations';
 import type { RegionServices } from '@/services/regions';
 import type { ServiceContext } from '@/services/service-context';
@@ -38,17 +36,12 @@ export type ReportContext = ServiceContext & {
   archive: ArchiveServices;
 };
 
-async function loadBaseMap(regions: RegionServices, features: SketchFeature[]): Promise<BaseFeature[]> {
+async function loadBaseFeatures(regions: RegionServices, features: SketchFeature[]): Promise<BaseFeature[]> {
   if (features.length === 0) return [];
   const { bounds, pointsPerMeter } = createProjection(features);
   const levelIndex = MIN_SCALES.findIndex((minScale) => pointsPerMeter >= minScale);
   if (levelIndex === -1) return [];
-  const { gridLevel } = DETAIL_LEVELS[levelIndex];
-  const packs = (await regions.getOpenPacks()).filter(({ info }) => doBoundsOverlap(info.bounds, bounds));
-  const tiles = await Promise.all(
-    packs.map(({ database }) => findTiles(database, gridLevel, getGridCells(bounds, gridLevel))),
-  );
-  return tiles.flat().flatMap(({ content }) => decodeTile(content));
+  return (await loadBaseMap(await regions.getOpenPacks(), { level: DETAIL_LEVELS[levelIndex], bounds })).features;
 }
 
 export function createReportService(context: ReportContext): ReportService {
@@ -76,7 +69,7 @@ export function createReportService(context: ReportContext): ReportService {
         fileName: `${title} ${getBerlinDate(operation.startedAt)} ${operation.fileRef || operation.address.label}`,
         references: operation,
         outputDirectory: getDocumentDirectory({ id: 'report', operationId }),
-        blocks: buildReportBlocks(await loadReport(log, options), features, await loadBaseMap(regions, features)),
+        blocks: buildReportBlocks(await loadReport(log, options), features, await loadBaseFeatures(regions, features)),
       });
     },
   };

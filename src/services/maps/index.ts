@@ -7,7 +7,7 @@ import { createMapShape, type MapShape } from '@/models/maps/map-shape';
 import type { Poi, PoiKind } from '@/models/maps/poi';
 import type { TileWindow } from '@/models/maps/tile-window';
 import { deleteShape, findPermanentMarkers, saveShape } from '@/repositories/maps/shapes';
-import { createBaseMapLoader, findTownCenter } from '@/services/maps/base-map';
+import { findTownCenter, loadBaseMap } from '@/services/maps/base-map';
 import { findPackPois, type PackPois } from '@/services/maps/nearby-pois';
 import { type OnlineResult, runOnlineLookup } from '@/services/online-lookup';
 import type { RegionServices } from '@/services/regions';
@@ -26,7 +26,7 @@ export type MarkerInput = Pick<MapShape, 'label' | 'color' | 'points'> & Partial
 
 export interface MapServices {
   layerStore: StoreApi<LayerSettings>;
-  loadBaseMap(window: TileWindow): Promise<BaseMap>;
+  loadBaseMap(tileWindow: TileWindow): Promise<BaseMap>;
   /** Returns the camera for a map without a position: the first region's town centre, or else all of Germany. */
   getDefaultCamera(): Promise<CameraPosition>;
   findPackPois(center: Coordinates, kind: PoiKind): Promise<PackPois>;
@@ -45,7 +45,7 @@ export function createMapServices(context: ServiceContext & { regions: RegionSer
       showsKilometreMarkers: true,
       showsPrecincts: true,
     }),
-    loadBaseMap: createBaseMapLoader(regions.getOpenPacks),
+    loadBaseMap: async (tileWindow) => loadBaseMap(await regions.getOpenPacks(), tileWindow),
     async getDefaultCamera() {
       const [pack] = await regions.getOpenPacks();
       const center = pack && (await findTownCenter(pack));

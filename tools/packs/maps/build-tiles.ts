@@ -4,20 +4,19 @@ import {
   AREA_CLASSES,
   DETAIL_LEVELS,
   type DetailLevel,
-  encodeTileFeature,
   type FeatureClass,
   POINT_CLASSES,
 } from '@/models/maps/base-tile';
 import type { LngLat } from '@/models/maps/geometry-encoding';
 import { getCellBounds, getGridCells } from '@/models/maps/grid';
+import { type EncodedTile, encodeTile, type FeatureBatch } from '@/models/maps/tile-encoding';
 
 import type { SourceFeature } from './collect-features';
 import { getPathBounds, simplifyPath } from './path-geometry';
 
-export interface Tile {
+interface Tile extends EncodedTile {
   gridLevel: number;
   cell: number;
-  content: Buffer;
 }
 
 interface Generalization {
@@ -55,6 +54,10 @@ const GENERALIZATIONS: Record<DetailLevel['name'], Generalization> = {
   city: { toleranceMeters: 14, minSizes: CITY_SIZES, namedLines: ['motorway'] },
   region: { toleranceMeters: 70, minSizes: REGION_SIZES, namedLines: ['motorway'] },
 };
+
+/** These areas are pale fills without an outline, on which coarser edges do not show. */
+const BACKGROUND_CLASSES: FeatureClass[] = ['forest', 'grass', 'site'];
+const BACKGROUND_TOLERANCE_FACTOR = 2;
 
 /** An area that touches more cells is clipped to each of them instead of being repeated. */
 const MAX_REPEATED_CELL_COUNT = 4;
@@ -107,34 +110,47 @@ function splitFeature({ featureClass, paths }: SourceFeature, { name, gridLevel 
   if (isPoint(featureClass)) {
     return [{ cells: getGridCells(getPathBounds(paths[0]), gridLevel), paths }];
   }
-  const simplified = paths.map((path) => simplifyPath(path, GENERALIZATIONS[name].toleranceMeters));
+  const toleranceFactor = BACKGROUND_CLASSES.includes(featureClass) ? BACKGROUND_TOLERANCE_FACTOR : 1;
+  const simplified = paths.map((path) => simplifyPath(path, GENERALIZATIONS[name].toleranceMeters * toleranceFactor));
   return isArea(featureClass) ? splitArea(simplified, gridLevel) : splitLine(simplified[0], gridLevel);
 }
 
-export function buildTiles(features: Iterable<SourceFeature>): Tile[] {
-  const levels = DETAIL_LEVELS.map((level) => ({ level, chunksByCell: new Map<number, Uint8Array[]>() }));
-  let id = 0;
+/** Generalises `features` for `level` and returns the batches of each cell. */
+function groupIntoBatches(features: readonly SourceFeature[], level: DetailLevel): Map<number, FeatureBatch[]> {
+  const { minSizes, namedLines } = GENERALIZATIONS[level.name];
+  const batchesByKey = new Map<string, FeatureBatch>();
+  const batchesByCell = new Map<number, FeatureBatch[]>();
   for (const feature of features) {
     const { featureClass } = feature;
-    for (const { level, chunksByCell } of levels) {
-      const { minSizes, namedLines } = GENERALIZATIONS[level.name];
-      if (feature.sizeMeters < (minSizes[featureClass] ?? Infinity)) {
-        continue;
-      }
-      const name = isPoint(featureClass) || namedLines.includes(featureClass) ? feature.name : '';
-      const isOneWay = feature.isOneWay && level.name === 'street';
-      for (const { cells, paths } of splitFeature(feature, level)) {
-        id += 1;
-        const chunk = encodeTileFeature({ id, featureClass, name, isOneWay, paths });
+    if (feature.sizeMeters < (minSizes[featureClass] ?? Infinity)) {
+      continue;
+    }
+    const name = isPoint(featureClass) || namedLines.includes(featureClass) ? feature.name : '';
+    const isOneWay = feature.isOneWay && level.name === 'street';
+    for (const { cells, paths } of splitFeature(feature, level)) {
+      const key = `${cells.toSorted()} ${featureClass} ${isOneWay} ${name}`;
+      let batch = batchesByKey.get(key);
+      if (batch === undefined) {
+        batch = { id: batchesByKey.size, featureClass, name, isOneWay, geometries: [] };
+        batchesByKey.set(key, batch);
         for (const cell of cells) {
-          const chunks = chunksByCell.get(cell) ?? [];
-          chunks.push(chunk);
-          chunksByCell.set(cell, chunks);
+          const batches = batchesByCell.get(cell) ?? [];
+          batches.push(batch);
+          batchesByCell.set(cell, batches);
         }
       }
+      batch.geometries.push(paths);
     }
   }
-  return levels.flatMap(({ level: { gridLevel }, chunksByCell }) =>
-    Array.from(chunksByCell, ([cell, chunks]) => ({ gridLevel, cell, content: Buffer.concat(chunks) })),
+  return batchesByCell;
+}
+
+export function buildTiles(features: readonly SourceFeature[]): Tile[] {
+  return DETAIL_LEVELS.flatMap((level) =>
+    Array.from(groupIntoBatches(features, level), ([cell, batches]) => ({
+      gridLevel: level.gridLevel,
+      cell,
+      ...encodeTile(batches),
+    })),
   );
 }

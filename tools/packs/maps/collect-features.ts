@@ -1,4 +1,4 @@
-import type { FeatureClass, TileFeature } from '@/models/maps/base-tile';
+import type { FeatureClass } from '@/models/maps/base-tile';
 import { fromLngLat, type LngLat, toLngLat } from '@/models/maps/geometry-encoding';
 import { isInsideRings } from '@/models/maps/polygon';
 
@@ -7,13 +7,18 @@ import { classifyArea, classifyLine, classifyPoi, classifyPoint } from './classi
 import { joinWays } from './join-ways';
 import { getPathCenter, getRingSizeMeters } from './path-geometry';
 
-export interface SourceFeature extends Omit<TileFeature, 'id'> {
+export interface SourceFeature {
+  featureClass: FeatureClass;
+  name: string;
+  isOneWay: boolean;
+  /** The closed rings of an area (outer ring first), one line, or one path of a single point. */
+  paths: LngLat[][];
   /** For an area and its label, the side of a square of equal area; 0 otherwise. */
   sizeMeters: number;
 }
 
 /** A tagged node, or the centre of a tagged area. */
-export interface Place {
+export interface TaggedPoint {
   tags: OsmTags;
   point: LngLat;
   sizeMeters: number;
@@ -68,7 +73,7 @@ function* iterateAreas(osm: OsmData, isRelevant: (tags: OsmTags) => boolean): Ge
   }
 }
 
-export function collectPlaces(osm: OsmData): Place[] {
+export function collectTaggedPoints(osm: OsmData): TaggedPoint[] {
   const isRelevant = (tags: OsmTags) => classifyPoint(tags) !== null || classifyPoi(tags) !== null;
   return [
     ...osm.nodes
@@ -115,7 +120,7 @@ function* iterateLines(osm: OsmData): Generator<SourceFeature> {
   }
 }
 
-export function* iterateFeatures(osm: OsmData, places: Place[]): Generator<SourceFeature> {
+export function* iterateFeatures(osm: OsmData, taggedPoints: TaggedPoint[]): Generator<SourceFeature> {
   for (const { tags, rings } of iterateAreas(osm, (areaTags) => classifyArea(areaTags) !== null)) {
     const featureClass = classifyArea(tags);
     if (featureClass !== null) {
@@ -123,7 +128,7 @@ export function* iterateFeatures(osm: OsmData, places: Place[]): Generator<Sourc
     }
   }
   yield* iterateLines(osm);
-  for (const { tags, point, sizeMeters } of places) {
+  for (const { tags, point, sizeMeters } of taggedPoints) {
     const featureClass = classifyPoint(tags);
     if (featureClass !== null) {
       yield { featureClass, name: tags.name ?? '', isOneWay: false, paths: [[point]], sizeMeters };

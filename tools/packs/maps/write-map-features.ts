@@ -7,10 +7,10 @@ import { PACK_MAP_SCHEMA, POI_GRID_LEVEL } from '@/repositories/maps/pack-map';
 import type { BuildContext } from '../build-context';
 import { buildTiles } from './build-tiles';
 import { classifyPoi } from './classify-tags';
-import { collectPlaces, iterateFeatures, type Place } from './collect-features';
+import { collectTaggedPoints, iterateFeatures, type TaggedPoint } from './collect-features';
 
 /** The stops of a timetable know their lines, so they replace those of OSM. */
-function collectPois(places: Place[], stops: TransitStop[]): Poi[] {
+function collectPois(taggedPoints: TaggedPoint[], stops: TransitStop[]): Poi[] {
   const pois = stops.map(({ name, lines, lat, lng }): Poi => ({
     kind: 'transit',
     name,
@@ -18,7 +18,7 @@ function collectPois(places: Place[], stops: TransitStop[]): Poi[] {
     lat,
     lng,
   }));
-  for (const { tags, point } of places) {
+  for (const { tags, point } of taggedPoints) {
     const kind = classifyPoi(tags);
     if (kind !== null && (kind !== 'transit' || stops.length === 0)) {
       const detail = tags['addr:street'] ? `${tags['addr:street']} ${tags['addr:housenumber'] ?? ''}`.trim() : '';
@@ -30,15 +30,15 @@ function collectPois(places: Place[], stops: TransitStop[]): Poi[] {
 
 export function writeMapFeatures({ database, osm, stops }: BuildContext): void {
   database.exec(PACK_MAP_SCHEMA);
-  const places = collectPlaces(osm);
+  const taggedPoints = collectTaggedPoints(osm);
 
-  const insertTile = database.prepare('INSERT INTO map_tiles VALUES (:gridLevel, :cell, :content)');
-  for (const tile of buildTiles(iterateFeatures(osm, places))) {
+  const insertTile = database.prepare('INSERT INTO map_tiles VALUES (:gridLevel, :cell, :namesJson, :content)');
+  for (const tile of buildTiles([...iterateFeatures(osm, taggedPoints)])) {
     insertTile.run(tile);
   }
 
   const insertPoi = database.prepare('INSERT INTO map_pois VALUES (:kind, :cell, :name, :detail, :lat, :lng)');
-  for (const poi of collectPois(places, stops)) {
+  for (const poi of collectPois(taggedPoints, stops)) {
     insertPoi.run({ ...poi, cell: getGridCell(poi, POI_GRID_LEVEL) });
   }
 }
