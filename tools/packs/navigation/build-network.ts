@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
 
-import { type Coordinates, getDistanceMeters, getEnclosingBounds } from '@/models/maps/coordinates';
+import { type Coordinates, getBearingDegrees, getDistanceMeters, getEnclosingBounds } from '@/models/maps/coordinates';
 import {
   getOppositeArc,
   MICRODEGREES_PER_DEGREE,
@@ -10,6 +10,9 @@ import {
 
 import type { SourceEdge } from './split-ways';
 
+/** Bearings are measured this far from a junction, so that a rounded corner does not hide the turn. */
+const BEARING_BASELINE_METERS = 15;
+
 function toMicrodegrees(degrees: number): number {
   return Math.round(degrees * MICRODEGREES_PER_DEGREE);
 }
@@ -18,6 +21,11 @@ function measureLength(coordinates: Coordinates[]): number {
   return coordinates
     .slice(1)
     .reduce((meters, point, index) => meters + getDistanceMeters(coordinates[index], point), 0);
+}
+
+function measureDepartureBearing(line: Coordinates[]): number {
+  const baselineEnd = line.find((point) => getDistanceMeters(line[0], point) >= BEARING_BASELINE_METERS);
+  return getBearingDegrees(line[0], baselineEnd ?? line[line.length - 1]);
 }
 
 /** Returns the start of each list in the concatenation of `lists`, followed by the total length. */
@@ -73,6 +81,10 @@ export function buildNetwork(edges: SourceEdge[], nodeCount: number): StreetNetw
     edgePointOffsets: getListOffsets(lines),
     points: packPoints(lines.flat()),
     arcEndNodes,
+    arcBearingsDegrees: Float32Array.from(
+      lines.flatMap((line) => [line, line.toReversed()]),
+      measureDepartureBearing,
+    ),
     nodeArcOffsets: getListOffsets(arcsByNode),
     nodeArcs: Uint32Array.from(arcsByNode.flat()),
   };

@@ -4,7 +4,7 @@ import type { TurnGraph, TurnLists } from '@/models/navigation/routing/turn-grap
 
 import { packTurnLists, type Turn } from './build-turn-lists';
 
-const LANDMARK_COUNT = 8;
+const LANDMARK_COUNT = 12;
 
 /** Capping a cost to 16 bits weakens its bound beyond 109 minutes but keeps it valid. */
 const MAX_LANDMARK_COST = 0xffff;

@@ -31,6 +31,7 @@ export function decodeStreetNetwork(blobs: ArrayBlobs, labels: RoadLabel[]): Str
     edgePointOffsets: new Uint32Array(readBuffer(blobs, 'edgePointOffsets')),
     points: new Int32Array(readBuffer(blobs, 'points')),
     arcEndNodes: new Uint32Array(readBuffer(blobs, 'arcEndNodes')),
+    arcBearingsDegrees: new Float32Array(readBuffer(blobs, 'arcBearingsDegrees')),
     nodeArcOffsets: new Uint32Array(readBuffer(blobs, 'nodeArcOffsets')),
     nodeArcs: new Uint32Array(readBuffer(blobs, 'nodeArcs')),
   };

@@ -1,6 +1,6 @@
 import type Flatbush from 'flatbush';
 
-import { type Coordinates, getBearingDegrees, getDistanceMeters } from '@/models/maps/coordinates';
+import type { Coordinates } from '@/models/maps/coordinates';
 
 /** "road" holds what a car may use; "path" holds what can be walked or cycled. */
 export type NetworkKind = 'road' | 'path';
@@ -51,6 +51,8 @@ export interface NetworkArrays {
   /** Longitude and latitude pairs in microdegrees. */
   points: Int32Array;
   arcEndNodes: Uint32Array;
+  /** The bearing in which each arc leaves its start node. */
+  arcBearingsDegrees: Float32Array;
   nodeArcOffsets: Uint32Array;
   /** The arcs that start at each node, including those against a one-way street. */
   nodeArcs: Uint32Array;
@@ -63,9 +65,6 @@ export interface StreetNetwork extends NetworkArrays {
 }
 
 export const MICRODEGREES_PER_DEGREE = 1e6;
-
-/** Bearings are measured this far from a junction, so that a rounded corner does not hide the turn. */
-const BEARING_BASELINE_METERS = 15;
 
 export function getEdge(arc: number): number {
   return arc >> 1;
@@ -105,37 +104,19 @@ export function getFollowingArcs(network: NetworkArrays, arc: number): number[] 
   return arcs;
 }
 
-function getPoint({ points }: NetworkArrays, index: number): Coordinates {
-  return { lng: points[2 * index] / MICRODEGREES_PER_DEGREE, lat: points[2 * index + 1] / MICRODEGREES_PER_DEGREE };
-}
-
-export function getArcCoordinates(network: NetworkArrays, arc: number): Coordinates[] {
+export function getArcCoordinates({ points, edgePointOffsets }: NetworkArrays, arc: number): Coordinates[] {
   const edge = getEdge(arc);
   const coordinates: Coordinates[] = [];
-  for (let index = network.edgePointOffsets[edge]; index < network.edgePointOffsets[edge + 1]; index += 1) {
-    coordinates.push(getPoint(network, index));
+  for (let index = 2 * edgePointOffsets[edge]; index < 2 * edgePointOffsets[edge + 1]; index += 2) {
+    coordinates.push({
+      lng: points[index] / MICRODEGREES_PER_DEGREE,
+      lat: points[index + 1] / MICRODEGREES_PER_DEGREE,
+    });
   }
   return isForwardArc(arc) ? coordinates : coordinates.reverse();
 }
 
-function getDepartureBearing(network: NetworkArrays, arc: number): number {
-  const firstIndex = network.edgePointOffsets[getEdge(arc)];
-  const lastIndex = network.edgePointOffsets[getEdge(arc) + 1] - 1;
-  const step = isForwardArc(arc) ? 1 : -1;
-  let index = isForwardArc(arc) ? firstIndex : lastIndex;
-  const start = getPoint(network, index);
-  do {
-    index += step;
-  } while (
-    index > firstIndex &&
-    index < lastIndex &&
-    getDistanceMeters(start, getPoint(network, index)) < BEARING_BASELINE_METERS
-  );
-  return getBearingDegrees(start, getPoint(network, index));
-}
-
 /** Returns the change of direction in [-180, 180); a right turn is positive. */
-export function getTurnAngle(network: NetworkArrays, fromArc: number, toArc: number): number {
-  const backBearing = getDepartureBearing(network, getOppositeArc(fromArc));
-  return ((getDepartureBearing(network, toArc) - backBearing + 360) % 360) - 180;
+export function getTurnAngle({ arcBearingsDegrees }: NetworkArrays, fromArc: number, toArc: number): number {
+  return ((arcBearingsDegrees[toArc] - arcBearingsDegrees[getOppositeArc(fromArc)] + 360) % 360) - 180;
 }

@@ -64,15 +64,19 @@ export function findPath(turns: TurnGraph, origins: PathEndpoint[], destinations
   const predecessors = new Int32Array(stateArcs.length);
   const isSettled = new Uint8Array(stateArcs.length);
   const queue = new FlatQueue<number>();
+  // Most turns leave the estimated total unchanged. Their states are next in order, so they bypass the queue.
+  const tiedStates: number[] = [];
 
-  function relaxTurns(state: number, cost: number, predecessor: number) {
-    for (let turn = turnOffsets[state]; turn < turnOffsets[state + 1]; turn += 1) {
+  function relaxTurns(state: number, cost: number, predecessor: number, total: number) {
+    for (let turn = turnOffsets[state], end = turnOffsets[state + 1]; turn < end; turn += 1) {
       const nextState = turnTargets[turn];
       const nextCost = cost + turnCosts[turn];
       if (nextCost >= costs[nextState]) continue;
       costs[nextState] = nextCost;
       predecessors[nextState] = predecessor;
-      queue.push(nextState, nextCost + estimateCost(nextState));
+      const nextTotal = nextCost + estimateCost(nextState);
+      if (nextTotal === total) tiedStates.push(nextState);
+      else queue.push(nextState, nextTotal);
     }
   }
 
@@ -86,20 +90,23 @@ export function findPath(turns: TurnGraph, origins: PathEndpoint[], destinations
 
   // Origin states stay unvisited, so that a path can loop back to a destination behind the origin.
   origins.forEach((origin, index) =>
-    relaxTurns(origin.arc, origin.penalty - getPartialCost(turns, origin), -1 - index),
+    relaxTurns(origin.arc, origin.penalty - getPartialCost(turns, origin), -1 - index, UNREACHED_COST),
   );
 
   let best = findPathWithinArc(turns, origins, destinations);
-  while ((queue.peekValue() ?? Infinity) < (best?.cost ?? Infinity)) {
-    const state = queue.pop() as number;
-    if (isSettled[state] === 1) continue;
-    isSettled[state] = 1;
-    const target = targetsByState.get(state);
-    if (target !== undefined) {
-      const cost = costs[state] + target.finalCost;
-      if (best === null || cost < best.cost) best = tracePath(state, target.destination, cost);
+  let total = queue.peekValue();
+  while (total !== undefined && (best === null || total < best.cost)) {
+    for (let state = queue.pop(); state !== undefined; state = tiedStates.pop()) {
+      if (isSettled[state] === 1) continue;
+      isSettled[state] = 1;
+      const target = targetsByState.get(state);
+      if (target !== undefined) {
+        const cost = costs[state] + target.finalCost;
+        if (best === null || cost < best.cost) best = tracePath(state, target.destination, cost);
+      }
+      relaxTurns(state, costs[state], state, total);
     }
-    relaxTurns(state, costs[state], state);
+    total = queue.peekValue();
   }
   return best;
 }

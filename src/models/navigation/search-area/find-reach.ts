@@ -7,7 +7,6 @@ import {
   EdgeFlag,
   getEdge,
   hasEdgeFlag,
-  isArcPermitted,
   isForwardArc,
   MICRODEGREES_PER_DEGREE,
   type StreetNetwork,
@@ -29,9 +28,17 @@ export interface ReachedSpan {
   endFraction: number;
 }
 
+export interface Reach {
+  /** The edges that can be travelled from end to end. */
+  completeEdges: number[];
+  partialSpans: ReachedSpan[];
+}
+
 /** Travel opposite to the observed direction takes this many times as long; sideways travel lies in between. */
 const REVERSE_TIME_FACTOR = 2;
 const MAX_SNAP_DISTANCE_METERS = 500;
+/** The time for one metre at 1 km/h. */
+const MS_PER_METER_AT_1_KMH = 3600;
 
 export function getStraightLineMeters({ mode, elapsedSeconds }: ReachQuery): number {
   return (ESCAPE_SPEEDS_KMH[mode] / 3.6) * elapsedSeconds;
@@ -55,8 +62,7 @@ function createTimeFactor(network: StreetNetwork, { center, headingDegrees }: Re
 }
 
 /** Returns the parts of `network` within the travel time (Dijkstra), or null if no way is near the centre. */
-export function findReachedSpans(network: StreetNetwork, query: ReachQuery): ReachedSpan[] | null {
-  const { elapsedSeconds, mode } = query;
+export function findReach(network: StreetNetwork, query: ReachQuery): Reach | null {
   const start = findBestCandidate(
     network,
     query.center,
@@ -65,43 +71,52 @@ export function findReachedSpans(network: StreetNetwork, query: ReachQuery): Rea
   );
   if (start === null || start.distanceMeters > MAX_SNAP_DISTANCE_METERS) return null;
 
-  const { nodeArcOffsets, nodeArcs, arcEndNodes, edgeLengthsMeters, edgeSpeedsKmh } = network;
+  const { nodeArcOffsets, nodeArcs, arcEndNodes, edgeLengthsMeters, edgeSpeedsKmh, edgeFlags } = network;
   const getTimeFactor = createTimeFactor(network, query);
-  const nodeSeconds = new Float64Array(nodeArcOffsets.length - 1).fill(Infinity);
+  const isOnFoot = query.mode === 'foot';
+  // Whole milliseconds, because an engine without a JIT allocates every fractional number.
+  const elapsedMs = Math.round(query.elapsedSeconds * 1000);
+  const nodeArrivalsMs = new Int32Array(nodeArcOffsets.length - 1).fill(elapsedMs + 1);
   const isEdgeComplete = new Uint8Array(edgeLengthsMeters.length);
   const queue = new FlatQueue<number>();
-  const spans: ReachedSpan[] = [];
+  const reach: Reach = { completeEdges: [], partialSpans: [] };
 
-  function travelArc(arc: number, fromFraction: number, departureSeconds: number) {
+  function travelArc(arc: number, fromFraction: number, departureMs: number) {
     const edge = getEdge(arc);
     // A completed edge was entered from this arc's end node, which therefore has an earlier time.
-    if (isEdgeComplete[edge] === 1 || !isArcPermitted(network, arc)) return;
-    const speedKmh = mode === 'foot' ? ESCAPE_SPEEDS_KMH.foot : edgeSpeedsKmh[edge];
-    const arcSeconds = ((edgeLengthsMeters[edge] * 3.6) / speedKmh) * getTimeFactor(arc);
-    const arrivalSeconds = departureSeconds + arcSeconds * (1 - fromFraction);
-    const isEndReached = arrivalSeconds <= elapsedSeconds;
-    const toFraction = isEndReached ? 1 : fromFraction + (elapsedSeconds - departureSeconds) / arcSeconds;
-    spans.push(
-      isForwardArc(arc)
-        ? { edge, startFraction: fromFraction, endFraction: toFraction }
-        : { edge, startFraction: 1 - toFraction, endFraction: 1 - fromFraction },
-    );
-    if (!isEndReached) return;
-    if (fromFraction === 0) isEdgeComplete[edge] = 1;
-    if (arrivalSeconds < nodeSeconds[arcEndNodes[arc]]) {
-      nodeSeconds[arcEndNodes[arc]] = arrivalSeconds;
-      queue.push(arcEndNodes[arc], arrivalSeconds);
+    if (isEdgeComplete[edge] === 1) return;
+    const isForward = isForwardArc(arc);
+    if ((edgeFlags[edge] & (isForward ? EdgeFlag.forward : EdgeFlag.backward)) === 0) return;
+    const speedKmh = isOnFoot ? ESCAPE_SPEEDS_KMH.foot : edgeSpeedsKmh[edge];
+    const arcMs = ((edgeLengthsMeters[edge] * MS_PER_METER_AT_1_KMH * getTimeFactor(arc)) / speedKmh) | 0;
+    const arrivalMs = departureMs + ((arcMs * (1 - fromFraction)) | 0);
+    if (fromFraction === 0 && arrivalMs <= elapsedMs) {
+      isEdgeComplete[edge] = 1;
+      reach.completeEdges.push(edge);
+    } else {
+      const toFraction = arrivalMs <= elapsedMs ? 1 : fromFraction + (elapsedMs - departureMs) / arcMs;
+      reach.partialSpans.push(
+        isForward
+          ? { edge, startFraction: fromFraction, endFraction: toFraction }
+          : { edge, startFraction: 1 - toFraction, endFraction: 1 - fromFraction },
+      );
+    }
+    const endNode = arcEndNodes[arc];
+    if (arrivalMs < nodeArrivalsMs[endNode]) {
+      nodeArrivalsMs[endNode] = arrivalMs;
+      queue.push(endNode, arrivalMs);
     }
   }
 
   travelArc(2 * start.edge, start.fraction, 0);
   travelArc(2 * start.edge + 1, 1 - start.fraction, 0);
-  for (let seconds = queue.peekValue(); seconds !== undefined; seconds = queue.peekValue()) {
-    const node = queue.pop() as number;
-    if (seconds > nodeSeconds[node]) continue;
-    for (let index = nodeArcOffsets[node]; index < nodeArcOffsets[node + 1]; index += 1) {
-      travelArc(nodeArcs[index], 0, seconds);
+  const isSettled = new Uint8Array(nodeArrivalsMs.length);
+  for (let node = queue.pop(); node !== undefined; node = queue.pop()) {
+    if (isSettled[node] === 1) continue;
+    isSettled[node] = 1;
+    for (let index = nodeArcOffsets[node], end = nodeArcOffsets[node + 1]; index < end; index += 1) {
+      travelArc(nodeArcs[index], 0, nodeArrivalsMs[node]);
     }
   }
-  return spans;
+  return reach;
 }

@@ -1,7 +1,7 @@
 import { type Bounds, getDistanceMeters, isInsideBounds } from '@/models/maps/coordinates';
 
 import { getArcCoordinates, getEdgeLabel, RoadClass, type StreetNetwork } from '../network/street-network';
-import { findReachedSpans, type ReachedSpan, type ReachQuery } from './find-reach';
+import { findReach, type Reach, type ReachQuery } from './find-reach';
 import { createRaster, getRasterBounds, traceOutline } from './raster';
 import { collectSegments, createReachMask, getSegmentBounds, OFF_ROAD_METERS, type Water } from './reach-mask';
 import type { SearchArea, StreetSample } from './search-area';
@@ -13,7 +13,8 @@ export interface AreaSources {
   readWater(bounds: Bounds): Promise<Water>;
 }
 
-function sampleStreets(network: StreetNetwork, spans: readonly ReachedSpan[]): StreetSample[] {
+function sampleStreets(network: StreetNetwork, { completeEdges, partialSpans }: Reach): StreetSample[] {
+  const spans = [...completeEdges.map((edge) => ({ edge, startFraction: 0, endFraction: 1 })), ...partialSpans];
   return spans.flatMap(({ edge, startFraction, endFraction }) => {
     const { name, ref } = getEdgeLabel(network, edge);
     if (name === '' && ref === '') return [];
@@ -33,10 +34,10 @@ function sampleStreets(network: StreetNetwork, spans: readonly ReachedSpan[]): S
 /** Returns the area that `query` reaches along the network, or null if the network has no way near the centre. */
 export async function computeNetworkArea(sources: AreaSources, query: ReachQuery): Promise<SearchArea | null> {
   const { network } = sources;
-  const spans = findReachedSpans(network, query);
-  if (spans === null) return null;
+  const reach = findReach(network, query);
+  if (reach === null) return null;
 
-  const segments = collectSegments(network, spans, query);
+  const segments = collectSegments(network, reach, query);
   const raster = createRaster(getSegmentBounds(segments), OFF_ROAD_METERS);
   const mask = createReachMask(raster, segments, await sources.readWater(getRasterBounds(raster)));
   const polygons = traceOutline(raster, mask);
@@ -49,6 +50,6 @@ export async function computeNetworkArea(sources: AreaSources, query: ReachQuery
     isClipped: outline.some((point) => !isInsideBounds(point, sources.bounds)),
     raster,
     mask,
-    listStreets: () => sampleStreets(network, spans),
+    listStreets: () => sampleStreets(network, reach),
   };
 }

@@ -1,7 +1,7 @@
 import type { Bounds, Coordinates } from '@/models/maps/coordinates';
 
 import { MICRODEGREES_PER_DEGREE, type StreetNetwork } from '../network/street-network';
-import { getStraightLineMeters, type ReachedSpan, type ReachQuery } from './find-reach';
+import { getStraightLineMeters, type Reach, type ReachedSpan, type ReachQuery } from './find-reach';
 import { drawSegment, fillRings, type Raster, toRasterPoint } from './raster';
 
 export interface Water {
@@ -45,24 +45,24 @@ function visitPartialSegments(network: StreetNetwork, span: ReachedSpan, lngScal
   });
 }
 
-/** Returns the segments of `spans` as consecutive groups of `lng0, lat0, lng1, lat1` in microdegrees. */
-export function collectSegments(network: StreetNetwork, spans: readonly ReachedSpan[], query: ReachQuery): number[] {
+/** Returns the segments of `reach` as consecutive groups of `lng0, lat0, lng1, lat1` in whole microdegrees. */
+export function collectSegments(network: StreetNetwork, reach: Reach, query: ReachQuery): number[] {
   const { points, edgePointOffsets, edgeLengthsMeters } = network;
   const { center } = query;
-  const lngScale = Math.cos((center.lat * Math.PI) / 180);
-  const [centerLng, centerLat] = [center.lng * MICRODEGREES_PER_DEGREE, center.lat * MICRODEGREES_PER_DEGREE];
+  const segments: number[] = [];
+  const addSegment: SegmentVisitor = (lng0, lat0, lng1, lat1) => segments.push(lng0 | 0, lat0 | 0, lng1 | 0, lat1 | 0);
+
   // The centre itself is part of the area, even if it lies beside the network.
-  const segments = [centerLng, centerLat, centerLng, centerLat];
-  const addSegment: SegmentVisitor = (lng0, lat0, lng1, lat1) => segments.push(lng0, lat0, lng1, lat1);
+  const [centerLng, centerLat] = [center.lng * MICRODEGREES_PER_DEGREE, center.lat * MICRODEGREES_PER_DEGREE];
+  addSegment(centerLng, centerLat, centerLng, centerLat);
+  const lngScale = Math.cos((center.lat * Math.PI) / 180);
+  for (const span of reach.partialSpans) visitPartialSegments(network, span, lngScale, addSegment);
+
   const straightEdgeMeters = getStraightLineMeters(query) * STRAIGHT_EDGE_RATIO;
-  for (const span of spans) {
-    if (span.startFraction > 0 || span.endFraction < 1) {
-      visitPartialSegments(network, span, lngScale, addSegment);
-      continue;
-    }
-    const firstIndex = 2 * edgePointOffsets[span.edge];
-    const lastIndex = 2 * edgePointOffsets[span.edge + 1] - 2;
-    const step = edgeLengthsMeters[span.edge] < straightEdgeMeters ? lastIndex - firstIndex : 2;
+  for (const edge of reach.completeEdges) {
+    const firstIndex = 2 * edgePointOffsets[edge];
+    const lastIndex = 2 * edgePointOffsets[edge + 1] - 2;
+    const step = edgeLengthsMeters[edge] < straightEdgeMeters ? lastIndex - firstIndex : 2;
     for (let index = firstIndex; index < lastIndex; index += step) {
       segments.push(points[index], points[index + 1], points[index + step], points[index + step + 1]);
     }
@@ -71,7 +71,8 @@ export function collectSegments(network: StreetNetwork, spans: readonly ReachedS
 }
 
 export function getSegmentBounds(segments: readonly number[]): Bounds {
-  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  let [west, south] = segments;
+  let [east, north] = segments;
   for (let index = 0; index < segments.length; index += 2) {
     const lng = segments[index];
     const lat = segments[index + 1];
@@ -85,21 +86,27 @@ export function getSegmentBounds(segments: readonly number[]): Bounds {
 }
 
 function drawWays(raster: Raster, segments: readonly number[]): Uint8Array {
-  const mask = new Uint8Array(raster.width * raster.height);
-  const [west, south] = [raster.west * MICRODEGREES_PER_DEGREE, raster.south * MICRODEGREES_PER_DEGREE];
+  const { width, height } = raster;
+  const mask = new Uint8Array(width * height);
+  const west = Math.round(raster.west * MICRODEGREES_PER_DEGREE);
+  const south = Math.round(raster.south * MICRODEGREES_PER_DEGREE);
   const cellWidth = raster.lngPerCell * MICRODEGREES_PER_DEGREE;
   const cellHeight = raster.latPerCell * MICRODEGREES_PER_DEGREE;
   for (let index = 0; index < segments.length; index += 4) {
     const x0 = (segments[index] - west) / cellWidth;
     const y0 = (segments[index + 1] - south) / cellHeight;
-    drawSegment(
-      raster,
-      mask,
-      x0,
-      y0,
-      (segments[index + 2] - west) / cellWidth,
-      (segments[index + 3] - south) / cellHeight,
-    );
+    const x1 = (segments[index + 2] - west) / cellWidth;
+    const y1 = (segments[index + 3] - south) / cellHeight;
+    const startCell = (y0 | 0) * width + (x0 | 0);
+    const endCell = (y1 | 0) * width + (x1 | 0);
+    const cellOffset = startCell < endCell ? endCell - startCell : startCell - endCell;
+    // Most segments end in the same or an adjacent cell.
+    if (cellOffset <= 1 || cellOffset === width) {
+      mask[startCell] = 1;
+      mask[endCell] = 1;
+    } else {
+      drawSegment(raster, mask, x0, y0, x1, y1);
+    }
   }
   return mask;
 }
