@@ -99,6 +99,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/with-data-extraction-rules',
+    './plugins/with-map-glyphs',
     ['./plugins/with-notification-icon', './assets/emblem.png'],
     './plugins/without-background-fetch',
     'expo-router',

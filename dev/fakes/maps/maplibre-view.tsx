@@ -6,19 +6,16 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type { MapViewProps } from '@/api/maps/map-view';
 import { EMPTY_COLLECTION } from '@/lib/map-style/features';
+import { replaceFonts } from '@/lib/map-style/fonts';
 import { MAP_ICON_SCALE, MAP_ICONS } from '@/lib/map-style/icons';
-import { BOLD_FONT, MAP_SOURCE_IDS, type MapLayer } from '@/lib/map-style/layer';
+import { MAP_SOURCE_IDS } from '@/lib/map-style/layer';
 import { FONT_FAMILY } from '@/lib/theme/colors';
 import { CAMERA_ANIMATION_MS, MAX_ZOOM, MIN_ZOOM } from '@/models/maps/camera';
 
 const LONG_PRESS_MS = 500;
 
 /** Without a glyph URL, MapLibre draws text with CSS fonts and takes the weight from the first name. */
-function toMapLibreLayer(layer: MapLayer): LayerSpecification {
-  const font = layer.layout?.['text-font'];
-  const fontNames = [`${FONT_FAMILY} ${font === BOLD_FONT ? 'Bold' : 'Medium'}`, FONT_FAMILY];
-  return (font ? { ...layer, layout: { ...layer.layout, 'text-font': fontNames } } : layer) as LayerSpecification;
-}
+const CSS_FONTS = { medium: [`${FONT_FAMILY} Medium`, FONT_FAMILY], bold: [`${FONT_FAMILY} Bold`, FONT_FAMILY] };
 
 async function loadIcon([name, asset]: [string, number]): Promise<{ name: string; image: HTMLImageElement }> {
   const image = Object.assign(new Image(), { src: Asset.fromModule(asset).uri });
@@ -78,7 +75,7 @@ export function MapLibreView(props: MapViewProps) {
       style: {
         version: 8,
         sources: Object.fromEntries(MAP_SOURCE_IDS.map((id) => [id, { type: 'geojson', data: EMPTY_COLLECTION }])),
-        layers: getProps().layers.map(toMapLibreLayer),
+        layers: replaceFonts(getProps().layers, CSS_FONTS) as LayerSpecification[],
         transition: { duration: 0 },
       },
       interactive: isInteractive,

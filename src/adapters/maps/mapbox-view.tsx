@@ -7,10 +7,12 @@ import {
   setTelemetryEnabled,
   Style,
 } from '@rnmapbox/maps';
-import { type ComponentProps, useEffect, useMemo, useRef, useState } from 'react';
+import { type ComponentProps, useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useTileLoading } from '@/adapters/maps/use-tile-loading';
 import type { BaseStyle, MapInsets, MapView, MapViewProps } from '@/api/maps/map-view';
+import { BUNDLED_FONTS, BUNDLED_GLYPH_URL, replaceFonts } from '@/lib/map-style/fonts';
 import { MAP_ICON_SCALE, MAP_ICONS } from '@/lib/map-style/icons';
 import { MAP_PALETTES } from '@/lib/theme/map-palette';
 import { CAMERA_ANIMATION_MS, type CameraPosition, MAX_ZOOM, MIN_ZOOM } from '@/models/maps/camera';
@@ -25,18 +27,20 @@ const STYLE_URLS: Record<BaseStyle, string> = {
 const IMAGES = Object.fromEntries(
   Object.entries(MAP_ICONS).map(([name, image]) => [name, { image, scale: MAP_ICON_SCALE }]),
 );
+/** Mapbox's styles prefer English names, such as "Munich". */
+const LABEL_LOCALE = { locale: 'de' };
 const ORNAMENT_MARGIN = 8;
 const LOGO_WIDTH = 88;
 
 /** The library's type demands fields that the style specification and its own code treat as optional. */
 type StyleJson = ComponentProps<typeof Style>['json'];
 
-/** Needs no request. Labels appear where the SDK has cached their glyphs. */
+/** Needs no connection, not even for the glyphs of labels. */
 function createBlankStyle(baseStyle: BaseStyle): string {
   const { land } = MAP_PALETTES[baseStyle === 'light' ? 'light' : 'dark'];
   return JSON.stringify({
     version: 8,
-    glyphs: 'mapbox://fonts/mapbox/{fontstack}/{range}.pbf',
+    glyphs: BUNDLED_GLYPH_URL,
     sources: {},
     layers: [{ id: 'background', type: 'background', paint: { 'background-color': land } }],
   });
@@ -49,24 +53,13 @@ function toCameraStop({ center, zoom }: CameraPosition, insets: MapInsets) {
 
 function MapboxMap(props: MapViewProps) {
   const { baseStyle, layers, sources, camera, insets, isInteractive, onTileStatusChange } = props;
-  const loadedStyle = useRef<BaseStyle | null>(null);
-  const [failedStyle, setFailedStyle] = useState<BaseStyle | null>(null);
-  const isBlank = failedStyle === baseStyle;
-  const styleJson = useMemo(() => {
-    const entries = Object.entries(sources).map(([id, data]) => [id, { type: 'geojson', data }]);
-    return { layers, sources: Object.fromEntries(entries) } as StyleJson;
-  }, [layers, sources]);
+  const loading = useTileLoading(baseStyle);
+  const isBlank = loading.status === 'styleFailed';
+  const styleLayers = useMemo(() => (isBlank ? replaceFonts(layers, BUNDLED_FONTS) : layers), [isBlank, layers]);
+  const styleSources = Object.entries(sources).map(([id, data]) => [id, { type: 'geojson', data }]);
+  const styleJson = { layers: styleLayers, sources: Object.fromEntries(styleSources) } as StyleJson;
 
-  useEffect(() => onTileStatusChange(isBlank ? 'styleFailed' : 'available'), [baseStyle, isBlank, onTileStatusChange]);
-
-  // The event also fires for single tiles and carries no status code.
-  function handleLoadingError(): void {
-    if (loadedStyle.current !== baseStyle) {
-      setFailedStyle(baseStyle);
-    } else if (!isBlank) {
-      onTileStatusChange('tilesFailed');
-    }
-  }
+  useEffect(() => onTileStatusChange(loading.status), [loading.status, onTileStatusChange]);
 
   function handleCameraChange({ properties: { bounds, center, zoom }, gestures }: MapState): void {
     const [[west, south], [east, north]] = [bounds.sw, bounds.ne];
@@ -81,6 +74,7 @@ function MapboxMap(props: MapViewProps) {
       style={StyleSheet.absoluteFill}
       {...(isBlank ? { styleJSON: createBlankStyle(baseStyle) } : { styleURL: STYLE_URLS[baseStyle] })}
       projection="mercator"
+      localizeLabels={LABEL_LOCALE}
       // A SurfaceView would ignore the rounded corners of cards on Android.
       surfaceView={false}
       scrollEnabled={isInteractive}
@@ -93,8 +87,8 @@ function MapboxMap(props: MapViewProps) {
       onPress={({ geometry }) => props.onPress(fromLngLat(geometry.coordinates))}
       onLongPress={({ geometry }) => props.onLongPress(fromLngLat(geometry.coordinates))}
       onCameraChanged={handleCameraChange}
-      onDidFinishLoadingStyle={() => (loadedStyle.current = baseStyle)}
-      onMapLoadingError={handleLoadingError}
+      onDidFinishLoadingStyle={loading.handleStyleLoad}
+      onMapLoadingError={loading.handleError}
     >
       <MapboxCamera camera={camera} initialCamera={props.initialCamera} insets={insets} />
       <Images images={IMAGES} />

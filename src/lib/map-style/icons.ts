@@ -1,4 +1,4 @@
-/** The pixel density of the files, which tools/map-icons/generate.ts draws. */
+/** The pixel density of the files, which `npm run build:map-icons` renders. */
 export const MAP_ICON_SCALE = 3;
 
 /** The asset of each `icon-image` name. A name must differ from those in the sprites of Mapbox styles, such as "marker". */

@@ -31,10 +31,6 @@ export interface MapLayer {
   paint?: Record<string, unknown>;
 }
 
-/** The font stacks of Mapbox's own styles, whose glyphs are therefore in its cache. */
-export const MEDIUM_FONT = ['DIN Pro Medium', 'Arial Unicode MS Regular'];
-export const BOLD_FONT = ['DIN Pro Bold', 'Arial Unicode MS Bold'];
-
 export const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' };
 
 export function matchClasses(...classes: string[]): Expression {

@@ -1,4 +1,5 @@
-import { BOLD_FONT, interpolateByZoom, type MapLayer, matchClasses, ROUND_LINE } from '@/lib/map-style/layer';
+import { BOLD_FONT } from '@/lib/map-style/fonts';
+import { interpolateByZoom, type MapLayer, matchClasses, ROUND_LINE } from '@/lib/map-style/layer';
 import { HEATMAP_STOPS, type MapPalette, OVERLAY_COLORS } from '@/lib/theme/map-palette';
 
 const FEATURE_COLOR = ['get', 'color'];
@@ -90,7 +91,7 @@ export function createOverlayGeometryLayers(): MapLayer[] {
 /** Returns the overlays that lie on top of everything. */
 export function createOverlayPointLayers(palette: MapPalette): MapLayer[] {
   const labelPaint = { 'text-color': palette.label, 'text-halo-color': palette.halo, 'text-halo-width': 2 };
-  const labelLayout = { 'text-field': ['get', 'name'], 'text-font': BOLD_FONT, 'text-size': 12.5, 'text-max-width': 9 };
+  const labelLayout = { 'text-field': ['get', 'name'], 'text-font': BOLD_FONT, 'text-size': 12.5, 'text-max-width': 12 };
   const position = { source: 'position', type: 'circle' } as const;
   return [
     createClearanceLayer('shapes'),

@@ -1,11 +1,5 @@
-import {
-  BOLD_FONT,
-  interpolateByZoom,
-  type MapLayer,
-  matchClasses,
-  MEDIUM_FONT,
-  ROUND_LINE,
-} from '@/lib/map-style/layer';
+import { BOLD_FONT, MEDIUM_FONT } from '@/lib/map-style/fonts';
+import { interpolateByZoom, type MapLayer, matchClasses, ROUND_LINE } from '@/lib/map-style/layer';
 import { type MapPalette, OVERLAY_COLORS } from '@/lib/theme/map-palette';
 
 const ROAD_ZOOMS = [8, 13, 15, 17, 20];

@@ -1,4 +1,5 @@
-import { BOLD_FONT, interpolateByZoom, type MapLayer, matchClasses, MEDIUM_FONT } from '@/lib/map-style/layer';
+import { BOLD_FONT, MEDIUM_FONT } from '@/lib/map-style/fonts';
+import { interpolateByZoom, type MapLayer, matchClasses } from '@/lib/map-style/layer';
 import { type MapPalette, OVERLAY_COLORS } from '@/lib/theme/map-palette';
 
 export const HOUSE_NUMBER_MIN_ZOOM = 16;

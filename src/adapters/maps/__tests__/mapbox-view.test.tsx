@@ -1,9 +1,13 @@
 import '@rnmapbox/maps/setup-jest';
 
-import { MapView as NativeMapView, setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
+import { readdirSync } from 'node:fs';
+
+import { MapView as NativeMapView, setAccessToken, setTelemetryEnabled, Style } from '@rnmapbox/maps';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 
 import { createMapboxView } from '@/adapters/maps/mapbox-view';
+import { STYLE_TIMEOUT_MS } from '@/adapters/maps/use-tile-loading';
 import type { MapViewProps } from '@/api/maps/map-view';
 import { createMapLayers } from '@/lib/map-style';
 import { EMPTY_COLLECTION } from '@/lib/map-style/features';
@@ -13,12 +17,14 @@ import { GERMANY_CAMERA } from '@/models/maps/camera';
 
 // The real JavaScript of @rnmapbox/maps runs here, over the library's own mock of its native modules.
 
+// Both native modules export these two events, but the mock omits them.
+Object.assign(NativeModules.RNMBXModule.EventTypes, { CameraChanged: 'camera', MapLoadingError: 'error' });
+
 const LAYERS = createMapLayers(MAP_PALETTES.light);
 
 function renderView(accessToken?: string) {
   const MapView = createMapboxView(accessToken);
   const props = {
-    baseStyle: 'light',
     layers: LAYERS,
     sources: Object.fromEntries(MAP_SOURCE_IDS.map((id) => [id, EMPTY_COLLECTION])),
     initialCamera: GERMANY_CAMERA,
@@ -27,8 +33,12 @@ function renderView(accessToken?: string) {
     isInteractive: true,
     onTileStatusChange: jest.fn(),
   };
-  render(<MapView {...(props as unknown as MapViewProps)} />);
-  return props.onTileStatusChange;
+  const createView = (baseStyle: string) => <MapView {...({ ...props, baseStyle } as unknown as MapViewProps)} />;
+  render(createView('light'));
+  return {
+    onTileStatusChange: props.onTileStatusChange,
+    setBaseStyle: (baseStyle: string) => screen.rerender(createView(baseStyle)),
+  };
 }
 
 const getMap = () => screen.UNSAFE_getByType(NativeMapView);
@@ -38,8 +48,10 @@ beforeEach(() => {
   jest.mocked(setAccessToken).mockResolvedValue(null);
 });
 
+afterEach(() => jest.useRealTimers());
+
 it('reports a missing token without calling the SDK', () => {
-  const onTileStatusChange = renderView();
+  const { onTileStatusChange } = renderView();
 
   expect(onTileStatusChange).toHaveBeenLastCalledWith('tokenMissing');
   expect(setTelemetryEnabled).not.toHaveBeenCalled();
@@ -64,7 +76,7 @@ it('converts every layer to a native layer', async () => {
 });
 
 it('switches to the blank style when no style loads', async () => {
-  const onTileStatusChange = renderView('pk.refused');
+  const { onTileStatusChange } = renderView('pk.refused');
   const map = await waitFor(getMap);
 
   act(() => map.props.onMapLoadingError());
@@ -74,7 +86,7 @@ it('switches to the blank style when no style loads', async () => {
 });
 
 it('keeps a loaded style when a tile fails', async () => {
-  const onTileStatusChange = renderView('pk.test');
+  const { onTileStatusChange } = renderView('pk.test');
   const map = await waitFor(getMap);
 
   act(() => {
@@ -84,4 +96,51 @@ it('keeps a loaded style when a tile fails', async () => {
 
   expect(onTileStatusChange).toHaveBeenLastCalledWith('tilesFailed');
   expect(getMap().props.styleURL).toContain('streets');
+});
+
+it('switches to the blank style when the style request times out', async () => {
+  jest.useFakeTimers();
+  const { onTileStatusChange } = renderView('pk.test');
+  await waitFor(getMap);
+
+  act(() => jest.advanceTimersByTime(STYLE_TIMEOUT_MS));
+
+  expect(onTileStatusChange).toHaveBeenLastCalledWith('styleFailed');
+});
+
+it('keeps a style that loaded before the timeout', async () => {
+  jest.useFakeTimers();
+  const { onTileStatusChange } = renderView('pk.test');
+  const map = await waitFor(getMap);
+
+  act(() => map.props.onDidFinishLoadingStyle());
+  act(() => jest.advanceTimersByTime(STYLE_TIMEOUT_MS));
+
+  expect(onTileStatusChange).toHaveBeenLastCalledWith('available');
+});
+
+it('requests a failed style again after another one was shown', async () => {
+  const { setBaseStyle } = renderView('pk.test');
+  const map = await waitFor(getMap);
+  act(() => map.props.onMapLoadingError());
+
+  setBaseStyle('satellite');
+  setBaseStyle('light');
+
+  expect(getMap().props.styleURL).toContain('/streets');
+});
+
+it('labels the blank style with bundled glyphs only', async () => {
+  renderView('pk.refused');
+  const map = await waitFor(getMap);
+
+  act(() => map.props.onMapLoadingError());
+
+  const { glyphs } = JSON.parse(getMap().props.styleJSON);
+  fireEvent(getMap().children[0], 'layout', { nativeEvent: { layout: { width: 390, height: 844 } } });
+  const layers: typeof LAYERS = screen.UNSAFE_getByType(Style).props.json.layers;
+  const fonts = new Set(layers.flatMap(({ layout }) => layout?.['text-font'] ?? []));
+  const urls = [...fonts].map((font) => glyphs.replace('{fontstack}', font).replace('{range}', '0-255'));
+  expect(urls).toHaveLength(2);
+  expect(readdirSync('assets/map-glyphs').map((name) => `asset://${name}`)).toEqual(expect.arrayContaining(urls));
 });
