@@ -71,7 +71,7 @@ test('without a token, the map is blank with a notice and the search still opens
 
   await setMapToken(page, 'missing');
 
-  await expect(findText(page, 'Karte nicht verfügbar.')).toBeVisible();
+  await expect(findText(page, /^Dieser App-Version fehlt der Kartenzugang/)).toBeVisible();
   await pressButton(page, 'Adresse suchen');
   await expect(page.getByRole('searchbox', { name: 'Adresssuche' })).toBeVisible();
 });

@@ -18,7 +18,7 @@ export interface StreetSpec {
 }
 
 /** Streets are referred to by their index. */
-export interface RestrictionSpec {
+interface RestrictionSpec {
   tags: OsmTags;
   from: number;
   via: { point: MapPoint } | { streets: number[] };

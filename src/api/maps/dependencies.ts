@@ -1,12 +1,12 @@
 import type { MapView } from '@/api/maps/map-view';
 import type { Poi, PoiKind } from '@/models/maps/poi';
 
-export interface PoiSource {
+interface PoiSource {
   findNearbyPois(lat: number, lng: number, kind: PoiKind): Promise<Poi[]>;
 }
 
 /** The tiles that the map SDK keeps, which reveal the areas that the user has viewed. */
-export interface MapCache {
+interface MapCache {
   clear(): Promise<void>;
 }
 

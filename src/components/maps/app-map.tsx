@@ -1,38 +1,29 @@
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { MapInsets } from '@/api/maps/map-view';
-import { LayerButton } from '@/components/maps/layer-button';
+import { MapControls } from '@/components/maps/map-controls';
 import { MapNoticeBar } from '@/components/maps/map-notice-bar';
-import { IconButton } from '@/components/ui/icon-button';
+import { MissingMap } from '@/components/maps/missing-map';
 import { Text } from '@/components/ui/text';
-import { useLayerSettings, useMarkers, usePackQuery, useStreetPacks } from '@/hooks/maps/use-map-data';
-import { useMapViewport } from '@/hooks/maps/use-map-viewport';
+import { useMapCamera } from '@/hooks/maps/use-map-camera';
+import { useLayerSettings, useMarkers, useStreetPacks } from '@/hooks/maps/use-map-data';
 import { type MapOverlays, useOverlaySources } from '@/hooks/maps/use-overlay-sources';
 import { usePackSources } from '@/hooks/maps/use-pack-sources';
 import { useTileStatus } from '@/hooks/maps/use-tile-status';
-import { useDependencies, useServices } from '@/hooks/use-app';
+import { useDependencies } from '@/hooks/use-app';
 import { useIsDarkTheme } from '@/hooks/use-theme-colors';
 import { createMapLayers } from '@/lib/map-style';
 import { MAP_PALETTES } from '@/lib/theme/map-palette';
-import {
-  type CameraTarget,
-  findTouchedItem,
-  GERMANY_CAMERA,
-  getViewport,
-  resolveCamera,
-  type Size,
-  type Viewport,
-} from '@/models/maps/camera';
+import { type CameraTarget, findTouchedItem, type Size } from '@/models/maps/camera';
 import { type Coordinates, doBoundsOverlap } from '@/models/maps/coordinates';
 import { type MapShape, SHAPE_GEOMETRIES } from '@/models/maps/map-shape';
 import { chooseMapNotice } from '@/models/maps/tile-status';
 
 /** With the camera's own margin, keeps fitted bounds out from under the buttons. */
-const CONTROL_CLEARANCE = 40;
+const CONTROL_CLEARANCE = 28;
 
 const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' }, inert: { pointerEvents: 'none' } });
 
@@ -55,7 +46,7 @@ export interface AppMapProps extends MapOverlays {
 
 /** The app's map: base style or pack, the switchable layers, permanent markers and the given overlays. Fills its parent. */
 export function AppMap(props: AppMapProps) {
-  const { cameraKey = '', isInteractive = true } = props;
+  const { isInteractive = true } = props;
   const { top = 0, bottom = 0 } = props.insets ?? {};
   const { t } = useTranslation();
   const { MapView } = useDependencies();
@@ -69,20 +60,16 @@ export function AppMap(props: AppMapProps) {
   const layers = useMemo(() => createMapLayers(palette), [palette]);
 
   const [size, setSize] = useState<Size>(useSafeAreaFrame());
-  const defaultCamera = usePackQuery(['default-camera'], useServices().maps.getDefaultCamera, !props.camera);
-  const target = props.camera ?? defaultCamera ?? GERMANY_CAMERA;
-  const { center, zoom } = resolveCamera(target, {
-    width: size.width - (isInteractive ? 2 * CONTROL_CLEARANCE : 0),
-    height: size.height - top - bottom,
+  // The height outlasts its notice: the notice depends on the viewport, so a camera that moved back could flicker.
+  const [noticeHeight, setNoticeHeight] = useState(0);
+  const insets = useMemo(() => ({ top: top + noticeHeight, bottom }), [top, noticeHeight, bottom]);
+  const availableHeight = size.height - insets.top - insets.bottom;
+  const { camera, viewport, handleViewportChange, recenter } = useMapCamera({
+    target: props.camera,
+    targetKey: props.cameraKey,
+    size,
+    fitSize: { width: size.width - (isInteractive ? 2 * CONTROL_CLEARANCE : 0), height: availableHeight },
   });
-  const camera = useMemo(
-    () => ({ center: { lat: center.lat, lng: center.lng }, zoom }),
-    [center.lat, center.lng, zoom],
-  );
-  const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
-  const [viewport, reportViewport] = useMapViewport(getViewport(camera, size));
-  const [pannedKey, setPannedKey] = useState<AppMapProps['cameraKey'] | null>(null);
-  const isPanned = pannedKey === cameraKey;
 
   const markers = useMarkers().data;
   const shapes = useMemo(
@@ -98,13 +85,6 @@ export function AppMap(props: AppMapProps) {
   const hasPackInView = packs?.some(({ bounds }) => doBoundsOverlap(bounds, viewport.bounds));
   const notice =
     hasPackInView === undefined ? null : chooseMapNotice({ status: tiles.status, isSatellite, hasPackInView });
-
-  function handleViewportChange(nextViewport: Viewport, isGesture: boolean): void {
-    reportViewport(nextViewport);
-    if (isGesture) {
-      setPannedKey(cameraKey);
-    }
-  }
 
   function handlePress(point: Coordinates): void {
     const pointShapes = shapes.filter(({ kind }) => SHAPE_GEOMETRIES[kind] === 'point');
@@ -127,8 +107,8 @@ export function AppMap(props: AppMapProps) {
         baseStyle={isSatellite ? 'satellite' : theme}
         layers={layers}
         sources={{ ...sources, ...overlaySources }}
-        initialCamera={isPanned ? { center: viewport.center, zoom: viewport.zoom } : camera}
-        camera={isPanned ? null : camera}
+        initialCamera={camera ?? { center: viewport.center, zoom: viewport.zoom }}
+        camera={camera}
         insets={insets}
         isInteractive={isInteractive}
         onPress={handlePress}
@@ -136,25 +116,25 @@ export function AppMap(props: AppMapProps) {
         onViewportChange={handleViewportChange}
         onTileStatusChange={tiles.setStatus}
       />
-      <View className="absolute right-0 left-0 items-center px-4 pt-2" style={[styles.passThrough, { top }]}>
-        {notice ? (
-          <MapNoticeBar notice={notice} onReload={canDraw && isInteractive ? tiles.reloadView : undefined} />
-        ) : null}
-      </View>
-      {canDraw && isInteractive ? (
-        <View className="absolute right-4 gap-3" style={[styles.passThrough, { bottom: bottom + 24 }]}>
-          {isPanned ? (
-            <IconButton
-              variant="floating"
-              color="accent"
-              icon={LocateFixed}
-              label={t('maps.recenter')}
-              onPress={() => setPannedKey(null)}
-            />
-          ) : null}
-          {props.controls}
-          <LayerButton hasPrecincts={hasPrecinctsInView} />
+      {canDraw ? null : <MissingMap insets={insets} availableHeight={availableHeight} />}
+      {notice ? (
+        <View
+          className="absolute right-0 left-0 items-center px-4 pt-2"
+          style={[styles.passThrough, { top }]}
+          onLayout={({ nativeEvent }) => setNoticeHeight(nativeEvent.layout.height)}
+        >
+          <MapNoticeBar notice={notice} onReload={isInteractive ? tiles.reloadView : undefined} />
         </View>
+      ) : null}
+      {canDraw && isInteractive ? (
+        <MapControls
+          bottomInset={bottom}
+          availableHeight={availableHeight}
+          hasPrecincts={hasPrecinctsInView}
+          onRecenter={camera === null ? recenter : undefined}
+        >
+          {props.controls}
+        </MapControls>
       ) : null}
       {canDraw && hasPackInView ? (
         <View

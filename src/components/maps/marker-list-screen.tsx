@@ -1,17 +1,19 @@
+import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/common/empty-state';
 import { QueryState } from '@/components/common/query-state';
 import { Screen } from '@/components/common/screen';
 import { MarkerDialog } from '@/components/maps/marker-dialog';
+import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
-import { ListGroup } from '@/components/ui/list';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { usePositionDescription } from '@/hooks/addresses/use-position-description';
@@ -32,7 +34,7 @@ function MarkerRow({ marker, onEdit }: MarkerRowProps) {
   const label = marker.label || t('maps.markers.single');
 
   return (
-    <View className="-mr-3 flex-row items-center">
+    <Card className="mb-3 flex-row items-center py-0 pr-1">
       <Pressable
         onPress={() => openMapPoint.run(marker.points[0])}
         className="min-h-16 flex-1 flex-row items-center gap-3 py-2.5"
@@ -49,35 +51,42 @@ function MarkerRow({ marker, onEdit }: MarkerRowProps) {
         </View>
       </Pressable>
       <IconButton icon={Pencil} color="muted" label={t('maps.markers.editNamed', { label })} onPress={onEdit} />
-    </View>
+    </Card>
   );
 }
 
 export function MarkerListScreen() {
   const { t } = useTranslation();
   const query = useMarkers();
+  const { bottom } = useSafeAreaInsets();
   const [editedMarker, setEditedMarker] = useState<MapShape | null>(null);
 
   return (
-    <Screen title={t('maps.markers.title')}>
-      <QueryState query={query}>
-        {(markers) =>
-          markers.length === 0 ? (
-            <EmptyState
-              icon={Flag}
-              title={t('maps.markers.emptyTitle')}
-              message={t('maps.markers.emptyMessage')}
-              action={{ label: t('common.errors.toHome'), onPress: () => router.dismissTo('/') }}
-            />
-          ) : (
-            <ListGroup>
-              {markers.map((marker) => (
-                <MarkerRow key={marker.id} marker={marker} onEdit={() => setEditedMarker(marker)} />
-              ))}
-            </ListGroup>
-          )
-        }
-      </QueryState>
+    <Screen title={t('maps.markers.title')} isScrollable={false}>
+      <View className="w-full max-w-[720px] flex-1 self-center px-4 pt-2">
+        <QueryState query={query}>
+          {(markers) =>
+            markers.length === 0 ? (
+              <EmptyState
+                icon={Flag}
+                title={t('maps.markers.emptyTitle')}
+                message={t('maps.markers.emptyMessage')}
+                action={{ label: t('common.errors.toHome'), onPress: () => router.dismissTo('/') }}
+              />
+            ) : (
+              <FlashList
+                data={markers}
+                keyExtractor={({ id }) => id}
+                contentContainerStyle={{ paddingBottom: bottom }}
+                // The key keeps a recycled row from showing the address of its previous marker.
+                renderItem={({ item }) => (
+                  <MarkerRow key={item.id} marker={item} onEdit={() => setEditedMarker(item)} />
+                )}
+              />
+            )
+          }
+        </QueryState>
+      </View>
       <MarkerDialog marker={editedMarker} onClose={() => setEditedMarker(null)} />
     </Screen>
   );

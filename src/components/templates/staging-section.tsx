@@ -28,7 +28,7 @@ interface StagingSectionProps {
 
 export function StagingSection({ address, positions, onChange }: StagingSectionProps) {
   const { t } = useTranslation();
-  const [isPlacing, setIsPlacing] = useState(false);
+  const [isMapOpen, setIsMapOpen] = useState(false);
   const [renamedIndex, setRenamedIndex] = useState<number | null>(null);
 
   if (address === null) {
@@ -44,9 +44,9 @@ export function StagingSection({ address, positions, onChange }: StagingSectionP
     setRenamedIndex(null);
   }
 
-  function handlePlace(): void {
+  function openMap(): void {
     Keyboard.dismiss();
-    setIsPlacing(true);
+    setIsMapOpen(true);
   }
 
   return (
@@ -87,13 +87,13 @@ export function StagingSection({ address, positions, onChange }: StagingSectionP
           ))}
         </ListGroup>
       )}
-      <Button variant="secondary" icon={MapPinPlus} label={t('templates.staging.add')} onPress={handlePlace} />
-      {isPlacing ? (
+      <Button variant="secondary" icon={MapPinPlus} label={t('templates.staging.add')} onPress={openMap} />
+      {isMapOpen ? (
         <StagingMapOverlay
           address={address}
           positions={positions}
           onChange={onChange}
-          onClose={() => setIsPlacing(false)}
+          onClose={() => setIsMapOpen(false)}
         />
       ) : null}
       <PromptDialog

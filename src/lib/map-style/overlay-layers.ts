@@ -91,7 +91,12 @@ export function createOverlayGeometryLayers(): MapLayer[] {
 /** Returns the overlays that lie on top of everything. */
 export function createOverlayPointLayers(palette: MapPalette): MapLayer[] {
   const labelPaint = { 'text-color': palette.label, 'text-halo-color': palette.halo, 'text-halo-width': 2 };
-  const labelLayout = { 'text-field': ['get', 'name'], 'text-font': BOLD_FONT, 'text-size': 12.5, 'text-max-width': 12 };
+  const labelLayout = {
+    'text-field': ['get', 'name'],
+    'text-font': BOLD_FONT,
+    'text-size': 12.5,
+    'text-max-width': 12,
+  };
   const position = { source: 'position', type: 'circle' } as const;
   return [
     createClearanceLayer('shapes'),

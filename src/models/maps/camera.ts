@@ -28,7 +28,8 @@ export const CAMERA_ANIMATION_MS = 500;
 
 /** The width of the world in points at zoom 0, in Mapbox and MapLibre. */
 const WORLD_SIZE = 512;
-const FIT_MARGIN = 42;
+/** Keeps the label below a fitted point clear of the attribution. */
+const FIT_MARGIN = 54;
 const MIN_FIT_SIZE = 40;
 const TOUCH_RADIUS = 28;
 

@@ -7,7 +7,7 @@ import type { Bounds, Coordinates } from '@/models/maps/coordinates';
 const DEFAULT_GRID_LEVEL = 16;
 
 /** Consecutive cells of one row; both ends are inclusive. */
-export interface CellRange {
+interface CellRange {
   first: number;
   last: number;
 }

@@ -5,9 +5,9 @@ export type PoiKind = (typeof POI_KINDS)[number];
 
 export interface Poi extends Coordinates {
   kind: PoiKind;
-  /** Empty for an unnamed place. */
+  /** Empty for an unnamed POI. */
   name: string;
-  /** The lines of a stop or the address of a place; may be empty. */
+  /** The lines of a stop or the address of another POI; may be empty. */
   detail: string;
 }
 

@@ -1,7 +1,8 @@
 /**
  * - `available`: no error so far.
  * - `tilesFailed`: the style loaded, but a tile did not.
- * - `styleFailed`: the token was refused, or there is neither a connection nor a cached style. The SDK does not say which.
+ * - `styleFailed`: the token was refused, or the request failed or timed out without a cached style.
+ *   The SDK does not say which.
  * - `tokenMissing`: the SDK cannot start, so nothing is drawn.
  */
 export type TileStatus = 'available' | 'tilesFailed' | 'styleFailed' | 'tokenMissing';
@@ -14,13 +15,10 @@ interface MapSituation {
   hasPackInView: boolean;
 }
 
-/** Failed tiles need no notice where a pack replaces them. */
+/** Failed tiles need no notice where a pack replaces them, and a map without a token explains itself. */
 export function chooseMapNotice({ status, isSatellite, hasPackInView }: MapSituation): MapNotice | null {
-  if (status === 'available') {
+  if (status === 'available' || status === 'tokenMissing') {
     return null;
-  }
-  if (status === 'tokenMissing') {
-    return 'mapUnavailable';
   }
   if (!hasPackInView) {
     return status === 'styleFailed' ? 'mapUnavailable' : 'noRegion';

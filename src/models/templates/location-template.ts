@@ -33,7 +33,7 @@ export const templateFieldsSchema = z.object({
 export type StagingPosition = z.infer<typeof stagingPositionSchema>;
 /** The values of the form, before validation. */
 export type TemplateInput = z.input<typeof templateFieldsSchema>;
-export type TemplateFields = z.output<typeof templateFieldsSchema>;
+type TemplateFields = z.output<typeof templateFieldsSchema>;
 
 export interface LocationTemplate extends TemplateFields {
   id: string;
@@ -41,7 +41,7 @@ export interface LocationTemplate extends TemplateFields {
 
 /** Tells a namesake in another town from the same address in another data source. */
 const SAME_ADDRESS_RADIUS_METERS = 300;
-const SAME_PLACE_RADIUS_METERS = 50;
+const SAME_POINT_RADIUS_METERS = 50;
 
 export function isSameLocation(first: AddressRef, second: AddressRef): boolean {
   const distanceMeters = getDistanceMeters(first, second);
@@ -53,7 +53,7 @@ export function isSameLocation(first: AddressRef, second: AddressRef): boolean {
     first.headingDegrees !== null &&
     second.headingDegrees !== null &&
     getBearingDifference(first.headingDegrees, second.headingDegrees) > 90;
-  return distanceMeters <= SAME_PLACE_RADIUS_METERS && !isOppositeCarriageway;
+  return distanceMeters <= SAME_POINT_RADIUS_METERS && !isOppositeCarriageway;
 }
 
 /** Two addresses match by street and number, so that a neighbour never does. Other locations match within 50 m. */

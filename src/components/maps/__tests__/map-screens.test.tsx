@@ -1,6 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { MAP_SOURCE_IDS } from '@/lib/map-style/layer';
 import type { AddressRef } from '@/models/addresses/address-ref';
+import { getViewport } from '@/models/maps/camera';
+import { offsetCoordinates } from '@/models/maps/coordinates';
 import { insertOperation } from '@/repositories/operations/operations';
 
 import { installPack } from '../../../../dev/demo-data/install-pack';
@@ -32,7 +35,8 @@ async function renderHome(position = DEMO_START_POSITION) {
 }
 
 const getLocationPath = (address: AddressRef) => `/location?address=${encodeURIComponent(JSON.stringify(address))}`;
-const getFeatures = (sourceId: string) => screen.getByTestId('map').props.sources[sourceId].features;
+const getSources = () => screen.getByTestId('map').props.sources;
+const getFeatures = (sourceId: string) => getSources()[sourceId].features;
 
 async function pressButton(name: string | RegExp) {
   const button = await screen.findByRole('button', { name });
@@ -53,6 +57,33 @@ describe('Home', () => {
     fakes.clock.advanceTime(31_000);
 
     expect(await screen.findByText('Veraltet · 10:00 Uhr')).toBeOnTheScreen();
+  });
+
+  it('re-renders neither the search bar nor the start button for a new fix', async () => {
+    const { fakes } = await renderHome();
+    await screen.findByText(/^Osterstraße Höhe/);
+    // Each render of a component gives its elements a new props object.
+    const getProps = () =>
+      ['Adresse, Kreuzung, A7 km 150', 'Einsatz starten'].map((text) => screen.getByText(text).props);
+    const [searchProps, startProps] = getProps();
+
+    await act(() => fakes.locationProvider.emitFix(hauptstrasse12));
+    await screen.findByText(/^Hauptstraße/);
+
+    expect(getProps()[0]).toBe(searchProps);
+    expect(getProps()[1]).toBe(startProps);
+  });
+
+  it('sends only the position to the renderer for a fix within the same tiles', async () => {
+    const { fakes } = await renderHome();
+    await waitFor(() => expect(getFeatures('house-numbers')).not.toEqual([]));
+    await waitFor(() => expect(getFeatures('precincts')).not.toEqual([]));
+    const previousSources = getSources();
+
+    await act(() => fakes.locationProvider.emitFix(offsetCoordinates(DEMO_START_POSITION, 1, 0)));
+
+    const changedIds = MAP_SOURCE_IDS.filter((id) => getSources()[id] !== previousSources[id]);
+    expect(changedIds).toEqual(['position']);
   });
 
   it('asks for location access only when pressed', async () => {
@@ -145,6 +176,30 @@ describe('Location Preview', () => {
     await pressButton('Luftbild anzeigen');
 
     expect(screen.getByTestId('map').props.baseStyle).toBe('satellite');
+  });
+
+  it('follows a POI kind again that the user had panned away from', async () => {
+    renderApp(await startTestApp(), getLocationPath(hauptstrasse12));
+    const chooseKind = async (name: string) => fireEvent.press(await screen.findByRole('checkbox', { name }));
+    await chooseKind('Tankstellen');
+    const viewport = getViewport({ center: osterstrasse40, zoom: 15 }, { width: 390, height: 300 });
+    fireEvent(screen.getByTestId('map'), 'viewportChange', viewport, true);
+
+    await chooseKind('Parkplätze');
+    await chooseKind('Tankstellen');
+
+    await waitFor(() => expect(screen.getByTestId('map').props.camera).not.toBeNull());
+  });
+
+  it('starts an operation without a map token', async () => {
+    const app = await startTestApp();
+    app.fakes.mapConditions.setState({ token: 'missing' });
+    renderApp(app, getLocationPath(hauptstrasse12));
+    await screen.findByText(/^Dieser App-Version fehlt der Kartenzugang/);
+
+    await pressButton('Einsatz hier starten');
+
+    expect(await screen.findByRole('button', { name: 'Eingetroffen' })).toBeOnTheScreen();
   });
 
   it('lists earlier operations at this address only', async () => {

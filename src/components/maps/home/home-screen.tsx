@@ -75,12 +75,12 @@ function WideHomeScreen() {
   return (
     <View className="flex-1 flex-row bg-screen" style={{ paddingLeft: left, paddingRight: right }}>
       <View className="w-88 max-w-[50%] border-r border-line" style={{ paddingTop: top }}>
-        <ScrollView contentContainerClassName="grow gap-2 p-3">
+        <ScrollView contentContainerClassName="gap-2 px-3 pt-3 pb-2">
           <TopControls />
-          <View className="grow justify-end">
-            <StartCard />
-          </View>
         </ScrollView>
+        <View className="px-3 pb-3">
+          <StartCard />
+        </View>
       </View>
       <HomeMap insets={{ top, bottom: 0 }} />
     </View>

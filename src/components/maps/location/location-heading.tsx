@@ -9,6 +9,9 @@ import type { AddressRef } from '@/models/addresses/address-ref';
 import { formatLocality, formatPrecinct } from '@/models/addresses/format-address';
 import { getDistanceMeters } from '@/models/maps/coordinates';
 
+/** A shorter distance is within the error of a fix. */
+const MIN_SHOWN_DISTANCE_METERS = 10;
+
 interface LocationHeadingProps {
   address: AddressRef;
 }
@@ -16,8 +19,10 @@ interface LocationHeadingProps {
 export function LocationHeading({ address }: LocationHeadingProps) {
   const { t } = useTranslation();
   const position = usePosition();
+  const distanceMeters = position ? getDistanceMeters(position, address) : 0;
   const distance =
-    position && t('maps.location.distance', { distance: formatDistance(getDistanceMeters(position, address)) });
+    distanceMeters >= MIN_SHOWN_DISTANCE_METERS &&
+    t('maps.location.distance', { distance: formatDistance(distanceMeters) });
   const details = joinDetails(formatLocality(address), distance);
 
   return (

@@ -99,7 +99,7 @@ export function LocationScreen({ address, templateId }: LocationScreenProps) {
       footer={startButton}
     >
       <View className={isWide ? 'flex-1 flex-row' : 'flex-1'}>
-        <View className={isWide ? 'flex-1' : 'h-[40%] border-y border-line'}>
+        <View className={isWide ? 'flex-1' : 'h-[40%] border-t border-b border-line'}>
           <MapWithPosition
             camera={{ bounds: getEnclosingBounds(shownPoints), maxZoom: STREET_ZOOM }}
             cameraKey={`${chosenKind} ${selectedPoi?.distanceMeters}`}

@@ -7,7 +7,7 @@ it.each([
   ['tilesFailed', false, false, 'noRegion'],
   ['styleFailed', true, false, 'offlineMap'],
   ['styleFailed', false, false, 'mapUnavailable'],
-  ['tokenMissing', true, false, 'mapUnavailable'],
+  ['tokenMissing', true, false, null],
 ] as const)(
   'status %s with hasPackInView %s and isSatellite %s gives the notice %s',
   (status, hasPackInView, isSatellite, expected) => {
