@@ -3,6 +3,7 @@ import { t } from '@/lib/i18n';
 import { createTaskQueue } from '@/lib/task-queue';
 import { formatFullAddress } from '@/models/archive/address-text';
 import type { PdfImage } from '@/models/documents/pdf/blocks';
+import { identifiesOfficer } from '@/models/documents/profile';
 import {
   renderSignaturePng,
   SIGNATURE_HEIGHT_PX,
@@ -150,7 +151,8 @@ export function createStatementService(context: ServiceContext): StatementServic
         subtitle: formatWitnessName(statement.content),
         fileName: `${t('documents.statement.title')} ${statement.content.lastName} ${operation.fileRef}`,
         references: operation,
-        officer,
+        // A statement that was signed before the profile was filled in still gets a header.
+        officer: identifiesOfficer(officer) ? officer : undefined,
         blocks: buildStatementBlocks(statement, officer, images),
         outputDirectory: getDocumentDirectory(ref),
         onStored: (path) => updateStatementPdfPath(database, ref.id, path),

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/common/banner';
 import { Screen } from '@/components/common/screen';
 import { AddendumButton } from '@/components/documents/addendum-button';
+import { MissingProfileBanner } from '@/components/documents/missing-profile-banner';
 import { TextBlocks } from '@/components/documents/text-blocks';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -76,6 +77,7 @@ export function SignedStatement({ statement, signing }: SignedStatementProps) {
         icon={Lock}
         message={t('documents.statement.locked', { time: formatDateTime(signing.signedAt) })}
       />
+      <MissingProfileBanner />
       <TextBlocks blocks={buildStatementTextBlocks(statement.content, signing.officer)} />
       <Section title={t('documents.statement.sections.approval')}>
         <Card className="gap-3">

@@ -1,3 +1,5 @@
+import { EMPTY_PROFILE } from '@/models/documents/profile';
+
 import { SAMPLE_PROFILE } from '../../../../dev/testing/document-builders';
 import { restartTestApp } from '../../../../dev/testing/test-app';
 import {
@@ -132,6 +134,17 @@ describe('the PDF', () => {
     await app.documents.exportStatement(REF);
 
     expect(getSharedHtml(app)).not.toContain('PHK’in');
+  });
+
+  it('has the header of a profile that was first entered after the signing', async () => {
+    const app = await startDocumentApp();
+    await app.documents.saveProfile(EMPTY_PROFILE);
+    await addSignedStatement(app);
+    await app.documents.saveProfile(SAMPLE_PROFILE);
+
+    await app.documents.exportStatement(REF);
+
+    expect(getSharedHtml(app)).toContain('Dienstnummer PP012345');
   });
 
   it('carries a file reference that was entered after the signing', async () => {
