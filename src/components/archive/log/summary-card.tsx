@@ -42,8 +42,8 @@ export function SummaryCard({ log }: SummaryCardProps) {
   const { operation } = log;
   const { address } = operation;
   const { data: points } = useTrack(operation);
-  const trackSegments = useMemo(() => simplifyTrack(points ?? []), [points]);
   const hasTrack = points !== undefined && points.length > 1;
+  const trackSegments = useMemo(() => (hasTrack ? simplifyTrack(points) : []), [hasTrack, points]);
   const locality = joinDetails(
     address.detail,
     formatLocality(address),

@@ -15,6 +15,7 @@ import type { TrackPoint } from '@/models/operations/track';
 const CHART_HEIGHT = 88;
 const GRID_STEP_KMH = 50;
 const MIN_BAR_HEIGHT = 2;
+const BAR_GAP = 1;
 const ACCESSIBILITY_STEP_COUNT = 20;
 
 interface SpeedBarsProps {
@@ -50,7 +51,7 @@ function SpeedBars({ bars, maxSpeedKmh, approachFraction, width }: SpeedBarsProp
               key={index}
               x={index * barWidth}
               y={CHART_HEIGHT - height}
-              width={barWidth * 0.8}
+              width={Math.max(1, barWidth - BAR_GAP)}
               height={height}
               rx={1}
               fill={fill}
