@@ -8,8 +8,12 @@ function formatCaptureTime(photoFolder: PhotoFolder, { capturedAt }: Photo): str
   return photoFolder.printsCaptureTime && capturedAt ? formatDateTime(capturedAt) : '';
 }
 
+function hasCaptureTimes(photoFolder: PhotoFolder): boolean {
+  return photoFolder.photos.some((photo) => formatCaptureTime(photoFolder, photo) !== '');
+}
+
 function buildPhotoIndex(photoFolder: PhotoFolder): TableBlock {
-  const columnCount = photoFolder.photos.some((photo) => formatCaptureTime(photoFolder, photo) !== '') ? 3 : 2;
+  const columnCount = hasCaptureTimes(photoFolder) ? 3 : 2;
   const columns = [
     { title: t('documents.photoFolder.pdf.number'), weight: 1 },
     { title: t('documents.photoFolder.caption'), weight: 10 },
@@ -40,11 +44,12 @@ export function buildPhotoFolderBlocks(
       figuresPerPage: photoFolder.photosPerPage,
     };
   });
+  const captureTimeNote = hasCaptureTimes(photoFolder) ? t('documents.photoFolder.pdf.captureTimeSource') : '';
   return [
     { kind: 'fields', fields: coverFields },
     { kind: 'heading', text: t('documents.photoFolder.pdf.index') },
     buildPhotoIndex(photoFolder),
-    { kind: 'note', text: t('documents.photoFolder.pdf.downscaled') },
+    { kind: 'note', text: `${t('documents.photoFolder.pdf.downscaled')} ${captureTimeNote}` },
     { kind: 'pageBreak' },
     ...figures,
   ];

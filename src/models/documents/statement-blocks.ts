@@ -76,15 +76,17 @@ export function formatApproval(statement: Statement): string {
 function buildAddendumBlocks({ addenda }: Statement): TextBlock[] {
   return addenda.flatMap(({ createdAt, text }): TextBlock[] => [
     { kind: 'heading', text: t('documents.statement.addendum.heading', { time: formatDateTime(createdAt) }) },
-    { kind: 'note', text: t('documents.statement.addendum.note') },
+    { kind: 'note', text: t('documents.statement.addendum.note'), keepWithNext: true },
     { kind: 'paragraph', text },
   ]);
 }
 
-/** A draft gets empty lines for signing on paper. */
+/** A draft gets blanks for the end time and the signatures, for signing on paper. */
 export function buildStatementBlocks(statement: Statement, officer: Profile, images: SignatureImages): PdfBlock[] {
   const { content, signing } = statement;
-  const closing = signing ? t('documents.statement.closedAt', { time: formatDateTime(signing.signedAt) }) : '';
+  const closing = t('documents.statement.closedAt', {
+    time: signing ? formatDateTime(signing.signedAt) : '_'.repeat(14),
+  });
   const witnessSignature = {
     image: images.witness,
     remark: getStatementStatus(statement) === 'refused' ? t('documents.statement.status.refused') : '',

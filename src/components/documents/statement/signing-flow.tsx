@@ -94,6 +94,7 @@ export function SigningFlow({ statement, onCancel }: SigningFlowProps) {
         title={t('documents.statement.signing.leaveTitle')}
         message={t('documents.statement.signing.leaveMessage')}
         confirmLabel={t('documents.statement.signing.leaveConfirm')}
+        cancelLabel={t('documents.statement.signing.stay')}
         onConfirm={onCancel}
         onCancel={() => setIsConfirmingExit(false)}
       />

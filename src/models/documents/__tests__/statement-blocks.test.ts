@@ -51,6 +51,10 @@ it('claims no approval after a refusal', () => {
   expect(text).not.toContain('genehmigt');
 });
 
+it('leaves a blank for the end time of a draft', () => {
+  expect(buildText({}, { signing: null })).toMatch(/Ende der Vernehmung: _+\./);
+});
+
 it('labels an address for service as such', () => {
   expect(buildText({ address: 'Rathaus', isServiceAddress: true })).toContain(
     '"label":"Ladungsfähige Anschrift","value":"Rathaus"',
