@@ -24,6 +24,7 @@ import { useBackButton } from '@/hooks/use-back-button';
 import { useCommand } from '@/hooks/use-command';
 
 import { Emblem } from './emblem';
+import { ProfileRow } from './profile-row';
 
 const FEATURES = [
   { key: 'operations', icon: Siren },
@@ -92,6 +93,10 @@ function SetupStep({ onBack }: { onBack(): void }) {
           }
           onPress={() => router.navigate('/settings/regions')}
         />
+        <ProfileRow />
+      </ListGroup>
+      <FederalStateField />
+      <ListGroup>
         <ListRow
           icon={ArchiveRestore}
           title={t('settings.titles.restore')}
@@ -99,7 +104,6 @@ function SetupStep({ onBack }: { onBack(): void }) {
           onPress={() => router.navigate('/settings/restore')}
         />
       </ListGroup>
-      <FederalStateField />
       <Text variant="secondary">{t('settings.firstRun.laterPermissions')}</Text>
     </>
   );

@@ -4,7 +4,6 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import Euro from 'lucide-react-native/icons/euro';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Heart from 'lucide-react-native/icons/heart';
-import IdCard from 'lucide-react-native/icons/id-card';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -16,10 +15,9 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/common/screen';
 import { ListGroup, ListRow } from '@/components/ui/list';
 import { Section } from '@/components/ui/section';
-import { useProfile } from '@/hooks/documents/use-documents';
 import { usePermissions } from '@/hooks/settings/use-settings';
-import { joinDetails } from '@/lib/format';
-import { formatOfficerName } from '@/models/documents/profile';
+
+import { ProfileRow } from './profile-row';
 
 const SECTIONS = {
   duty: [
@@ -45,8 +43,6 @@ const SECTION_KEYS = ['duty', 'data', 'app'] as const;
 
 export function MoreScreen() {
   const { t } = useTranslation();
-  const profile = useProfile().data;
-  const profileSummary = profile && joinDetails(formatOfficerName(profile), profile.unit);
   const locationStatus = usePermissions().data?.find(({ kind }) => kind === 'location')?.status;
   const locationSummary =
     locationStatus &&
@@ -55,12 +51,7 @@ export function MoreScreen() {
   return (
     <Screen isTabRoot title={t('common.tabs.more')}>
       <ListGroup>
-        <ListRow
-          icon={IdCard}
-          title={t('settings.more.profile')}
-          subtitle={profileSummary || t('settings.more.profileHint')}
-          onPress={() => router.navigate('/settings/profile')}
-        />
+        <ProfileRow />
       </ListGroup>
       {SECTION_KEYS.map((sectionKey) => (
         <Section key={sectionKey} title={t(`settings.more.sections.${sectionKey}`)}>
