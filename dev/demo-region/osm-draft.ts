@@ -16,7 +16,7 @@ export interface OsmDraft {
 }
 
 /** Collects OSM elements. Ways that pass through the same point share its node, which connects them. */
-export function createOsmDraft(project: (point: Point) => Coordinates): OsmDraft {
+export function createOsmDraft(projectPoint: (point: Point) => Coordinates): OsmDraft {
   const nodes: OsmNode[] = [];
   const ways: OsmWay[] = [];
   const nodesByPoint = new Map<string, OsmNode>();
@@ -25,7 +25,7 @@ export function createOsmDraft(project: (point: Point) => Coordinates): OsmDraft
     const key = `${Math.round(point[0] * 10)},${Math.round(point[1] * 10)}`;
     let node = nodesByPoint.get(key);
     if (!node) {
-      node = { id: nodes.length + 1, ...project(point), tags: {} };
+      node = { id: nodes.length + 1, ...projectPoint(point), tags: {} };
       nodes.push(node);
       nodesByPoint.set(key, node);
     }

@@ -51,9 +51,9 @@ export function subdividePath(path: readonly Point[], stepMeters = 40): Point[] 
 export function getCurve(from: Point, control: Point, to: Point): Point[] {
   return getRange(0, 8).map((step) => {
     const ratio = step / 8;
-    const blend = (axis: number) =>
+    const interpolateAxis = (axis: number) =>
       (1 - ratio) ** 2 * from[axis] + 2 * ratio * (1 - ratio) * control[axis] + ratio ** 2 * to[axis];
-    return [blend(0), blend(1)];
+    return [interpolateAxis(0), interpolateAxis(1)];
   });
 }
 

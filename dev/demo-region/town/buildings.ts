@@ -101,13 +101,13 @@ function getFootprint({ from, to, along: [start, end], left: [front, rear] }: Lo
 /** Lines both sides of every street with numbered buildings: odd numbers on the left, even ones on the right. */
 export function addBuildings(osm: OsmDraft, streets: Street[], random: Random): void {
   const raster = new Uint8Array(RASTER_SIZE ** 2);
-  const occupy = (cells: number[]) => cells.forEach((cell) => (raster[cell] = 1));
+  const occupyCells = (cells: number[]) => cells.forEach((cell) => (raster[cell] = 1));
   const getSegments = ({ path }: Street) => path.slice(1).map((to, index) => ({ from: path[index], to }));
 
   for (const street of streets) {
     const halfWidth = HALF_WIDTHS[street.tags.highway] - 1;
     for (const { from, to } of getSegments(street)) {
-      occupy(
+      occupyCells(
         getRasterCells({
           from,
           to,
@@ -136,7 +136,7 @@ export function addBuildings(osm: OsmDraft, streets: Street[], random: Random): 
           start += 5;
           continue;
         }
-        occupy(cells);
+        occupyCells(cells);
         const district = getDistrict(center);
         hasSuffix = !hasSuffix && houseNumber > 14 && random() < 0.05;
         osm.addArea(getFootprint(lot, wingRatio), {

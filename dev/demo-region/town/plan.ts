@@ -37,9 +37,9 @@ export interface StreetPlan {
   tags: Tags;
 }
 
-const alongRow = (row: number, first: number, last: number) =>
+const listRowJunctions = (row: number, first: number, last: number) =>
   getRange(first, last).map((column): Junction => [column, row]);
-const alongColumn = (column: number, first: number, last: number) =>
+const listColumnJunctions = (column: number, first: number, last: number) =>
   getRange(first, last).map((row): Junction => [column, row]);
 
 function planStreet(name: string, highway: string, junctions: Junction[], tags: Tags = {}): StreetPlan {
@@ -48,17 +48,17 @@ function planStreet(name: string, highway: string, junctions: Junction[], tags: 
 
 /** The streets with a fixed course. Residential streets fill the rest of the lattice. */
 export const MAIN_STREETS: StreetPlan[] = [
-  planStreet('Hauptstraße', 'primary', alongRow(10, 0, 14), { ref: 'B 433' }),
-  planStreet('Lindenauer Chaussee', 'primary', alongRow(10, 14, 17), { ref: 'B 433' }),
-  planStreet('Heußweg', 'secondary', alongColumn(8, 7, 19)),
-  planStreet('Süderstraße', 'secondary', alongColumn(8, 0, 7)),
-  planStreet('Max-Brauer-Allee', 'secondary', alongColumn(14, 0, 10)),
-  planStreet('Lindenallee', 'secondary', alongColumn(14, 10, 19)),
-  planStreet('Steindamm', 'secondary', alongRow(4, 0, 17)),
-  planStreet('Osterstraße', 'tertiary', alongRow(12, 3, 14)),
-  planStreet('Mühlendamm', 'tertiary', alongColumn(3, 0, 10)),
-  planStreet('Schmidtstraße', 'tertiary', alongColumn(3, 10, 19)),
-  planStreet('Nordring', 'tertiary', alongRow(16, 0, 17)),
+  planStreet('Hauptstraße', 'primary', listRowJunctions(10, 0, 14), { ref: 'B 433' }),
+  planStreet('Lindenauer Chaussee', 'primary', listRowJunctions(10, 14, 17), { ref: 'B 433' }),
+  planStreet('Heußweg', 'secondary', listColumnJunctions(8, 7, 19)),
+  planStreet('Süderstraße', 'secondary', listColumnJunctions(8, 0, 7)),
+  planStreet('Max-Brauer-Allee', 'secondary', listColumnJunctions(14, 0, 10)),
+  planStreet('Lindenallee', 'secondary', listColumnJunctions(14, 10, 19)),
+  planStreet('Steindamm', 'secondary', listRowJunctions(4, 0, 17)),
+  planStreet('Osterstraße', 'tertiary', listRowJunctions(12, 3, 14)),
+  planStreet('Mühlendamm', 'tertiary', listColumnJunctions(3, 0, 10)),
+  planStreet('Schmidtstraße', 'tertiary', listColumnJunctions(3, 10, 19)),
+  planStreet('Nordring', 'tertiary', listRowJunctions(16, 0, 17)),
   planStreet(
     'Alte Landstraße',
     'tertiary',
@@ -69,12 +69,12 @@ export const MAIN_STREETS: StreetPlan[] = [
     'tertiary',
     getRange(0, 4).map((step) => [8 + step, 4 - step]),
   ),
-  planStreet('Uferstraße', 'residential', alongRow(8, 0, 17)),
-  planStreet('Am Deich', 'residential', alongRow(7, 0, 17)),
-  planStreet('Marktstraße', 'residential', alongRow(11, 3, 11), { oneway: 'yes' }),
-  planStreet('Kirchenstraße', 'residential', alongRow(9, 3, 11).reverse(), { oneway: 'yes' }),
-  planStreet('Davidstraße', 'residential', alongColumn(6, 8, 12), { oneway: 'yes' }),
-  planStreet('Hauptmannsweg', 'residential', alongRow(2, 12, 17)),
+  planStreet('Uferstraße', 'residential', listRowJunctions(8, 0, 17)),
+  planStreet('Am Deich', 'residential', listRowJunctions(7, 0, 17)),
+  planStreet('Marktstraße', 'residential', listRowJunctions(11, 3, 11), { oneway: 'yes' }),
+  planStreet('Kirchenstraße', 'residential', listRowJunctions(9, 3, 11).reverse(), { oneway: 'yes' }),
+  planStreet('Davidstraße', 'residential', listColumnJunctions(6, 8, 12), { oneway: 'yes' }),
+  planStreet('Hauptmannsweg', 'residential', listRowJunctions(2, 12, 17)),
 ];
 
 function getBlock(westColumn: number, southRow: number, eastColumn: number, northRow: number): Rectangle {

@@ -2,8 +2,9 @@ import fc from 'fast-check';
 
 import { decodePath, decodePaths, encodePath, encodePaths } from '@/models/maps/geometry-encoding';
 
-const degrees = (limit: number) => fc.integer({ min: -limit * 1e6, max: limit * 1e6 }).map((units) => units / 1e6);
-const path = fc.array(fc.record({ lat: degrees(90), lng: degrees(180) }));
+const generateDegrees = (limit: number) =>
+  fc.integer({ min: -limit * 1e6, max: limit * 1e6 }).map((units) => units / 1e6);
+const path = fc.array(fc.record({ lat: generateDegrees(90), lng: generateDegrees(180) }));
 
 describe('geometry encoding', () => {
   it('round-trips paths with six decimals', () => {

@@ -14,15 +14,15 @@ function buildBatch(fields: Partial<FeatureBatch> = {}): FeatureBatch {
   return { id: 1, featureClass: 'water', name: '', isOneWay: false, geometries: [[RING]], ...fields };
 }
 
-const roundTrip = (fields: Partial<FeatureBatch>) => decodeTiles([encodeTile([buildBatch(fields)])]);
+const encodeAndDecode = (fields: Partial<FeatureBatch>) => decodeTiles([encodeTile([buildBatch(fields)])]);
 
 it('round-trips the lines of a street tile with six decimals', () => {
-  const degrees = (origin: number) => fc.nat(60_000).map((units) => (origin * 1e6 + units) / 1e6);
-  const line = fc.array(fc.tuple(degrees(10), degrees(53)), { minLength: 2 });
+  const generateDegrees = (origin: number) => fc.nat(60_000).map((units) => (origin * 1e6 + units) / 1e6);
+  const line = fc.array(fc.tuple(generateDegrees(10), generateDegrees(53)), { minLength: 2 });
 
   fc.assert(
     fc.property(fc.array(line, { minLength: 1 }), (lines) => {
-      const features = roundTrip({ featureClass: 'street', geometries: lines.map((path) => [path]) });
+      const features = encodeAndDecode({ featureClass: 'street', geometries: lines.map((path) => [path]) });
 
       expect(features.map(({ geometry }) => geometry)).toEqual(
         lines.map((coordinates) => ({ type: 'LineString', coordinates })),
@@ -38,7 +38,7 @@ it('drops decimals of a batch that spans more than 16 bits', () => {
     [10.123456, 53],
   ];
 
-  expect(roundTrip({ featureClass: 'rail', geometries: [[line]] })[0].geometry).toMatchObject({
+  expect(encodeAndDecode({ featureClass: 'rail', geometries: [[line]] })[0].geometry).toMatchObject({
     coordinates: [
       [10, 53],
       [10.12346, 53],
@@ -49,13 +49,13 @@ it('drops decimals of a batch that spans more than 16 bits', () => {
 it('keeps the rings of each area apart', () => {
   const geometries = [[RING, RING], [RING]];
 
-  expect(roundTrip({ geometries }).map(({ geometry }) => geometry)).toMatchObject(
+  expect(encodeAndDecode({ geometries }).map(({ geometry }) => geometry)).toMatchObject(
     geometries.map((coordinates) => ({ type: 'Polygon', coordinates })),
   );
 });
 
 it('keeps the name and the one-way flag', () => {
-  expect(roundTrip({ featureClass: 'street', name: 'Süderstraße', isOneWay: true })[0].properties).toEqual({
+  expect(encodeAndDecode({ featureClass: 'street', name: 'Süderstraße', isOneWay: true })[0].properties).toEqual({
     class: 'street',
     name: 'Süderstraße',
     isOneWay: true,
