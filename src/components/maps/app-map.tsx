@@ -9,7 +9,7 @@ import { MapNoticeBar } from '@/components/maps/map-notice-bar';
 import { MissingMap } from '@/components/maps/missing-map';
 import { Text } from '@/components/ui/text';
 import { useMapCamera } from '@/hooks/maps/use-map-camera';
-import { useLayerSettings, useMarkers, useStreetPacks } from '@/hooks/maps/use-map-data';
+import { useLayerSettings, useMarkers } from '@/hooks/maps/use-map-data';
 import { type MapOverlays, useOverlaySources } from '@/hooks/maps/use-overlay-sources';
 import { usePackSources } from '@/hooks/maps/use-pack-sources';
 import { useTileStatus } from '@/hooks/maps/use-tile-status';
@@ -18,7 +18,7 @@ import { useIsDarkTheme } from '@/hooks/use-theme-colors';
 import { createMapLayers } from '@/lib/map-style';
 import { MAP_PALETTES } from '@/lib/theme/map-palette';
 import { type CameraTarget, findTouchedItem, type Size } from '@/models/maps/camera';
-import { type Coordinates, doBoundsOverlap } from '@/models/maps/coordinates';
+import type { Coordinates } from '@/models/maps/coordinates';
 import { type MapShape, SHAPE_GEOMETRIES } from '@/models/maps/map-shape';
 import { chooseMapNotice } from '@/models/maps/tile-status';
 
@@ -50,7 +50,6 @@ export function AppMap(props: AppMapProps) {
   const { top = 0, bottom = 0 } = props.insets ?? {};
   const { t } = useTranslation();
   const { MapView } = useDependencies();
-  const packs = useStreetPacks();
   const tiles = useTileStatus();
   const hasTiles = tiles.status === 'available';
 
@@ -64,7 +63,7 @@ export function AppMap(props: AppMapProps) {
   const [noticeHeight, setNoticeHeight] = useState(0);
   const insets = useMemo(() => ({ top: top + noticeHeight, bottom }), [top, noticeHeight, bottom]);
   const availableHeight = size.height - insets.top - insets.bottom;
-  const { camera, viewport, handleViewportChange, recenter } = useMapCamera({
+  const { camera, viewport, handleViewportChange, followTarget } = useMapCamera({
     target: props.camera,
     targetKey: props.cameraKey,
     size,
@@ -72,17 +71,18 @@ export function AppMap(props: AppMapProps) {
   });
 
   const markers = useMarkers().data;
+  // On a heatmap, a marker would look like a hotspot.
+  const showsMarkers = isInteractive && props.heatmapPoints === undefined;
   const shapes = useMemo(
-    () => [...(isInteractive ? (markers ?? []) : []), ...(props.shapes ?? [])],
-    [isInteractive, markers, props.shapes],
+    () => [...(showsMarkers ? (markers ?? []) : []), ...(props.shapes ?? [])],
+    [showsMarkers, markers, props.shapes],
   );
   const overlaySources = useOverlaySources({ ...props, shapes });
   const canDraw = tiles.status !== 'tokenMissing';
-  const { sources, hasPrecinctsInView } = usePackSources(viewport, {
+  const { sources, hasPackInView, hasPrecinctsInView } = usePackSources(viewport, {
     showsBaseMap: canDraw && !hasTiles,
     showsReferenceLayers: canDraw && isInteractive,
   });
-  const hasPackInView = packs?.some(({ bounds }) => doBoundsOverlap(bounds, viewport.bounds));
   const notice =
     hasPackInView === undefined ? null : chooseMapNotice({ status: tiles.status, isSatellite, hasPackInView });
 
@@ -131,12 +131,12 @@ export function AppMap(props: AppMapProps) {
           bottomInset={bottom}
           availableHeight={availableHeight}
           hasPrecincts={hasPrecinctsInView}
-          onRecenter={camera === null ? recenter : undefined}
+          onRecenter={camera === null ? followTarget : undefined}
         >
           {props.controls}
         </MapControls>
       ) : null}
-      {canDraw && hasPackInView ? (
+      {hasPackInView ? (
         <View
           className="absolute right-3 rounded px-1"
           style={[styles.inert, { bottom: bottom + 3, backgroundColor: palette.land }]}

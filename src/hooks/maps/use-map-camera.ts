@@ -28,7 +28,7 @@ interface MapCamera {
   camera: CameraPosition | null;
   viewport: Viewport;
   handleViewportChange(viewport: Viewport, isGesture: boolean): void;
-  recenter(): void;
+  followTarget(): void;
 }
 
 /** Follows a target until the user moves the map. `camera` keeps its identity while its values stay equal. */
@@ -53,5 +53,5 @@ export function useMapCamera({ target, targetKey, size, fitSize }: MapCameraOpti
     }
   }
 
-  return { camera: isPanned ? null : camera, viewport, handleViewportChange, recenter: () => setIsPanned(false) };
+  return { camera: isPanned ? null : camera, viewport, handleViewportChange, followTarget: () => setIsPanned(false) };
 }

@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 
 import type { MapViewProps } from '@/api/maps/map-view';
-import { createCollection, createPoint, EMPTY_COLLECTION } from '@/lib/map-style/features';
+import { EMPTY_COLLECTION } from '@/lib/map-style/features';
 import {
+  createHeatmapSource,
   createPositionSource,
   createRouteSource,
   createShapeLabelSource,
@@ -45,9 +46,6 @@ export function useOverlaySources(overlays: MapOverlays): OverlaySources {
     'shape-labels': useMemo(() => createShapeLabelSource({ pins, shapes, areas }), [pins, shapes, areas]),
     route: useMemo(() => createRouteSource(route ?? [], trackSegments ?? []), [route, trackSegments]),
     position: usePositionSource(position),
-    heatmap: useMemo(
-      () => createCollection((heatmapPoints ?? []).map((point) => createPoint(point, {}))),
-      [heatmapPoints],
-    ),
+    heatmap: useMemo(() => createHeatmapSource(heatmapPoints ?? []), [heatmapPoints]),
   };
 }

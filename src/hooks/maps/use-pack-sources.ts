@@ -23,6 +23,8 @@ interface PackSourceOptions {
 
 interface PackSources {
   sources: Pick<MapViewProps['sources'], PackSourceId>;
+  /** Undefined while the base map is not shown or not loaded. */
+  hasPackInView: boolean | undefined;
   /** Independent of the layer's switch. */
   hasPrecinctsInView: boolean;
 }
@@ -56,7 +58,7 @@ export function usePackSources(
     isVisibleFrom(PRECINCT_MIN_ZOOM),
   );
 
-  const baseSources = useMemo(() => createPackSources(baseMap ?? { packBounds: [], features: [] }), [baseMap]);
+  const baseSources = useMemo(() => createPackSources(baseMap ?? { tileBounds: [], features: [] }), [baseMap]);
   const houseNumberSource = useMemo(() => createHouseNumberSource(houseNumbers ?? []), [houseNumbers]);
   const kilometreSource = useMemo(() => createKilometreSource(kilometres ?? []), [kilometres]);
   const precinctSources = useMemo(
@@ -71,6 +73,7 @@ export function usePackSources(
       'house-numbers': houseNumberSource,
       'kilometre-markers': kilometreSource,
     },
+    hasPackInView: baseMap && baseMap.tileBounds.length > 0,
     hasPrecinctsInView: precincts !== undefined && precincts.length > 0,
   };
 }

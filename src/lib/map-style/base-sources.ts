@@ -19,12 +19,12 @@ function getCorners({ south, west, north, east }: Bounds): Coordinates[] {
   ];
 }
 
-/** The land polygon of a pack hides whatever tiles of the base style did load, so that nothing is drawn twice. */
+/** The land polygons hide whatever tiles of the base style did load, so that nothing is drawn twice. */
 export function createPackSources({
-  packBounds,
+  tileBounds,
   features,
 }: BaseMap): Record<'pack-geometry' | 'pack-labels', FeatureCollection> {
-  const land = packBounds.map((bounds) => createPolygon([getCorners(bounds)], { class: 'land' }));
+  const land = tileBounds.map((bounds) => createPolygon([getCorners(bounds)], { class: 'land' }));
   const labelled = features.filter(
     ({ geometry, properties }) => geometry.type === 'Point' || properties.name || properties.isOneWay,
   );

@@ -43,8 +43,8 @@ export function createOverlayGeometryLayers(): MapLayer[] {
       type: 'heatmap',
       source: 'heatmap',
       paint: {
-        'heatmap-radius': interpolateByZoom(8, 14, 13, 30, 17, 60),
-        'heatmap-weight': 0.7,
+        'heatmap-radius': interpolateByZoom(8, 20, 13, 44, 17, 80),
+        'heatmap-weight': ['get', 'weight'],
         'heatmap-opacity': 0.8,
         'heatmap-color': ['interpolate', ['linear'], ['heatmap-density'], ...HEATMAP_STOPS],
       },

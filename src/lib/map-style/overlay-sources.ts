@@ -94,3 +94,12 @@ export function createPositionSource(position: MapPosition): FeatureCollection {
     createPoint(position, { color: isStale ? OVERLAY_COLORS.stalePosition : OVERLAY_COLORS.route, ...heading }),
   ]);
 }
+
+/** Up to this count, three points at one location reach the hottest colour. */
+const MAX_FULL_WEIGHT_POINT_COUNT = 20;
+
+/** The weight falls with the number of points, so that a large archive does not turn the whole map red. */
+export function createHeatmapSource(points: readonly Coordinates[]): FeatureCollection {
+  const weight = Math.min(1, (MAX_FULL_WEIGHT_POINT_COUNT / points.length) ** 0.6);
+  return createCollection(points.map((point) => createPoint(point, { weight })));
+}

@@ -45,32 +45,33 @@ function createRoadLayer({ featureClass, color, widths }: RoadStyle, palette: Ma
 
 /** Returns the land, water, buildings and roads of the installed packs. */
 export function createPackGeometryLayers(palette: MapPalette): MapLayer[] {
-  const fill = (name: 'land' | 'site' | 'grass' | 'forest' | 'water') =>
+  const createFillLayer = (name: 'site' | 'grass' | 'forest' | 'water') =>
     createGeometryLayer(name, 'fill', name, { 'fill-color': palette[name] });
-  const line = (name: string, paint: MapLayer['paint']) => createGeometryLayer(name, 'line', name, paint);
+  const createLineLayer = (name: string, paint: MapLayer['paint']) => createGeometryLayer(name, 'line', name, paint);
   return [
-    fill('land'),
-    fill('site'),
-    fill('grass'),
-    fill('forest'),
-    line('waterway', { 'line-color': palette.water, 'line-width': interpolateByZoom(13, 1, 17, 5, 20, 20) }),
-    fill('water'),
+    // Antialiasing would show the seams between the land polygons of adjacent tiles.
+    createGeometryLayer('land', 'fill', 'land', { 'fill-color': palette.land, 'fill-antialias': false }),
+    createFillLayer('site'),
+    createFillLayer('grass'),
+    createFillLayer('forest'),
+    createLineLayer('waterway', { 'line-color': palette.water, 'line-width': interpolateByZoom(13, 1, 17, 5, 20, 20) }),
+    createFillLayer('water'),
     createGeometryLayer('building', 'fill', 'building', {
       'fill-color': palette.building,
       'fill-outline-color': palette.buildingOutline,
     }),
-    line('tunnel', {
+    createLineLayer('tunnel', {
       'line-color': palette.path,
       'line-opacity': 0.4,
       'line-width': interpolateByZoom(13, 1.5, 17, 9, 20, 50),
       'line-dasharray': [1.2, 0.6],
     }),
-    line('path', {
+    createLineLayer('path', {
       'line-color': palette.path,
       'line-width': interpolateByZoom(15, 0.8, 17, 1.5, 20, 4),
       'line-dasharray': [2, 1.5],
     }),
-    line('rail', { 'line-color': palette.rail, 'line-width': interpolateByZoom(13, 0.8, 17, 2, 20, 6) }),
+    createLineLayer('rail', { 'line-color': palette.rail, 'line-width': interpolateByZoom(13, 0.8, 17, 2, 20, 6) }),
     ...ROADS.map((road) => createRoadLayer(road, palette, true)),
     ...ROADS.map((road) => createRoadLayer(road, palette, false)),
   ];

@@ -80,13 +80,13 @@ export const OVERLAY_COLORS = {
 /** Alternates densities from 0 to 1 and their colours. */
 export const HEATMAP_STOPS = [
   0,
-  'rgba(59,130,246,0)',
-  0.15,
-  'rgba(59,130,246,0.55)',
-  0.45,
-  '#FACC15',
-  0.75,
-  '#F97316',
+  'rgba(250,204,21,0)',
+  0.05,
+  'rgba(250,204,21,0.5)',
+  0.35,
+  '#F59E0B',
+  0.7,
+  '#EF4444',
   1,
-  '#DC2626',
+  '#B91C1C',
 ];

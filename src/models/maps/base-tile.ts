@@ -38,8 +38,8 @@ export const FIRST_POINT_CLASS_INDEX = AREA_CLASSES.length + LINE_CLASSES.length
 export type BaseFeature = Feature<Geometry, { class: FeatureClass; name?: string; isOneWay?: boolean }>;
 
 export interface BaseMap {
-  /** The extent of each pack in view. */
-  packBounds: Bounds[];
+  /** The extent of each tile that a pack holds. A pack's own bounds can be mostly empty, such as around an island. */
+  tileBounds: Bounds[];
   features: BaseFeature[];
 }
 

@@ -25,9 +25,13 @@ export const PACK_MAP_SCHEMA = `
   CREATE INDEX map_pois_by_cell ON map_pois (cell, kind);
 `;
 
-export function findTiles(pack: SqlReader, gridLevel: number, cells: readonly number[]): Promise<EncodedTile[]> {
+export interface TileRow extends EncodedTile {
+  cell: number;
+}
+
+export function findTiles(pack: SqlReader, gridLevel: number, cells: readonly number[]): Promise<TileRow[]> {
   return pack.runQuery(
-    `SELECT names_json AS namesJson, content FROM map_tiles
+    `SELECT cell, names_json AS namesJson, content FROM map_tiles
      WHERE grid_level = ? AND cell IN (SELECT value FROM json_each(?))`,
     [gridLevel, JSON.stringify(cells)],
   );

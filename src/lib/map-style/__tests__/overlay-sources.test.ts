@@ -1,6 +1,11 @@
 import type { FeatureCollection } from 'geojson';
 
-import { createPositionSource, createRouteSource, createShapeSource } from '@/lib/map-style/overlay-sources';
+import {
+  createHeatmapSource,
+  createPositionSource,
+  createRouteSource,
+  createShapeSource,
+} from '@/lib/map-style/overlay-sources';
 
 const POINTS = [0, 1, 2, 3].map((index) => ({ lat: 53 + index, lng: 10 + (index % 2) }));
 const getClasses = ({ features }: FeatureCollection) => features.map(({ properties }) => properties?.class);
@@ -59,4 +64,11 @@ describe('createPositionSource', () => {
       createPositionSource({ ...POINTS[0], headingDegrees: 90, isStale: true }).features[0].properties,
     ).not.toHaveProperty('heading');
   });
+});
+
+it('weighs each point of a large heatmap less', () => {
+  const getWeight = (pointCount: number) =>
+    createHeatmapSource(Array(pointCount).fill({ lat: 53.6, lng: 10 })).features[0].properties?.weight;
+
+  expect([1, 20, 1000].map(getWeight)).toEqual([1, 1, expect.closeTo(0.1)]);
 });

@@ -12,7 +12,7 @@ import { type NodePack, openPack } from '../../open-pack';
 import { createOsmData, type OsmRelation } from '../../osm/osm-data';
 
 const ORIGIN = { lat: 53.6, lng: 10 };
-const project = ([east, north]: Point) => offsetCoordinates(ORIGIN, east, north);
+const projectPoint = ([east, north]: Point) => offsetCoordinates(ORIGIN, east, north);
 const buildSquare = (radius: number) => getOutline({ west: -radius, south: -radius, east: radius, north: radius });
 const buildLine = (fromEast: number, toEast: number): Point[] => [
   [fromEast, 0],
@@ -21,7 +21,7 @@ const buildLine = (fromEast: number, toEast: number): Point[] => [
 const getWindow = (zoom: number) => getTileWindow(getViewport({ center: ORIGIN, zoom }, { width: 390, height: 844 }));
 
 function buildTestPack(draw: (osm: OsmDraft) => void, relations: OsmRelation[] = []) {
-  const osm = createOsmDraft(project);
+  const osm = createOsmDraft(projectPoint);
   draw(osm);
   return openPack(buildPack({ id: 'test', name: 'Test', sources: { osm: createOsmData({ ...osm, relations }) } }));
 }
@@ -82,9 +82,18 @@ describe('map tiles', () => {
     );
 
     const { areas } = await findWaterFeatures(pack, getBoundsAround(ORIGIN, 3000));
-    const isWater = (east: number) => areas.some((rings) => isInsideRings(project([east, 10]), rings));
+    const isWater = (east: number) => areas.some((rings) => isInsideRings(projectPoint([east, 10]), rings));
 
     expect([0, 150, 250, 1500, 2950, 3050].map(isWater)).toEqual([false, false, true, true, true, false]);
+  });
+
+  it('covers nothing between two distant parts of a pack', async () => {
+    const pack = await buildTestPack((osm) => {
+      osm.addWay(buildLine(-9000, -8000), { highway: 'residential' });
+      osm.addWay(buildLine(8000, 9000), { highway: 'residential' });
+    });
+
+    expect((await loadBaseMap([pack], getWindow(16))).tileBounds).toEqual([]);
   });
 
   it('reads a viewport in one SQL call', async () => {
