@@ -20,7 +20,7 @@ const STATION = { lat: 53.5803, lng: 9.9538 };
 const FIX_INTERVAL_SECONDS = 20;
 const DRIVE_SPEED_KMH = 50;
 
-const capture = (page: Page, name: string) => captureScreen(page, `night-search/${name}`);
+const captureStep = (page: Page, name: string) => captureScreen(page, `night-search/${name}`);
 
 /** Advances the clock while the phone stands still and keeps receiving fixes. */
 async function advanceSeconds(page: Page, seconds: number) {
@@ -60,7 +60,7 @@ async function setUpApp(page: Page) {
   await expect(findText(page, 'Eimsbüttel ist offline verfügbar.')).toBeVisible();
   await pressButton(page, 'Zurück');
   await chooseState(page, 'Hamburg');
-  await capture(page, '01-first-run');
+  await captureStep(page, '01-first-run');
   await pressButton(page, 'Los geht’s');
   await moveTo(page, STATION);
 }
@@ -72,7 +72,7 @@ async function startShift(page: Page) {
   await freezeTime(page, '2020-06-12T20:00:00+02:00');
   await pressButton(page, 'Dienst beginnen');
   await expect(findText(page, 'Nachtdienst · bis 06:00').first()).toBeVisible();
-  await capture(page, '02-shift');
+  await captureStep(page, '02-shift');
 }
 
 async function takeRadioCall(page: Page) {
@@ -82,7 +82,7 @@ async function takeRadioCall(page: Page) {
   await fillField(page, 'Adresssuche', 'osterstr 92 kiosk');
   const result = page.getByRole('button', { name: /^Osterstraße 92/ }).first();
   await expect(result).toBeVisible();
-  await capture(page, '03-address-search');
+  await captureStep(page, '03-address-search');
   await result.click();
   await expect(getGuidancePanel(page).getByLabel(/^Ankunft/)).toBeVisible();
   await pressButton(page, /Anlass und Tatzeit/);
@@ -90,7 +90,7 @@ async function takeRadioCall(page: Page) {
   await pressButton(page, 'vor 2 Min.');
   await pressButton(page, 'Fertig');
   await expect(findText(page, 'Raub · Tatzeit 23:47')).toBeVisible();
-  await capture(page, '04-guidance');
+  await captureStep(page, '04-guidance');
 }
 
 async function describeSuspect(page: Page) {
@@ -102,7 +102,7 @@ async function describeSuspect(page: Page) {
   await pressButton(page, 'Jacke');
   await pressButton(page, 'schwarze Jacke');
   await saveDescription(page, 'Beute: Bargeld in roter Tüte');
-  await capture(page, '05-description');
+  await captureStep(page, '05-description');
 }
 
 async function deployVehicles(page: Page) {
@@ -114,28 +114,28 @@ async function deployVehicles(page: Page) {
   await pressButton(page, /^Peter 23\/2 Noch/);
   await pressButton(page, 'Nahbereichsfahndung');
   await expect(page.getByRole('button', { name: /^Peter 23\/2 Nahbereich/ })).toBeVisible();
-  await capture(page, '06-vehicles');
+  await captureStep(page, '06-vehicles');
 }
 
 async function divideSearchArea(page: Page) {
   await pressButton(page, 'Fahndung öffnen');
   await page.getByRole('radio', { name: 'Zu Fuß' }).click();
   await expect(findText(page, /^Schätzung: bis/)).toBeVisible();
-  await capture(page, '07-radius');
+  await captureStep(page, '07-radius');
   await pressButton(page, 'Auf 4 Fahrzeuge aufteilen');
   await pressButton(page, 'Alle zuweisen');
   await expect(page.getByRole('button', { name: /^Abschnitt .*Besetzt/ })).toHaveCount(4);
-  await capture(page, '08-sectors');
+  await captureStep(page, '08-sectors');
   await pressButton(page, /^Flucht mit Bus und Bahn/);
   await expect(findText(page, 'U2').first()).toBeVisible();
-  await capture(page, '09-departures');
+  await captureStep(page, '09-departures');
   await pressButton(page, 'Zurück');
 }
 
 async function secureScene(page: Page) {
   await driveRoute(page, Infinity, DRIVE_SPEED_KMH);
   await expect(getGuidancePanel(page)).toContainText('Am Einsatzort');
-  await capture(page, '10-arrival');
+  await captureStep(page, '10-arrival');
   await advanceSeconds(page, 80);
   await pressButton(page, 'Zurück zur Lagekarte');
   await pressButton(page, 'Absperrung');
@@ -150,7 +150,7 @@ async function secureScene(page: Page) {
   await fillField(page, 'Beschriftung', 'Kiosk');
   await pressButton(page, 'Fläche schließen');
   await expect(page.getByRole('button', { name: 'Absperrung Kiosk entfernen' })).toBeVisible();
-  await capture(page, '11-cordon');
+  await captureStep(page, '11-cordon');
 }
 
 async function correctDescription(page: Page) {
@@ -164,10 +164,10 @@ async function correctDescription(page: Page) {
   await advanceSeconds(page, 40);
   await pressButton(page, 'Aufnahme beenden');
   await expect(findText(page, /^Stand 2/)).toBeVisible();
-  await capture(page, '12-changed-description');
+  await captureStep(page, '12-changed-description');
   await pressButton(page, 'Durchsage');
   await expect(findText(page, 'Gilt nicht mehr: schwarze Jacke')).toBeVisible();
-  await capture(page, '13-radio-message');
+  await captureStep(page, '13-radio-message');
   await pressButton(page, 'Schließen');
 }
 
@@ -181,13 +181,13 @@ async function followSighting(page: Page) {
   await page.getByRole('radio', { name: 'Südost', exact: true }).click();
   await pressButton(page, 'Sichtung speichern');
   await expect(findText(page, /^Ab Sichtung/)).toBeVisible();
-  await capture(page, '14-sighting');
+  await captureStep(page, '14-sighting');
 
   await openTab(page, 'Orte');
   await pressButton(page, 'Weiteren Ort suchen');
   await chooseAddress(page, 'tornquist 37', 'Tornquiststraße 37');
   await expect(page.getByRole('button', { name: 'Tornquiststraße 37 entfernen' })).toBeVisible();
-  await capture(page, '15-further-location');
+  await captureStep(page, '15-further-location');
   await openTab(page, 'Kräfte');
   await pressButton(page, /^Peter 17\/1 /);
   await pressButton(page, 'Anfahrt Tornquiststraße 37');
@@ -200,14 +200,14 @@ async function endAfterMidnight(page: Page) {
   await fillField(page, 'Aktenzeichen', '023/1K/0412/2020');
   await fillField(page, 'Notizen', 'Täter im Hinterhof Tornquiststraße 37 gestellt, Beute sichergestellt.');
   await expect(findText(page, 'Ereignisse')).toBeVisible();
-  await capture(page, '16-notes');
+  await captureStep(page, '16-notes');
   await advanceSeconds(page, 300);
   await endOperation(page);
   await expect(findLogEntries(page, 'Festnahme')).toHaveText(/00:0\d:\d\d/);
-  await capture(page, '17-log');
+  await captureStep(page, '17-log');
   for (const [index, text] of ['Absperrung', 'Festnahme'].entries()) {
     await findLogEntries(page, text).first().scrollIntoViewIfNeeded();
-    await capture(page, `18-timeline-${index + 1}`);
+    await captureStep(page, `18-timeline-${index + 1}`);
   }
   await pressButton(page, 'Zurück');
 }
@@ -218,7 +218,7 @@ async function endShift(page: Page) {
   await pressButton(page, 'Dienst beenden');
   await expect(page.getByRole('button', { name: 'Dienst beenden' })).toBeHidden();
   await expect(page.getByRole('button', { name: /Osterstraße 92.* 23:49/ })).toBeVisible();
-  await capture(page, '19-shift-summary');
+  await captureStep(page, '19-shift-summary');
 }
 
 const STEPS = [

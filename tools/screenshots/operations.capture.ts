@@ -38,6 +38,7 @@ test('vehicles', async ({ page }) => {
   await expect(findText(page, /^Noch keine Kräfte/).first()).toBeVisible();
   await captureScreen(page, 'operations/vehicles-empty');
   await pressButton(page, /Anlass und Tatzeit/);
+  await expect(page.getByRole('button', { name: 'Fertig' })).toBeInViewport({ ratio: 1 });
   await selectChip(page, 'Raub');
   await pressButton(page, 'vor 2 Min.');
   await expect(findText(page, /^Raub · Tatzeit/).first()).toBeVisible();

@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/text';
 import { useGuidance, useNavigationPreference } from '@/hooks/navigation/use-guidance';
 import { useNow } from '@/hooks/use-now';
 import { formatDistance, formatDuration, formatTime, joinDetails } from '@/lib/format';
+import { roundGuidanceDistance } from '@/models/navigation/guidance/announcements';
 import {
   describeInstruction,
   describeManoeuvreDistance,
@@ -45,7 +46,7 @@ function ArrivalEstimate({ step, nowMs }: { step: GuidanceStep; nowMs: number })
   const durationMs = getRemainingDurationMs(step);
   const time = formatTime(nowMs + durationMs);
   const duration = formatDuration(durationMs);
-  const distance = formatDistance(step.remainingMeters);
+  const distance = formatDistance(roundGuidanceDistance(step.remainingMeters));
   return (
     <View
       accessible

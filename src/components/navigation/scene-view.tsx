@@ -5,7 +5,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { formatStopwatch, formatTime } from '@/lib/format';
+import { formatDuration, formatTime } from '@/lib/format';
 import { getTravelDurationMs } from '@/models/operations/lifecycle';
 
 import type { GuidancePanelProps } from './guidance-panel';
@@ -41,7 +41,7 @@ export function SceneView(props: GuidancePanelProps) {
         <Text variant="secondary" isTabular className="text-on-panel-muted">
           {t('navigation.guidance.arrivedAt', {
             time: formatTime(arrivedAt),
-            duration: formatStopwatch(travelDurationMs),
+            duration: formatDuration(travelDurationMs),
           })}
         </Text>
       )}

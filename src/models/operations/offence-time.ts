@@ -1,4 +1,7 @@
 import { addCalendarDays, fromBerlinTime, getBerlinDate, getBerlinTime, HOUR_MS } from '@/lib/berlin-time';
+import { formatTime } from '@/lib/format';
+import { t } from '@/lib/i18n';
+import type { Operation } from '@/models/operations/operation';
 
 /** Returns the latest instant up to `nowMs` at which Berlin's clocks showed `time` ("HH:mm"). */
 export function resolveOffenceTime(time: string, nowMs: number): string {
@@ -9,4 +12,15 @@ export function resolveOffenceTime(time: string, nowMs: number): string {
     return isRepeatedHour ? [firstMs, firstMs + HOUR_MS] : [firstMs];
   });
   return new Date(Math.max(...candidatesMs.filter((candidateMs) => candidateMs <= nowMs))).toISOString();
+}
+
+/** Returns "Tatzeit 23:58", or an empty string. It names the previous day, to which a mistyped later time resolves. */
+export function describeOffenceTime({ offenceAt, startedAt }: Pick<Operation, 'offenceAt' | 'startedAt'>): string {
+  if (offenceAt === null) {
+    return '';
+  }
+  const isPreviousDay = getBerlinDate(offenceAt) < getBerlinDate(startedAt);
+  return t(`operations.offence.${isPreviousDay ? 'previousDayTimeValue' : 'timeValue'}`, {
+    time: formatTime(offenceAt),
+  });
 }

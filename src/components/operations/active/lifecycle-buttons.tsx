@@ -3,7 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConfirmDialog } from '@/components/common/dialog';
@@ -34,19 +34,19 @@ export function LifecycleButtons({ operation }: LifecycleButtonsProps) {
 
   return (
     <View
-      className="flex-row items-center gap-3 border-t border-line px-4 pt-2.5"
+      className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2 border-t border-line px-4 pt-2.5"
       style={{ paddingBottom: bottom + 10 }}
     >
       {arrivedAt === null ? (
         <Button
           size="large"
-          icon={Flag}
+          icon={PixelRatio.getFontScale() > 1 ? undefined : Flag}
           label={t('operations.lifecycle.arrive')}
           onPress={recordArrival.run}
-          className="flex-1 px-2"
+          className="grow px-2"
         />
       ) : (
-        <DoubleTapBoundary className="flex-1">
+        <DoubleTapBoundary className="grow">
           <Button
             size="large"
             variant="secondary"

@@ -11,9 +11,10 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Pressable } from '@/components/ui/pressable';
 import { Text, TextSpan } from '@/components/ui/text';
 import { useBackButton } from '@/hooks/use-back-button';
-import { formatTime, joinDetails } from '@/lib/format';
+import { joinDetails } from '@/lib/format';
 import { formatPrecinct } from '@/models/addresses/format-address';
 import { getWeapons } from '@/models/operations/description';
+import { describeOffenceTime } from '@/models/operations/offence-time';
 import type { OperationRecord } from '@/models/operations/operation-record';
 
 import { OffenceSheet } from './offence-sheet';
@@ -38,8 +39,8 @@ export function PanelHeader({ record, canExpand }: PanelHeaderProps) {
   const { isExpanded, expandPanel } = useOperationView();
   const [openSheet, setOpenSheet] = useState<'offence' | 'menu' | null>(null);
   const { operation } = record;
-  const { address, reason, offenceAt } = operation;
-  const offence = joinDetails(reason, offenceAt && t('operations.offence.timeValue', { time: formatTime(offenceAt) }));
+  const { address, reason } = operation;
+  const offence = joinDetails(reason, describeOffenceTime(operation));
   const precinct = address.precinctId === null ? '' : formatPrecinct(address.precinctId);
   const weapons = getWeapons(record.subjects);
   const closeSheet = () => setOpenSheet(null);

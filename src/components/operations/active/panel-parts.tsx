@@ -99,7 +99,7 @@ interface PanelHintProps {
 /** The empty state of a tab, which has too little height for an EmptyState. */
 export function PanelHint({ icon, message }: PanelHintProps) {
   return (
-    <View className="items-center gap-2 px-4 py-4">
+    <View className="items-center gap-2 px-4 py-2">
       <Icon as={icon} size={28} color="muted" />
       <Text variant="secondary" className="text-center">
         {message}

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { PanelScrollView, PanelTextField, TimedRow } from '@/components/operations/active/panel-parts';
@@ -13,6 +13,9 @@ import type { OperationRecord } from '@/models/operations/operation-record';
 import { MAX_TEXT_LENGTHS } from '@/models/operations/text-limits';
 
 import { QuickEventChips } from './quick-event-chips';
+
+/** The width of the longer label. With larger text, the two fields are stacked. */
+const MIN_REFERENCE_WIDTH = 125;
 
 interface NotesTabProps {
   record: OperationRecord;
@@ -41,17 +44,17 @@ export function NotesTab({ record: { operation, events } }: NotesTabProps) {
   return (
     <PanelScrollView>
       {isKeyboardVisible ? null : <QuickEventChips operationId={operation.id} />}
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         {(['fileRef', 'caseNumber'] as const).map((name) => (
-          <PanelTextField
-            key={name}
-            {...getFieldProps(name)}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            enterKeyHint="done"
-            maxLength={MAX_TEXT_LENGTHS.reference}
-            className="flex-1"
-          />
+          <View key={name} className="flex-1" style={{ minWidth: MIN_REFERENCE_WIDTH * PixelRatio.getFontScale() }}>
+            <PanelTextField
+              {...getFieldProps(name)}
+              autoCapitalize="characters"
+              autoCorrect={false}
+              enterKeyHint="done"
+              maxLength={MAX_TEXT_LENGTHS.reference}
+            />
+          </View>
         ))}
       </View>
       <PanelTextField

@@ -5,6 +5,7 @@ import PackageSearch from 'lucide-react-native/icons/package-search';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { useTranslation } from 'react-i18next';
 
+import { useOperationView } from '@/components/operations/active/view-state';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { useOperationCommand } from '@/hooks/operations/use-operation-command';
 import { useShowToast } from '@/hooks/use-app';
@@ -26,6 +27,8 @@ interface QuickEventChipsProps {
 export function QuickEventChips({ operationId }: QuickEventChipsProps) {
   const { t } = useTranslation();
   const showToast = useShowToast();
+  // Below the map, further rows would hide the fields and lie under the toast.
+  const { isExpanded } = useOperationView();
   const removeEvent = useOperationCommand((operations, eventId: string) =>
     operations.removeEvent(operationId, eventId),
   );
@@ -42,7 +45,7 @@ export function QuickEventChips({ operationId }: QuickEventChipsProps) {
   );
 
   return (
-    <ChipRow>
+    <ChipRow isScrollable={!isExpanded}>
       {QUICK_EVENT_KINDS.map((kind) => (
         <Chip
           key={kind}

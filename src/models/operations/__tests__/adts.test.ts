@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { measureAdtsDurationMs } from '../adts';
 
 /** An AAC-LC stereo frame of 371 bytes with 1,024 samples at 44,100 Hz. */
@@ -19,4 +21,11 @@ it.each([
   ['a frame length of 0', [0xff, 0xf1, 0x50, 0x80, 0, 0x1f, 0xfc]],
 ])('returns 0 for %s', (_name, bytes) => {
   expect(measureAdtsDurationMs(Uint8Array.from(bytes))).toBe(0);
+});
+
+it('keeps the complete frames whatever follows them', () => {
+  fc.assert(
+    fc.property(fc.uint8Array(), (tail) => measureAdtsDurationMs(Uint8Array.from([...FRAME, ...tail])) >= 23),
+    { seed: 1 },
+  );
 });

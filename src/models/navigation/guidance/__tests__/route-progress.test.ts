@@ -32,11 +32,13 @@ function driveAlong(samples, overrides = {}) {
   return fixes.reduce((progress, fix) => advanceProgress(route, progress, fix), startProgress(route, fixes[0]));
 }
 
-const northward = (endMeters) => Array.from({ length: endMeters / 10 + 1 }, (_, index) => [0, index * 10, 0]);
-const eastward = (endMeters) => Array.from({ length: endMeters / 10 }, (_, index) => [index * 10 + 10, 300, 90]);
+const buildNorthwardSamples = (endMeters) =>
+  Array.from({ length: endMeters / 10 + 1 }, (_, index) => [0, index * 10, 0]);
+const buildEastwardSamples = (endMeters) =>
+  Array.from({ length: endMeters / 10 }, (_, index) => [index * 10 + 10, 300, 90]);
 
 it('counts down to the next manoeuvre', () => {
-  const step = getGuidanceStep(route, driveAlong(northward(100)));
+  const step = getGuidanceStep(route, driveAlong(buildNorthwardSamples(100)));
 
   expect(step.manoeuvre).toMatchObject({ type: 'right', roadName: 'Querweg' });
   expect(step.manoeuvreDistanceMeters).toBeCloseTo(200, 0);
@@ -44,7 +46,9 @@ it('counts down to the next manoeuvre', () => {
 });
 
 it('moves on to the arrival after the turn', () => {
-  expect(getGuidanceStep(route, driveAlong([...northward(300), ...eastward(20)])).manoeuvre.type).toBe('arrive');
+  expect(
+    getGuidanceStep(route, driveAlong([...buildNorthwardSamples(300), ...buildEastwardSamples(20)])).manoeuvre.type,
+  ).toBe('arrive');
 });
 
 it.each([
@@ -71,11 +75,11 @@ it.each([
     ],
   ],
 ])('leaves the route within three fixes of %s', (_, samples) => {
-  expect(isOffRoute(driveAlong([...northward(300), ...samples]))).toBe(true);
+  expect(isOffRoute(driveAlong([...buildNorthwardSamples(300), ...samples]))).toBe(true);
 });
 
 it('stays on the route after a single outlier', () => {
-  expect(isOffRoute(driveAlong([...northward(100), [80, 110, 0], [0, 120, 0]]))).toBe(false);
+  expect(isOffRoute(driveAlong([...buildNorthwardSamples(100), [80, 110, 0], [0, 120, 0]]))).toBe(false);
 });
 
 it('ignores the heading of a standing vehicle', () => {
@@ -106,13 +110,13 @@ it('stays on the route while leaving a car park beside it', () => {
 });
 
 it('catches up after a gap without fixes', () => {
-  const progress = advanceProgress(route, driveAlong(northward(50)), createFix([200, 300, 90], 50));
+  const progress = advanceProgress(route, driveAlong(buildNorthwardSamples(50)), createFix([200, 300, 90], 50));
 
   expect(progress.offsetMeters).toBeCloseTo(500, 0);
 });
 
 it('never leaves the route under 7 m of position noise', () => {
-  const samples = [...northward(300), ...eastward(300)];
+  const samples = [...buildNorthwardSamples(300), ...buildEastwardSamples(300)];
   const noise = fc.array(fc.integer({ min: -7, max: 7 }), {
     minLength: 2 * samples.length,
     maxLength: 2 * samples.length,
