@@ -29,20 +29,20 @@ interface BannerProps {
 }
 
 export function Banner({ message, tone = 'warning', icon, action }: BannerProps) {
-  const look = TONES[tone];
+  const appearance = TONES[tone];
   return (
     <View
       role={tone === 'info' ? 'note' : 'alert'}
-      className={`flex-row items-center gap-3 rounded-xl border px-3 py-2.5 ${look.root}`}
+      className={`flex-row items-center gap-3 rounded-xl border px-3 py-2.5 ${appearance.root}`}
     >
-      <Icon as={icon ?? look.icon} color={look.color} />
+      <Icon as={icon ?? appearance.icon} color={appearance.color} />
       <View className="flex-1 items-start gap-1">
-        <Text variant="secondary" className={look.text}>
+        <Text variant="secondary" className={appearance.text}>
           {message}
         </Text>
         {action ? (
           <Pressable hitSlop={14} onPress={() => action.onPress()}>
-            <Text variant="label" className={`font-semibold underline ${look.text}`}>
+            <Text variant="label" className={`font-semibold underline ${appearance.text}`}>
               {action.label}
             </Text>
           </Pressable>

@@ -43,16 +43,16 @@ export interface ButtonProps {
 
 export function Button(props: ButtonProps) {
   const { label, onPress, variant = 'primary', size = 'medium', icon, isDisabled, isLoading } = props;
-  const look = VARIANTS[variant];
+  const appearance = VARIANTS[variant];
   return (
     <ButtonRoot
       aria-label={props.accessibilityLabel ?? label}
       isDisabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      className={rootStyle({ size, class: [look.root, props.className] })}
+      className={rootStyle({ size, class: [appearance.root, props.className] })}
     >
-      {isLoading ? <Spinner color={look.color} /> : icon ? <Icon as={icon} color={look.color} /> : null}
-      <Text className={labelStyle({ size, class: look.label })}>{label}</Text>
+      {isLoading ? <Spinner color={appearance.color} /> : icon ? <Icon as={icon} color={appearance.color} /> : null}
+      <Text className={labelStyle({ size, class: appearance.label })}>{label}</Text>
     </ButtonRoot>
   );
 }

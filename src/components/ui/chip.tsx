@@ -10,7 +10,7 @@ import { Text } from './text';
 
 const chipStyle = tva({ base: 'min-h-10 max-w-full flex-row items-center gap-1.5 rounded-full border px-3.5 py-1' });
 
-const LOOKS = {
+const APPEARANCES = {
   plain: { root: 'border-line bg-inset', label: 'shrink', color: 'foreground' },
   selected: { root: 'border-primary bg-primary', label: 'shrink text-on-primary', color: 'onPrimary' },
   accent: { root: 'border-accent', label: 'shrink text-accent', color: 'accent' },
@@ -29,7 +29,7 @@ interface ChipProps {
 }
 
 export function Chip({ label, onPress, isSelected, isAccent, icon, isDisabled, accessibilityLabel }: ChipProps) {
-  const look = isSelected ? LOOKS.selected : isAccent ? LOOKS.accent : LOOKS.plain;
+  const appearance = isSelected ? APPEARANCES.selected : isAccent ? APPEARANCES.accent : APPEARANCES.plain;
   return (
     <Pressable
       role={isSelected === undefined ? 'button' : 'checkbox'}
@@ -38,10 +38,10 @@ export function Chip({ label, onPress, isSelected, isAccent, icon, isDisabled, a
       disabled={isDisabled}
       hitSlop={4}
       onPress={() => onPress()}
-      className={chipStyle({ class: look.root })}
+      className={chipStyle({ class: appearance.root })}
     >
-      {icon ? <Icon as={icon} size={16} color={look.color} /> : null}
-      <Text variant="label" className={look.label}>
+      {icon ? <Icon as={icon} size={16} color={appearance.color} /> : null}
+      <Text variant="label" className={appearance.label}>
         {label}
       </Text>
     </Pressable>

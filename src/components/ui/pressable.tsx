@@ -6,7 +6,7 @@ const pressableStyle = tva({
   variants: { isDisabled: { true: 'opacity-40' } },
 });
 
-/** A button without a look of its own, which dims while pressed or disabled. */
+/** A button without a style of its own, which dims while pressed or disabled. */
 export function Pressable({ className, disabled, ...props }: PressableProps) {
   return (
     <NativePressable
