@@ -61,6 +61,12 @@ export function findUnsavedSubjects(drafts: OperationDrafts, subjects: readonly 
     .map(({ subject }) => subject);
 }
 
+/** Whether ending the operation would discard a drawing or a typed task. Notes and descriptions are saved instead. */
+export function hasUnfinishedEntry(drafts: OperationDrafts): boolean {
+  const hasTask = Object.entries(drafts).some(([key, text]) => key.startsWith('task:') && text?.trim());
+  return hasTask || (drafts.shape?.points.length ?? 0) > 0;
+}
+
 /** Appends `point`. For a staging position, it replaces the previous one. */
 export function addDraftPoint(draft: ShapeDraft, point: Coordinates): ShapeDraft {
   const points = SHAPE_GEOMETRIES[draft.kind] === 'point' ? [point] : [...draft.points, point];

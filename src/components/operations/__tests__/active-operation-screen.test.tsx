@@ -130,6 +130,15 @@ it('saves a running recording when another screen covers the operation', async (
   expect((await getRecord()).subjects).toHaveLength(1);
 });
 
+it('warns before ending discards a typed task', async () => {
+  const { operations } = await renderOperation();
+  act(() => operations.drafts.setDraft('task:deployment-1', 'Hinterhof'));
+
+  await pressControl('Einsatz beenden');
+
+  expect(await screen.findByText(/Aufträge werden verworfen/)).toBeOnTheScreen();
+});
+
 it('replaces the operation when a new one is started', async () => {
   await renderOperation(undefined, `?nextAddress=${encodeURIComponent(JSON.stringify(DEMO_ADDRESSES.steindamm71))}`);
 

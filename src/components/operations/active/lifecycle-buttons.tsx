@@ -5,10 +5,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PixelRatio, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { ConfirmDialog } from '@/components/common/dialog';
 import { Button } from '@/components/ui/button';
 import { useOperationCommand } from '@/hooks/operations/use-operation-command';
+import { useServices } from '@/hooks/use-app';
+import { hasUnfinishedEntry } from '@/models/operations/drafts';
 import type { Operation } from '@/models/operations/operation';
 
 import { DoubleTapBoundary } from '../double-tap-boundary';
@@ -31,6 +34,13 @@ export function LifecycleButtons({ operation }: LifecycleButtonsProps) {
       router.replace(`/operations/${id}/log`);
     },
   );
+
+  const willDiscardEntry = useStore(useServices().operations.drafts.store, ({ drafts }) => hasUnfinishedEntry(drafts));
+  const endMessages = [
+    arrivedAt === null && t('operations.lifecycle.endWithoutArrival'),
+    willDiscardEntry && t('operations.lifecycle.endWithUnfinishedEntry'),
+    t('operations.lifecycle.endMessage'),
+  ];
 
   return (
     <View
@@ -68,9 +78,7 @@ export function LifecycleButtons({ operation }: LifecycleButtonsProps) {
         isOpen={isEndDialogOpen}
         isLoading={endOperation.isPending}
         title={t('operations.lifecycle.endTitle')}
-        message={t(
-          arrivedAt === null ? 'operations.lifecycle.endMessageWithoutArrival' : 'operations.lifecycle.endMessage',
-        )}
+        message={endMessages.filter(Boolean).join(' ')}
         confirmLabel={t('operations.lifecycle.end')}
         onConfirm={endOperation.run}
         onCancel={() => setIsEndDialogOpen(false)}
