@@ -23,9 +23,13 @@ async function openSearch(page: Page, address: AddressRef, minutesAgo: number) {
   await page.evaluate(
     async ([id, minutes]) => {
       const { fakes, services } = window.preview;
+      fakes.clock.advanceTime(25_000);
+      await fakes.locationProvider.emitNextFix();
+      await services.operations.recordArrival(id);
+      fakes.clock.advanceTime(20_000);
+      await fakes.locationProvider.emitNextFix();
       const offenceAt = new Date(fakes.clock.getNow().getTime() - minutes * 60_000).toISOString();
       await services.operations.updateOffence(id, { reason: 'Raub', offenceAt });
-      await services.operations.recordArrival(id);
       for (const callSign of ['23/2', '23/3', '17/1', '24/2', '27/1', '27/4']) {
         await services.operations.addVehicle(id, `Peter ${callSign}`);
       }
@@ -34,6 +38,7 @@ async function openSearch(page: Page, address: AddressRef, minutesAgo: number) {
     [operationId, minutesAgo] as const,
   );
   await pressButton(page, 'Fahndung öffnen');
+  await expect(findText(page, 'Auf 6 Fahrzeuge aufteilen')).toBeVisible();
 }
 
 async function chooseMode(page: Page, name: string) {
@@ -57,6 +62,7 @@ test('guidance', async ({ page }) => {
   await page.evaluate(() => window.preview.fakes.locationProvider.setHasSignal(true));
   await pressButton(page, 'Eingetroffen');
   await expect(getGuidancePanel(page)).toContainText('Am Einsatzort');
+  await expect(findText(page, /^Kein GPS-Empfang/)).toBeHidden();
   await captureScreen(page, 'navigation/on-scene');
 });
 
@@ -79,11 +85,17 @@ test('motorway', async ({ page }) => {
 });
 
 test('without guidance', async ({ page }) => {
-  await openApp(page, '/', { frozenTime: NIGHT_TIME, conditions: { network: 'hanging' } });
+  await openApp(page, '/', { frozenTime: NIGHT_TIME, conditions: { network: 'offline' } });
   await removeAllPacks(page);
+  await page.evaluate(() => {
+    window.preview.fakes.locationProvider.setHasSignal(false);
+    window.preview.fakes.clock.advanceTime(45_000);
+  });
   await startOperation(page, DEMO_ADDRESSES.steindamm71);
-  await captureScreen(page, 'navigation/calculating');
+  await expect(getGuidancePanel(page)).toContainText('Standort wird ermittelt');
+  await captureScreen(page, 'navigation/locating');
 
+  await page.evaluate(() => window.preview.fakes.locationProvider.setHasSignal(true));
   await expect(getGuidancePanel(page)).toContainText('Keine Offline-Region');
   await captureScreen(page, 'navigation/no-pack', { isMainScreen: true });
 
@@ -109,6 +121,7 @@ test('search area', async ({ page }) => {
     .click();
   await captureScreen(page, 'search-area/sector-sheet');
   await pressButton(page, 'Als abgesucht markieren');
+  await expect(page.getByRole('button', { name: /^Abschnitt .*Abgesucht/ })).toBeVisible();
   await captureScreen(page, 'search-area/sectors-assigned', { isMainScreen: true });
 
   await pressButton(page, 'Sichtung erfassen');
@@ -141,5 +154,6 @@ test('search area at the Neckar', async ({ page }) => {
   await captureScreen(page, 'search-area/heidelberg-radius');
   await pressButton(page, 'Auf 6 Fahrzeuge aufteilen');
   await pressButton(page, 'Alle zuweisen');
+  await expect(page.getByRole('button', { name: /^Abschnitt .*Besetzt/ })).toHaveCount(6);
   await captureScreen(page, 'search-area/heidelberg-sectors');
 });

@@ -73,6 +73,7 @@ export function LifecycleButtons({ operation }: LifecycleButtonsProps) {
         label={t('operations.lifecycle.endShort')}
         accessibilityLabel={t('operations.lifecycle.end')}
         onPress={() => setIsEndDialogOpen(true)}
+        className="px-3"
       />
       <ConfirmDialog
         isOpen={isEndDialogOpen}
