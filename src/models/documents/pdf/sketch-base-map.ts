@@ -11,7 +11,7 @@ const AREA_FILLS: Partial<Record<FeatureClass, string>> = {
   building: '#EFEFF1',
 };
 const STREET_WIDTHS_METERS: Partial<Record<FeatureClass, number>> = {
-  motorway: 14,
+  motorway: 10,
   primary: 12,
   secondary: 10,
   street: 7,
@@ -20,13 +20,17 @@ const STREET_WIDTHS_METERS: Partial<Record<FeatureClass, number>> = {
   path: 1.5,
 };
 const STREET_COLOR = '#D8DBE1';
+const MOTORWAY_COLOR = '#C2C7D0';
 const LABEL_STYLE: TextStyle = { size: 6.5, lineHeight: 8, weight: 'regular', color: PRINT_COLORS.secondaryText };
 const MIN_LABEL_DISTANCE = 46;
 const LABEL_FRAME_MARGIN = 34;
+/** Where a name may lie along a segment, best first. The middle of a long one is often outside the frame. */
+const LABEL_FRACTIONS = [0.5, 0.35, 0.65, 0.2, 0.8, 0.05, 0.95];
 
-interface StreetSegment {
+interface LabelCandidate {
   name: string;
   center: Point;
+  /** The length of the segment that `center` lies on. */
   length: number;
   rotationDegrees: number;
 }
@@ -50,24 +54,29 @@ function drawStreet({ geometry, properties }: BaseFeature, projection: Projectio
   const widthMeters = STREET_WIDTHS_METERS[properties.class];
   if (geometry.type !== 'LineString' || !widthMeters) return [];
   const strokeWidth = Math.max(0.5, widthMeters * projection.pointsPerMeter);
-  return [{ kind: 'path', points: projectPath(geometry.coordinates, projection), stroke: STREET_COLOR, strokeWidth }];
+  const stroke = properties.class === 'motorway' ? MOTORWAY_COLOR : STREET_COLOR;
+  return [{ kind: 'path', points: projectPath(geometry.coordinates, projection), stroke, strokeWidth }];
 }
 
-function listStreetSegments(
-  { geometry, properties: { name, class: featureClass } }: BaseFeature,
+function listLabelCandidates(
+  { geometry, properties: { name, class: featureClass, isOneWay } }: BaseFeature,
   projection: Projection,
-): StreetSegment[] {
+): LabelCandidate[] {
   if (geometry.type !== 'LineString' || !name || !STREET_WIDTHS_METERS[featureClass]) return [];
   const points = projectPath(geometry.coordinates, projection);
-  return points.slice(1).map(({ x, y }, index) => {
-    const previous = points[index];
-    return {
-      name,
-      center: { x: (x + previous.x) / 2, y: (y + previous.y) / 2 },
-      length: Math.hypot(x - previous.x, y - previous.y),
+  const isCarriageway = featureClass === 'motorway' && isOneWay;
+  return points.slice(1).flatMap((end, index) => {
+    const start = points[index];
+    const deltaX = end.x - start.x;
+    const deltaY = end.y - start.y;
+    const nameWithDirection = deltaX < 0 ? `← ${name}` : `${name} →`;
+    return LABEL_FRACTIONS.map((fraction) => ({
+      name: isCarriageway ? nameWithDirection : name,
+      center: { x: start.x + deltaX * fraction, y: start.y + deltaY * fraction },
+      length: Math.hypot(deltaX, deltaY),
       // From -90 to 90, so that no name is upside down.
-      rotationDegrees: (Math.atan((y - previous.y) / (x - previous.x)) * 180) / Math.PI,
-    };
+      rotationDegrees: (Math.atan(deltaY / deltaX) * 180) / Math.PI,
+    }));
   });
 }
 
@@ -77,15 +86,15 @@ function isInsideFrame({ x, y }: Point): boolean {
 }
 
 /** Names each street once, along its longest segment that is clear of `obstacles` and other names. */
-function drawStreetNames(segments: StreetSegment[], obstacles: Point[], metrics: FontMetrics): PageElement[] {
-  const labels: StreetSegment[] = [];
+function drawStreetNames(candidates: LabelCandidate[], obstacles: Point[], metrics: FontMetrics): PageElement[] {
+  const labels: LabelCandidate[] = [];
   const occupiedPoints = [...obstacles];
-  for (const segment of segments.sort((first, second) => second.length - first.length)) {
-    const { name, center, length } = segment;
-    const isClear = occupiedPoints.every(({ x, y }) => Math.hypot(x - center.x, y - center.y) > MIN_LABEL_DISTANCE);
-    const isLongEnough = length > measureText(name, LABEL_STYLE, metrics) / 3;
-    if (isInsideFrame(center) && isClear && isLongEnough && labels.every((label) => label.name !== name)) {
-      labels.push(segment);
+  const visibleCandidates = candidates.filter(({ center }) => isInsideFrame(center));
+  for (const candidate of visibleCandidates.sort((first, second) => second.length - first.length)) {
+    const { name, center, length } = candidate;
+    if (labels.some((label) => label.name === name) || length < measureText(name, LABEL_STYLE, metrics) / 3) continue;
+    if (occupiedPoints.every(({ x, y }) => Math.hypot(x - center.x, y - center.y) > MIN_LABEL_DISTANCE)) {
+      labels.push(candidate);
       occupiedPoints.push(center);
     }
   }
@@ -102,7 +111,7 @@ export function drawBaseMap(
   projection: Projection,
   metrics: FontMetrics,
 ): PageElement[] {
-  const segments = features.flatMap((feature) => listStreetSegments(feature, projection));
+  const candidates = features.flatMap((feature) => listLabelCandidates(feature, projection));
   return [
     ...Object.keys(AREA_FILLS).flatMap((areaClass) =>
       features
@@ -110,6 +119,6 @@ export function drawBaseMap(
         .flatMap((feature) => drawArea(feature, projection)),
     ),
     ...features.flatMap((feature) => drawStreet(feature, projection)),
-    ...drawStreetNames(segments, obstacles, metrics),
+    ...drawStreetNames(candidates, obstacles, metrics),
   ];
 }

@@ -17,6 +17,7 @@ import { createProjection, type Projection, SKETCH_HEIGHT } from './sketch-proje
 import { type FontMetrics, wrapText } from './text-wrapping';
 
 const MAX_SCALE_BAR_WIDTH = 110;
+const NORTH_ARROW_TIP = { x: BODY_RIGHT - 16, y: 21 };
 const LEGEND_INDENT = 22;
 const LEGEND_COLUMN_WIDTH = BODY_WIDTH / 2;
 /** Further rows of a long legend may continue on the next page. */
@@ -51,15 +52,15 @@ function drawScaleBar({ pointsPerMeter }: Projection): PageElement[] {
 }
 
 function drawNorthArrow(): PageElement[] {
-  const x = BODY_RIGHT - 16;
+  const { x, y } = NORTH_ARROW_TIP;
   const points = [
-    { x, y: 21 },
-    { x: x + 5, y: 36 },
-    { x, y: 32 },
-    { x: x - 5, y: 36 },
+    { x, y },
+    { x: x + 5, y: y + 15 },
+    { x, y: y + 11 },
+    { x: x - 5, y: y + 15 },
   ];
   return [
-    createText('N', TEXT_STYLES.cellBold, { x, y: 7 }, 'middle'),
+    createText('N', TEXT_STYLES.cellBold, { x, y: y - 14 }, 'middle'),
     { kind: 'path', points, isClosed: true, fill: PRINT_COLORS.text },
   ];
 }
@@ -92,9 +93,9 @@ export function layOutSketch({ features, baseMap = [] }: SketchBlock, metrics: F
   const projection = createProjection(features);
   const labelledFeatures = features.filter((feature) => feature.label);
   const badges = positionBadges(labelledFeatures, projection);
-  const badgeCenters = badges.map(({ center }) => center);
+  const obstacles = [NORTH_ARROW_TIP, ...badges.map(({ center }) => center)];
   const elements: PageElement[] = [
-    { kind: 'clippedGroup', height: SKETCH_HEIGHT, elements: drawBaseMap(baseMap, badgeCenters, projection, metrics) },
+    { kind: 'clippedGroup', height: SKETCH_HEIGHT, elements: drawBaseMap(baseMap, obstacles, projection, metrics) },
     createBox(SKETCH_HEIGHT, { stroke: PRINT_COLORS.rule, strokeWidth: 0.6 }),
     ...features.filter(({ geometry }) => geometry !== 'point').map((feature) => drawOutline(feature, projection)),
     ...drawBadges(badges),

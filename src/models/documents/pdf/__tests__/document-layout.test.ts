@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import type { BaseFeature } from '@/models/maps/base-tile';
 import { offsetCoordinates } from '@/models/maps/coordinates';
 
 import { readFontMetrics } from '../../../../../dev/fakes/documents/node-fonts';
@@ -111,6 +112,20 @@ it('draws a square of a sketch as a square', () => {
     element.kind === 'path' && element.stroke === 'red' ? element.points : [],
   );
   expect(northEast.x - southWest.x).toBeCloseTo(southWest.y - northEast.y, 0);
+});
+
+it.each([
+  ['east', 1, 'A 5 →'],
+  ['west', -1, '← A 5'],
+])('names a carriageway that runs %s through the scene of a sketch', (_direction, sign, expected) => {
+  const coordinates = [-0.003, 0.003].map((offset) => [10 + sign * offset, 53.5]);
+  const properties = { class: 'motorway' as const, name: 'A 5', isOneWay: true };
+  const baseMap: BaseFeature[] = [{ type: 'Feature', properties, geometry: { type: 'LineString', coordinates } }];
+  const scene = { geometry: 'point' as const, points: [{ lat: 53.5, lng: 10 }], color: 'red', label: 'Ort' };
+
+  const pages = layOutBlocks([{ kind: 'sketch', features: [scene], baseMap }]);
+
+  expect(renderHtml('', pages, { regular: '', bold: '' })).toContain(`>${expected}<`);
 });
 
 describe('a sketch of many points at one position', () => {
