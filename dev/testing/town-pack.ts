@@ -25,6 +25,7 @@ export function buildTownPack(): Buffer {
     Jägerstraße: ['7'],
     'Altdorfer Straße': ['5'],
     'An der Kirche': ['2'],
+    'Bremer Landstraße': ['9'],
   };
   Object.entries(streets).forEach(([name, numbers], index) => fixture.addStreet(name, [0, index * 200], numbers));
   fixture.addWay(

@@ -5,6 +5,8 @@ import type { PositionDescription } from '@/models/addresses/position-descriptio
 import type { SearchResult } from '@/models/addresses/search-result';
 import type { Coordinates } from '@/models/maps/coordinates';
 
+const MAX_LINE_COUNT = 5;
+
 /** Returns "20259 Eimsbüttel, Hamburg", without the parts that are unknown. */
 export function formatLocality({
   postcode,
@@ -32,6 +34,12 @@ function formatResultKind({ address, category }: SearchResult): string | null {
     : t(`addresses.kinds.${kind}`);
 }
 
+/** A central station has dozens of lines; the rail lines come first. */
+function shortenLines(lines: string): string {
+  const names = lines.split(', ');
+  return names.length > MAX_LINE_COUNT ? `${names.slice(0, MAX_LINE_COUNT).join(', ')} …` : lines;
+}
+
 /** Returns the second line of a result, such as "20259 Eimsbüttel · PK 23" or "Haltestelle · U2, 4 · Eimsbüttel". */
 export function formatResultSubtitle(result: SearchResult): string {
   const { kind, street, houseNumber, postcode, district, city, precinctId } = result.address;
@@ -44,7 +52,7 @@ export function formatResultSubtitle(result: SearchResult): string {
   const poiAddress = kind === 'poi' && `${street} ${houseNumber}`.trim();
   return joinDetails(
     formatResultKind(result),
-    result.lines,
+    shortenLines(result.lines),
     poiAddress,
     locality,
     precinctId && formatPrecinct(precinctId),

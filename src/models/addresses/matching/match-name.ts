@@ -57,8 +57,11 @@ function getOmittedWordCost(wordMask: TokenMask, index: number): number {
   return doMasksOverlap(wordMask, getRangeMask(0, index)) ? COSTS.omittedInnerWord : COSTS.omittedLeadingWord;
 }
 
-/** Returns Infinity when only generic words match, as "Straße" alone identifies no "Osterstraße". */
+/** Returns Infinity when only generic words match, as "Straße" alone identifies no "Osterstraße", and "B" no "B 26". */
 function getOmissionCost(name: IndexedName, wordMask: TokenMask): number {
+  if (wordMask === 1 && name.words[0].length === 1 && name.words.length > 1) {
+    return Infinity;
+  }
   let cost = 0;
   let hasDistinctiveMatch = false;
   let hasDistinctiveOmission = false;

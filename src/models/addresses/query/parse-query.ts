@@ -149,11 +149,11 @@ function isPhraseBoundary(tokens: Token[], index: number): boolean {
   return PHRASE_BOUNDARY.test(tokens[index].separator) || isConnector(index) || isConnector(index - 1);
 }
 
-/** Returns whether `token` is joined to a street type, as in "Oststraße", or is the letter of a code such as "A5". */
-function isStem(token: Token, next: Token | undefined): boolean {
-  return (
-    next !== undefined && (next.isCompoundSuffix || (token.text.length === 1 && next.isNumber && next.separator === ''))
-  );
+/** Returns whether a token is joined to a street type, as in "Oststraße", or is the letter of a code: "A5", "B 3". */
+function isStem(tokens: Token[], index: number): boolean {
+  const next = tokens.at(index + 1);
+  const isCode = tokens[index].text.length === 1 && next?.isNumber && (index === 0 || next.separator === '');
+  return Boolean(isCode || next?.isCompoundSuffix);
 }
 
 function findPhrases(tokens: Token[]): Phrase[] {
@@ -169,7 +169,7 @@ function findPhrases(tokens: Token[]): Phrase[] {
       text += token.text;
       alternativeText += ALTERNATIVE_SPELLINGS.get(token.text) ?? token.literalText;
       const span = createSpan(first, last);
-      const isWholeWord = isStem(token, tokens.at(last + 1));
+      const isWholeWord = isStem(tokens, last);
       phrases.push(createPhrase(text, span, isWholeWord));
       if (alternativeText !== text) {
         phrases.push(createPhrase(alternativeText, span, isWholeWord || ALTERNATIVE_SPELLINGS.has(token.text)));

@@ -65,6 +65,7 @@ const SPELLING_PAIRS = [
   'dr doktor',
   'st sankt',
   'prof professor',
+  'ldstr landstraße',
   'hbf hauptbahnhof',
   'bhf bahnhof',
   'kh krankenhaus',

@@ -24,6 +24,7 @@ describe('street names', () => {
     ['Bgm Weichmann Str', 'Bürgermeister-Weichmann-Straße'],
     ['brauerallee 40', 'Max-Brauer-Allee 40'],
     ['wandsb ch 12', 'Wandsbeker Chaussee 12'],
+    ['bremer ldstr 9', 'Bremer Landstraße 9'],
     ['sankt pauli str 2', 'St.-Pauli-Straße 2'],
     ['Suederstrasse', 'Süderstraße'],
     ['Suderstr', 'Süderstraße'],
@@ -65,6 +66,10 @@ describe('street names', () => {
     const uncorrected = (await search('sankt')).filter(({ deviations }) => deviations.length === 0);
 
     expect(uncorrected.map(({ address }) => address.label)).toEqual(['St.-Pauli-Straße']);
+  });
+
+  it('does not read the letter of a road number as the beginning of a street', async () => {
+    expect((await findFirst('B 9')).deviations).toEqual([{ kind: 'correctedName', text: 'B' }]);
   });
 
   it('finds a joined name among many that begin alike', async () => {
