@@ -58,4 +58,5 @@ test('departures open in one tap, and an escape ride leads to the location of it
   await pressButton(page, /^Bus 181 Richtung Friedhof Nordfeld, 18:10 Uhr, Nächster Halt 18:12: Schmidtstraße/);
   await pressButton(page, 'Schmidtstraße, 18:12 Uhr');
   await expect(page.getByRole('heading', { name: 'Schmidtstraße' })).toBeVisible();
+  await expect(findText(page, /PK \d/)).toBeVisible();
 });

@@ -28,6 +28,7 @@ test('operation mode', async ({ page }) => {
   await typeQuery(page, 'lindenallee 20');
   await findResults(page, 'Lindenallee 20').first().click();
   await openRoute(page, '/search?mode=operation');
+  await expect(findText(page, 'Zuletzt verwendet')).toBeVisible();
   await expect(findText(page, /Osterstraße Höhe/)).toBeVisible();
   await captureScreen(page, 'addresses/operation-start', { isMainScreen: true });
   await pressButton(page, /^Punkt auf der Karte/);
@@ -62,9 +63,13 @@ test('online search', async ({ page }) => {
   await pressButton(page, 'Online suchen');
   await expect(findText(page, 'Online-Treffer')).toBeVisible();
   await captureScreen(page, 'addresses/online-results');
-  await setConditions(page, { network: 'hanging' });
+  // A hanging network would reach the timeout before both themes are captured.
+  await page.evaluate(() => {
+    window.preview.services.addresses.searchOnline = () => new Promise(() => undefined);
+  });
   await typeQuery(page, 'Marienplatz 8');
   await pressButton(page, 'Online suchen');
+  await expect(findText(page, 'Online-Suche läuft')).toBeVisible();
   await captureScreen(page, 'addresses/online-loading');
 });
 

@@ -74,12 +74,11 @@ export function SearchResults({ text, offline, online, saved, hasPack, actions }
           {t('addresses.online.noResults')}
         </Text>
       ) : null}
-      {isAnswered ? null : (
+      {isAnswered || online.status === 'searching' ? null : (
         <Button
           label={t('addresses.online.search')}
           icon={Globe}
           variant={isEmpty ? 'primary' : 'secondary'}
-          isLoading={online.status === 'searching'}
           onPress={online.submit}
         />
       )}

@@ -1,7 +1,10 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { openLocation } from '@/hooks/maps/use-open-location';
 import { useServices } from '@/hooks/use-app';
+import { type Command, useCommand } from '@/hooks/use-command';
 import { MINUTE_MS } from '@/lib/berlin-time';
+import { createAddressRef } from '@/models/addresses/address-ref';
 import type { Coordinates } from '@/models/maps/coordinates';
 import type { Departure, DepartureBoard, EscapeRide, OnwardStop, TimetableBoard } from '@/models/regions/departure';
 import type { RealtimeFeed } from '@/models/regions/realtime';
@@ -46,5 +49,16 @@ export function useOnwardStops(packId: string, departure: Departure): UseQueryRe
   return useQuery({
     queryKey: ['departures', 'onward', packId, departure.key],
     queryFn: () => departures.findOnwardStops(packId, departure),
+  });
+}
+
+/** Opens the Location Preview of a stop, with its locality and precinct. */
+export function useOpenStop(onOpen: () => void): Command<OnwardStop> {
+  const { addresses } = useServices();
+  return useCommand((stop: OnwardStop) => addresses.describePosition(stop), {
+    onSuccess({ address: { postcode, city, district, precinctId } }, { name, lat, lng }) {
+      onOpen();
+      openLocation(createAddressRef({ kind: 'stop', label: name, lat, lng, postcode, city, district, precinctId }));
+    },
   });
 }

@@ -6,6 +6,7 @@ import { Banner } from '@/components/common/banner';
 import { EmptyState } from '@/components/common/empty-state';
 import { QueryState } from '@/components/common/query-state';
 import { Chip, ChipRow } from '@/components/ui/chip';
+import { Section } from '@/components/ui/section';
 import { useEscapeRides } from '@/hooks/regions/use-departures';
 import { useDependencies } from '@/hooks/use-app';
 import { useNow } from '@/hooks/use-now';
@@ -77,16 +78,19 @@ export function EscapeRides(props: EscapeRidesProps) {
   ) : (
     <>
       {props.offenceTime ? null : (
-        <ChipRow isScrollable>
-          {MINUTES_AGO_OPTIONS.map((count) => (
-            <Chip
-              key={count}
-              label={t('regions.departures.offenceMinutesAgo', { count })}
-              isSelected={count === choice.minutesAgo}
-              onPress={() => setChoice(createChoice(count))}
-            />
-          ))}
-        </ChipRow>
+        <Section title={t('regions.departures.offenceTime')}>
+          <ChipRow>
+            {MINUTES_AGO_OPTIONS.map((count) => (
+              <Chip
+                key={count}
+                label={t('regions.departures.minutes', { count })}
+                accessibilityLabel={t('regions.departures.offenceMinutesAgo', { count })}
+                isSelected={count === choice.minutesAgo}
+                onPress={() => setChoice(createChoice(count))}
+              />
+            ))}
+          </ChipRow>
+        </Section>
       )}
       <QueryState query={query}>
         {(board) => (board.status === 'noTimetable' ? null : <EscapeBoard board={board} offenceTime={offenceTime} />)}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,10 +7,9 @@ import { Sheet } from '@/components/common/sheet';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
-import { useOnwardStops } from '@/hooks/regions/use-departures';
+import { useOnwardStops, useOpenStop } from '@/hooks/regions/use-departures';
 import { useNow } from '@/hooks/use-now';
 import { formatTime } from '@/lib/format';
-import { createAddressRef } from '@/models/addresses/address-ref';
 import type { Departure, OnwardStop } from '@/models/regions/departure';
 
 const CLOCK_INTERVAL_MS = 15_000;
@@ -70,13 +68,8 @@ export function TripSheet({ packId, departure, onClose }: TripSheetProps) {
   const { t } = useTranslation();
   const now = useNow(CLOCK_INTERVAL_MS).toISOString();
   const query = useOnwardStops(packId, departure);
+  const openStop = useOpenStop(onClose);
   const nextStop = departure.scheduledAt < now ? query.data?.find(({ arrivalAt }) => arrivalAt >= now) : undefined;
-
-  function handleStopPress({ name, lat, lng }: OnwardStop): void {
-    onClose();
-    const address = JSON.stringify(createAddressRef({ kind: 'stop', label: name, lat, lng }));
-    router.push({ pathname: '/location', params: { address } });
-  }
 
   const { line, direction } = departure;
   return (
@@ -92,7 +85,7 @@ export function TripSheet({ packId, departure, onClose }: TripSheetProps) {
                 isPassed={stop.arrivalAt < now}
                 isNext={stop === nextStop}
                 isLast={index === stops.length - 1}
-                onPress={() => handleStopPress(stop)}
+                onPress={() => openStop.run(stop)}
               />
             ))}
           </View>
