@@ -51,10 +51,10 @@ describe('departures at Schulweg in Eimsbüttel', () => {
   }
 
   function listDeparturesOfServiceDay(noon: Date) {
-    const format = (options) => noon.toLocaleString('en-GB', { timeZone: 'Europe/Berlin', ...options });
+    const formatNoon = (options) => noon.toLocaleString('en-GB', { timeZone: 'Europe/Berlin', ...options });
     const date = noon.toISOString().slice(0, 10).replaceAll('-', '');
-    const weekday = format({ weekday: 'long' }).toLowerCase();
-    const dayStartMs = noon.getTime() - Number(format({ hour: 'numeric' })) * 3_600_000;
+    const weekday = formatNoon({ weekday: 'long' }).toLowerCase();
+    const dayStartMs = noon.getTime() - Number(formatNoon({ hour: 'numeric' })) * 3_600_000;
     return feed.calls.flatMap(({ tripId, time }) => {
       const trip = feed.trips.get(tripId);
       const calendar = feed.calendars.get(trip.service_id);

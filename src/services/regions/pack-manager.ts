@@ -106,8 +106,8 @@ export function createPackManager(context: ServiceContext, registry: PackRegistr
         const path = createTemporaryPath();
         const onProgress = (byteCount: number) => reportProgress('downloading', byteCount / entry.sizeBytes);
         onProgress(0);
-        const download = () => downloadPackFile({ ...context, packHost }, entry, path, { signal, onProgress });
-        return installFile(path, download, reportProgress);
+        const receiveFile = () => downloadPackFile({ ...context, packHost }, entry, path, { signal, onProgress });
+        return installFile(path, receiveFile, reportProgress);
       }),
     importPack: () =>
       runTask(IMPORT_TASK_KEY, async (reportProgress) => {

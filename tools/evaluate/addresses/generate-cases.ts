@@ -36,7 +36,7 @@ const STREET_TYPE = /(straße|weg|allee|platz|gasse|ring)$/;
 const NEARBY_METERS = 500;
 
 const pickItem = <Item>(items: readonly Item[], random: Random) => items[Math.floor(random() * items.length)];
-const abbreviate = (street: string) => street.replace(/straße$/, 'str');
+const abbreviateStreet = (street: string) => street.replace(/straße$/, 'str');
 
 function getNeighbourKey(letter: string, random: Random): string {
   const row = KEYBOARD_ROWS.find((keys) => keys.includes(letter)) ?? 'e';
@@ -59,7 +59,7 @@ function addTypo(text: string, random: Random): string | null {
   return text.slice(0, index) + replacement + text.slice(index + 2);
 }
 
-function respell(text: string, random: Random): string | null {
+function replaceSound(text: string, random: Random): string | null {
   const pairs = SOUND_ALIKES.map((pair) => pair.split(' ')).filter(([from]) =>
     text.replace(/sch|ch/g, '').includes(from),
   );
@@ -84,7 +84,7 @@ const BASIC_WRITERS: Record<string, QueryWriter> = {
   houseNumberSuffix: ({ street, houseNumber, city }) =>
     /^\d+[a-z]$/.test(houseNumber) ? `${street} ${houseNumber.replace(/\D/, ' $&').toUpperCase()} ${city}` : null,
   abbreviation: changeStreet((street, random) =>
-    street.endsWith('straße') ? abbreviate(street) + pickItem(['', '.'], random) : null,
+    street.endsWith('straße') ? abbreviateStreet(street) + pickItem(['', '.'], random) : null,
   ),
   transcription: changeStreet((street) =>
     street.replace(/ä/g, 'ae').replace(/ö/g, 'oe').replace(/ü/g, 'ue').replace(/ß/g, 'ss'),
@@ -93,17 +93,17 @@ const BASIC_WRITERS: Record<string, QueryWriter> = {
     /[ -]/.test(street) ? street.replace(/[ -]/g, '') : street.replace(STREET_TYPE, ' $1'),
   ),
   typo: changeStreet(addTypo),
-  phonetic: changeStreet(respell),
+  phonetic: changeStreet(replaceSound),
   typoAndAbbreviation: changeStreet((street, random) => {
     const misspelt = street.endsWith('straße') ? addTypo(street, random) : null;
-    return misspelt && abbreviate(misspelt);
+    return misspelt && abbreviateStreet(misspelt);
   }),
 };
 
 /** These can be ambiguous: without its first name, a street may have a namesake. */
 const HARD_WRITERS: Record<string, QueryWriter> = {
   typoAndPhonetic: changeStreet((street, random) => {
-    const respelt = street.replace(STREET_TYPE, '').length >= 8 ? respell(street, random) : null;
+    const respelt = street.replace(STREET_TYPE, '').length >= 8 ? replaceSound(street, random) : null;
     return respelt && addTypo(respelt, random);
   }),
   omittedFirstName: changeStreet(
@@ -119,7 +119,7 @@ const HARD_WRITERS: Record<string, QueryWriter> = {
       random,
     ),
   details: ({ street, houseNumber, city }, random) => `${street} ${houseNumber} ${city} ${pickItem(DETAILS, random)}`,
-  nearby: ({ street, houseNumber }) => `${abbreviate(street)} ${houseNumber}`,
+  nearby: ({ street, houseNumber }) => `${abbreviateStreet(street)} ${houseNumber}`,
 };
 
 export const BASIC_KINDS = Object.keys(BASIC_WRITERS);

@@ -63,7 +63,7 @@ function approximatePath(run: KilometreMarker[], index: number): Coordinates[] {
   const [start, end] = [run[index], run[index + 1]];
   const [before, after] = [run[index - 1] ?? start, run[index + 2] ?? end];
   const postedMeters = getPostedMeters(start, end);
-  const interpolate = (axis: keyof Coordinates, share: number) => {
+  const interpolateAxis = (axis: keyof Coordinates, share: number) => {
     const startSlope = ((end[axis] - before[axis]) * postedMeters) / getPostedMeters(before, end);
     const endSlope = ((after[axis] - start[axis]) * postedMeters) / getPostedMeters(start, after);
     const eased = share ** 2 * (3 - 2 * share);
@@ -73,7 +73,10 @@ function approximatePath(run: KilometreMarker[], index: number): Coordinates[] {
   const radians = (getBearingDegrees(start, end) * Math.PI) / 180;
   return Array.from({ length: CURVE_SEGMENT_COUNT + 1 }, (_, step) =>
     offsetCoordinates(
-      { lat: interpolate('lat', step / CURVE_SEGMENT_COUNT), lng: interpolate('lng', step / CURVE_SEGMENT_COUNT) },
+      {
+        lat: interpolateAxis('lat', step / CURVE_SEGMENT_COUNT),
+        lng: interpolateAxis('lng', step / CURVE_SEGMENT_COUNT),
+      },
       CARRIAGEWAY_OFFSET_METERS * Math.cos(radians),
       -CARRIAGEWAY_OFFSET_METERS * Math.sin(radians),
     ),

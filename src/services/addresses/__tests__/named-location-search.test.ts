@@ -8,15 +8,15 @@ beforeAll(async () => {
   pack = await openGeocoder([buildTownPack()]);
 });
 
-const search = (text: string) => pack.geocoder.searchOffline(text, null);
-const findFirst = async (text: string) => (await search(text))[0];
-const findLabels = async (text: string) => (await search(text)).map(({ address }) => address.label);
+const findResults = (text: string) => pack.geocoder.searchOffline(text, null);
+const findFirst = async (text: string) => (await findResults(text))[0];
+const findLabels = async (text: string) => (await findResults(text)).map(({ address }) => address.label);
 
 describe('intersections', () => {
   it.each(['Reeperbahn/Davidstr', 'reeperb ecke david', 'Reeperbahn & Davidstraße, Hamburg', 'reeperbahn davidstr'])(
     'gives one for %s, first',
     async (text) => {
-      const results = await search(text);
+      const results = await findResults(text);
 
       expect(results.filter(({ address }) => address.kind === 'intersection')).toEqual([results[0]]);
       expect(results[0].address).toMatchObject({ label: 'Reeperbahn / Davidstraße', ...getFixturePoint([100, 0]) });

@@ -13,9 +13,9 @@ beforeAll(async () => {
   pack = await openGeocoder([buildTownPack()]);
 });
 
-const search = (text: string, origin: Coordinates | null = null) => pack.geocoder.searchOffline(text, origin);
-const findFirst = async (text: string, origin: Coordinates | null = null) => (await search(text, origin))[0];
-const findLabels = async (text: string) => (await search(text)).map(({ address }) => address.label);
+const findResults = (text: string, origin: Coordinates | null = null) => pack.geocoder.searchOffline(text, origin);
+const findFirst = async (text: string, origin: Coordinates | null = null) => (await findResults(text, origin))[0];
+const findLabels = async (text: string) => (await findResults(text)).map(({ address }) => address.label);
 
 describe('street names', () => {
   it.each([
@@ -63,7 +63,7 @@ describe('street names', () => {
   });
 
   it('does not read the abbreviation of a typed word as the beginning of another', async () => {
-    const uncorrected = (await search('sankt')).filter(({ deviations }) => deviations.length === 0);
+    const uncorrected = (await findResults('sankt')).filter(({ deviations }) => deviations.length === 0);
 
     expect(uncorrected.map(({ address }) => address.label)).toEqual(['St.-Pauli-Straße']);
   });
@@ -86,7 +86,7 @@ describe('street names', () => {
   });
 
   it('does not mistake the city of an unknown street for a street', async () => {
-    expect(await search('Zypressenweg 5 Altdorf')).toEqual([]);
+    expect(await findResults('Zypressenweg 5 Altdorf')).toEqual([]);
   });
 });
 
@@ -220,7 +220,7 @@ describe('any input', () => {
   it('needs three SQL calls for an address', async () => {
     const callCount = pack.getCallCount();
 
-    await search('ostrestr 12 hamburg');
+    await findResults('ostrestr 12 hamburg');
 
     expect(pack.getCallCount() - callCount).toBe(3);
   });
@@ -228,7 +228,7 @@ describe('any input', () => {
   it.each(['', '   ', '%', "'; DROP TABLE addresses; --", '😀', '9'.repeat(500)])(
     'finds nothing for %j',
     async (text) => {
-      expect(await search(text)).toEqual([]);
+      expect(await findResults(text)).toEqual([]);
     },
   );
 
@@ -240,7 +240,7 @@ describe('any input', () => {
 
     await fc.assert(
       fc.asyncProperty(fc.array(word, { maxLength: 30, size: 'max' }), async (words) => {
-        const results = await search(words.join(' '));
+        const results = await findResults(words.join(' '));
 
         expect(results.length).toBeLessThanOrEqual(15);
         expect(results.filter(({ address }) => address.label === '' || !Number.isFinite(address.lat))).toEqual([]);
