@@ -8,7 +8,6 @@ export default async function buildBundle({ projects }: FullConfig) {
     failOnStatusCode: true,
   });
   const html = await (await client.get('/')).text();
-  // The dev server may have closed the keep-alive socket meanwhile.
-  await client.get(/<script src="([^"]+)"/.exec(html)![1].replaceAll('&amp;', '&'), { maxRetries: 2 });
+  await client.get(/<script src="([^"]+)"/.exec(html)![1].replaceAll('&amp;', '&'));
   await client.dispose();
 }
