@@ -3,19 +3,24 @@ import { splitNormalizedWords } from '@/lib/text/normalize-text';
 const MAX_QUERY_LENGTH = 200;
 const MAX_TERM_COUNT = 12;
 
+/** Marks the start of each number with "#", so that a number in a query matches only there. */
+function joinWords(words: string[]): string {
+  return words.join(' ').replace(/(^| )(?=\d)/g, '$1#');
+}
+
 /** Lets "023/1K/0412" be found as "0231K0412" and as "412" too. */
 function getReferenceVariants(reference: string): string[] {
   const words = splitNormalizedWords(reference);
-  return [words.join(' '), words.join(''), words.map((word) => word.replace(/^0+/, '')).join(' ')];
+  return [words, [words.join('')], words.map((word) => word.replace(/^0+/, ''))].map(joinWords);
 }
 
-/** Returns the text that `getSearchTerms` is matched against: normalised words, each after a space. */
+/** Returns the text that `getSearchTerms` is matched against. */
 export function buildSearchText(references: string[], texts: string[]): string {
   const fields = [
     ...references.flatMap(getReferenceVariants),
-    ...texts.map((text) => splitNormalizedWords(text).join(' ')),
+    ...texts.map((text) => joinWords(splitNormalizedWords(text))),
   ];
-  return ` ${[...new Set(fields)].join(' | ')}`;
+  return [...new Set(fields)].join(' | ');
 }
 
 /**
@@ -26,8 +31,7 @@ export function getSearchTerms(query: string): string[] {
   return query
     .slice(0, MAX_QUERY_LENGTH)
     .split(/\s+/)
-    .map((token) => splitNormalizedWords(token).join(' '))
+    .map((token) => joinWords(splitNormalizedWords(token)))
     .filter((term) => term !== '')
-    .slice(0, MAX_TERM_COUNT)
-    .map((term) => (/^\d/.test(term) ? ` ${term}` : term));
+    .slice(0, MAX_TERM_COUNT);
 }

@@ -93,7 +93,7 @@ describe('the text filter', () => {
     expect(await findIds(app, { text })).toEqual([app.id]);
   });
 
-  it.each(['raub lindenallee', 'Peter 23/3', 'weapon', "' OR 1=1 --"])('finds nothing by %j', async (text) => {
+  it.each(['raub lindenallee', 'Peter 23/3', '78899', 'weapon', "' OR 1=1 --"])('finds nothing by %j', async (text) => {
     expect(await findIds(await startWithDetailedOperation(), { text })).toEqual([]);
   });
 
