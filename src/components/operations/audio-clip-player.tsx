@@ -27,7 +27,7 @@ export function AudioClipPlayer({ clip }: AudioClipPlayerProps) {
         onPress={togglePlayback}
       />
       <View className="flex-1 gap-1.5">
-        <View className="flex-row justify-between gap-2">
+        <View className="flex-row flex-wrap justify-between gap-x-2">
           <Text variant="label" className={clip.wasInterrupted ? 'shrink text-warning' : 'shrink'}>
             {t(clip.wasInterrupted ? 'operations.audio.interrupted' : 'operations.audio.clip')}
           </Text>
