@@ -15,16 +15,14 @@ import { getStreetImageryUrl } from '@/models/maps/street-imagery';
 interface ActionTileProps {
   icon: IconComponent;
   label: string;
-  /** Sets the tile's share of the row. */
-  className?: string;
   onPress(): void;
 }
 
-function ActionTile({ icon, label, className = 'grow', onPress }: ActionTileProps) {
+function ActionTile({ icon, label, onPress }: ActionTileProps) {
   return (
     <Pressable
       onPress={() => onPress()}
-      className={`min-h-16 items-center justify-center gap-1 rounded-xl border border-line bg-card px-1 py-2 ${className}`}
+      className="min-h-16 grow items-center justify-center gap-1 rounded-xl border border-line bg-card px-1 py-2"
     >
       <Icon as={icon} size={22} color="accent" />
       <Text variant="caption" className="text-center font-medium text-foreground">
@@ -56,7 +54,7 @@ export function LocationActions({ address, onAddMarker }: LocationActionsProps) 
         label={t('maps.location.streetImagery')}
         onPress={() => openUrl(getStreetImageryUrl(address))}
       />
-      <ActionTile className="grow-2 basis-20" icon={Flag} label={t('maps.markers.add')} onPress={onAddMarker} />
+      <ActionTile icon={Flag} label={t('maps.markers.add')} onPress={onAddMarker} />
     </View>
   );
 }

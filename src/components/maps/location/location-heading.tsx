@@ -11,6 +11,7 @@ import { getDistanceMeters } from '@/models/maps/coordinates';
 
 /** A shorter distance is within the error of a fix. */
 const MIN_SHOWN_DISTANCE_METERS = 10;
+const NO_BREAK_SPACE = '\u00A0';
 
 interface LocationHeadingProps {
   address: AddressRef;
@@ -22,7 +23,7 @@ export function LocationHeading({ address }: LocationHeadingProps) {
   const distanceMeters = position ? getDistanceMeters(position, address) : 0;
   const distance =
     distanceMeters >= MIN_SHOWN_DISTANCE_METERS &&
-    t('maps.location.distance', { distance: formatDistance(distanceMeters) });
+    t('maps.location.distance', { distance: formatDistance(distanceMeters) }).replaceAll(' ', NO_BREAK_SPACE);
   const details = joinDetails(formatLocality(address), distance);
 
   return (
