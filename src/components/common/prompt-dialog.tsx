@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
@@ -25,9 +26,13 @@ function PromptForm({
   findError,
   onSubmit,
   onCancel,
-}: PromptFormProps) {
+  onChangeIsDirty,
+}: PromptFormProps & { onChangeIsDirty(isDirty: boolean): void }) {
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string | null>(null);
+  const isDirty = text !== initialText;
+
+  useEffect(() => onChangeIsDirty(isDirty), [isDirty, onChangeIsDirty]);
 
   function handleSubmit(): void {
     const foundError = findError?.(text.trim()) ?? null;
@@ -64,10 +69,13 @@ interface PromptDialogProps extends PromptFormProps {
 }
 
 export function PromptDialog({ isOpen, title, message, ...form }: PromptDialogProps) {
+  const [isDirty, setIsDirty] = useState(false);
+
+  // Only "Abbrechen" discards typed text. A tap beside the dialog is usually meant for the keyboard.
   return (
-    <Dialog isOpen={isOpen} title={title} onClose={form.onCancel}>
+    <Dialog isOpen={isOpen} title={title} onClose={isDirty ? () => Keyboard.dismiss() : form.onCancel}>
       {message ? <Text className="text-muted">{message}</Text> : null}
-      <PromptForm {...form} />
+      <PromptForm {...form} onChangeIsDirty={setIsDirty} />
     </Dialog>
   );
 }
