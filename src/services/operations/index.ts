@@ -1,4 +1,4 @@
-import type { StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AddressServices } from '@/services/addresses';
 import type { BackgroundService, ServiceContext } from '@/services/service-context';
@@ -34,6 +34,8 @@ export interface OperationServices
   tracking: TrackingService;
   drafts: DraftService;
   recorder: RecordingService;
+  /** Names the one player on the screen that may play a voice note. */
+  playbackStore: StoreApi<{ playerId: string | null }>;
   /** For other domains that log rows of an operation. */
   runLoggedWrite: RunLoggedWrite;
 }
@@ -67,6 +69,7 @@ export function createOperationServices(
     tracking,
     drafts,
     recorder,
+    playbackStore: createStore<{ playerId: string | null }>(() => ({ playerId: null })),
     async start() {
       await Promise.all([lifecycle.restoreOperation(), position.start(), recorder.start()]);
       await recorder.recoverRecording();
