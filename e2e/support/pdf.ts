@@ -6,7 +6,7 @@ import { expect, type Page, test } from '@playwright/test';
 
 const EXPORT_TIMEOUT_MS = 100_000;
 
-export interface PdfPage {
+interface PdfPage {
   widthPoints: number;
   heightPoints: number;
   /** With single spaces in place of line breaks. */

@@ -119,6 +119,23 @@ test('filled photo folder and profile', async ({ page }) => {
   await captureScreen(page, 'documents/profile', { isMainScreen: true });
 });
 
+for (const database of ['failing', 'hanging'] as const) {
+  test(`screens with a ${database} database`, async ({ page }) => {
+    await openApp(page, '/offences');
+    await setConditions(page, { database });
+    const paths = {
+      statement: '/operations/1/statements/1',
+      'photo-folder': '/operations/1/photo-folders/1',
+      report: '/operations/1/report',
+      profile: '/settings/profile',
+    };
+    for (const [name, path] of Object.entries(paths)) {
+      await openRoute(page, path);
+      await captureScreen(page, `documents/${name}-${database === 'failing' ? 'error' : 'loading'}`);
+    }
+  });
+}
+
 test('invalid profile', async ({ page }) => {
   await openApp(page, '/settings/profile');
   await fillField(page, 'E-Mail', 'anna.berg');

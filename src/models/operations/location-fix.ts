@@ -8,7 +8,7 @@ export interface LocationFix extends Coordinates {
   headingDegrees: number | null;
 }
 
-export const MAX_FIX_AGE_MS = 30_000;
+const MAX_FIX_AGE_MS = 30_000;
 
 export function isFixStale(fixTimestampMs: number, nowMs: number): boolean {
   return nowMs - fixTimestampMs > MAX_FIX_AGE_MS;
