@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Screen } from '@/components/common/screen';
 import { IconButton } from '@/components/ui/icon-button';
 import { SearchField } from '@/components/ui/search-field';
+import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { EMPTY_FILTER } from '@/models/archive/archive-filter';
 
 import { ArchiveHeatmap } from './archive-heatmap';
@@ -17,6 +18,7 @@ export function ArchiveScreen() {
   const { t } = useTranslation();
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [showsHeatmap, setShowsHeatmap] = useState(false);
+  const isWide = useIsWideLayout();
   const Results = showsHeatmap ? ArchiveHeatmap : ArchiveList;
 
   const viewButton = (
@@ -34,14 +36,18 @@ export function ArchiveScreen() {
       title={t(showsHeatmap ? 'archive.heatmap.shortTitle' : 'archive.title')}
       headerActions={viewButton}
     >
-      <View className="gap-2 px-4 pb-2">
-        <SearchField
-          label={t('archive.search')}
-          placeholder={t('archive.searchPlaceholder')}
-          value={filter.text}
-          onChangeText={(text) => setFilter({ ...filter, text })}
-        />
-        <DateRangeChips value={filter.dateRange} onChange={(dateRange) => setFilter({ ...filter, dateRange })} />
+      <View className={isWide ? 'flex-row items-center gap-4 px-4 pb-2' : 'gap-2 px-4 pb-2'}>
+        <View className={isWide ? 'w-2/5' : undefined}>
+          <SearchField
+            label={t('archive.search')}
+            placeholder={t('archive.searchPlaceholder')}
+            value={filter.text}
+            onChangeText={(text) => setFilter({ ...filter, text })}
+          />
+        </View>
+        <View className={isWide ? 'flex-1' : undefined}>
+          <DateRangeChips value={filter.dateRange} onChange={(dateRange) => setFilter({ ...filter, dateRange })} />
+        </View>
       </View>
       <Results filter={filter} onResetFilter={() => setFilter(EMPTY_FILTER)} />
     </Screen>
