@@ -86,7 +86,9 @@ test('a night shift over New Year, from the banner to both monthly statements', 
     await openTab(page, 'Dienstplan');
     await pressButton(page, 'Monatsnachweis');
     const csv = await captureTextFile(page, () => pressButton(page, 'CSV für Excel erstellen'));
-    expect(csv).toMatch(/31\.12\.2026;Nachtdienst;;18:00;06:00;6,00;.*;37,86;PKin Yilmaz;"'=Silvester"/);
+    expect(csv).toMatch(
+      /31\.12\.2026;Nachtdienst;Anteil dieses Monats;18:00;06:00;6,00;.*;37,86;PKin Yilmaz;"'=Silvester"/,
+    );
 
     await pressButton(page, 'Voriger Monat');
     const pdf = await capturePdf(page, () => pressButton(page, 'PDF erstellen'));
@@ -129,7 +131,6 @@ test('a swipe changes the month and a long press swaps a day', async ({ page }) 
   await openApp(page, '/shifts', { frozenTime: '2027-01-10T09:00:00Z' });
   await createPattern(page, '2027-01-01', ['Frühdienst']);
 
-  await swipeMonth(page, 120, 0);
   await swipeMonth(page, -120);
   await longPressDay(page, '09.02.2027');
   await pressButton(page, 'Spätdienst, 14:00–22:00');

@@ -9,20 +9,29 @@ export function findDay(page: Page, date: string) {
   return page.getByRole('button', { name: `${date}:` });
 }
 
-/** Drags across the month grid through each of `offsets`, in points to the right of where the finger lands. */
-export async function swipeMonth(page: Page, ...offsets: number[]) {
+const SWIPE_STEP_COUNT = 8;
+
+/** Swipes a finger across the month grid, `offsetX` points to the right. A mouse drag would also click a day. */
+export async function swipeMonth(page: Page, offsetX: number) {
   const day = page.getByRole('button', { name: /^Do\., .*\d{4}:/ }).nth(1);
   await day.hover();
   const { x, y, width, height } = (await day.boundingBox())!;
-  await page.mouse.down();
-  for (const offset of offsets) {
-    await page.mouse.move(x + width / 2 + offset, y + height / 2, { steps: 8 });
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= SWIPE_STEP_COUNT; step += 1) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: x + width / 2 + (offsetX * step) / SWIPE_STEP_COUNT, y: y + height / 2 }],
+    });
   }
-  await page.mouse.up();
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
+/** Holds a day down until its sheet opens. */
 export async function longPressDay(page: Page, date: string) {
-  await findDay(page, date).click({ delay: 800 });
+  await findDay(page, date).hover();
+  await page.mouse.down();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.mouse.up();
 }
 
 /** Finds a line of a calculation by its title, subtitle and value, separated by commas. */

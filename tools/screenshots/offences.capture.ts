@@ -14,7 +14,7 @@ test('catalogue', async ({ page }) => {
   await expect(findText(page, '141312')).toBeVisible();
   await captureScreen(page, 'offences/results', { isMainScreen: true });
 
-  await fillField(page, 'Regelsatz von', '500');
+  await fillField(page, 'Regelsatz von', '50');
   await page.getByRole('checkbox', { name: 'Fahrverbot' }).click();
   await expect(findText(page, 'Kein Treffer mit diesem Filter')).toBeVisible();
   await captureScreen(page, 'offences/filtered-out');

@@ -22,7 +22,7 @@ export function CriminalOffenceNotice({ match: { criminalOffence, isCertain } }:
       <Card stripeColor={isCertain ? statusColors.incident : statusColors.searchArea} className="gap-1.5">
         <View className="flex-row flex-wrap items-center gap-2">
           <Icon as={Gavel} color={isCertain ? 'error' : 'warning'} />
-          <Text variant="strong" className="grow">
+          <Text variant="strong" className="shrink grow">
             {formatProvisions(criminalOffence)}
           </Text>
           <Badge

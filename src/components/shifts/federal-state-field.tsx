@@ -35,6 +35,7 @@ function StateChangeDialog({ state, onConfirm, onClose }: StateChangeDialogProps
       <DateTimeField mode="date" label={t('shifts.fields.validFrom')} value={validFrom} onChange={setValidFrom} />
       <Button label={t('shifts.region.changeFromDate')} onPress={() => onConfirm(validFrom)} />
       <Button variant="secondary" label={t('shifts.region.changeAll')} onPress={() => onConfirm(EARLIEST_DATE)} />
+      <Button variant="link" label={t('common.actions.cancel')} onPress={onClose} />
     </Dialog>
   );
 }

@@ -62,7 +62,8 @@ function DueShiftBanner({ shift }: { shift: Shift }) {
         variant="secondary"
         label={t('shifts.actions.startShort')}
         accessibilityLabel={t('shifts.actions.start')}
-        onPress={() => startShift(shift.id)}
+        // An undo toast would cover the map's main action.
+        onPress={() => startShift(shift.id, { isSilent: true })}
       />
     </Card>
   );
@@ -74,5 +75,10 @@ export function ShiftBanner() {
   if (!shift) {
     return null;
   }
-  return isRunning(shift) ? <RunningShiftBanner shift={shift} /> : <DueShiftBanner shift={shift} />;
+  // iOS drops the shadow of a Card, which clips its content.
+  return (
+    <View className="rounded-xl bg-card shadow-md">
+      {isRunning(shift) ? <RunningShiftBanner shift={shift} /> : <DueShiftBanner shift={shift} />}
+    </View>
+  );
 }

@@ -6,19 +6,19 @@ import { startShift } from '@/models/shifts/shift-times';
 
 import { useEditShift } from './use-edit-shift';
 
-export function useStartShift(): (shiftId: string) => void {
+export function useStartShift(): (shiftId: string, options?: { isSilent: boolean }) => void {
   const { t } = useTranslation();
   const { clock } = useDependencies();
   const editShift = useEditShift();
   const { operations } = useServices();
   const requestAccess = useCommand(operations.position.requestAccess);
 
-  return (shiftId) => {
+  return (shiftId, options) => {
     editShift({
       shiftId,
       editKey: 'start',
       edit: (shift) => startShift(shift, clock.getNow()),
-      undoMessage: t('shifts.actions.started'),
+      undoMessage: options?.isSilent ? undefined : t('shifts.actions.started'),
     });
     // The lock screen shows the current address during a shift.
     requestAccess.run();

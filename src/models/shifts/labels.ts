@@ -1,4 +1,4 @@
-import type { Instant } from '@/lib/berlin-time';
+import { getBerlinOffsetMs, type Instant } from '@/lib/berlin-time';
 import { formatCents, formatDate, formatMonthName, formatTime, joinDetails } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { de } from '@/translations/de';
@@ -52,6 +52,13 @@ export function getDeviationLabel({ kind, absence }: Shift): string | null {
     return t(`shifts.absences.${absence}.name`);
   }
   return kind === 'swapped' || kind === 'extra' ? t(`shifts.kinds.${kind}`) : null;
+}
+
+/** Explains why the hours differ from the clock times. Returns null for a shift without a daylight saving change. */
+export function getClockChangeLabel(shift: Shift): string | null {
+  const range = getWorkedRange(shift);
+  const hasChange = range && getBerlinOffsetMs(Date.parse(range.start)) !== getBerlinOffsetMs(Date.parse(range.end));
+  return hasChange ? t('shifts.statement.clockChange') : null;
 }
 
 export function getCategoryLabel({ schemeKind, ruleName }: Pick<AllowanceLine, 'schemeKind' | 'ruleName'>): string {

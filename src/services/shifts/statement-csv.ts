@@ -1,10 +1,16 @@
-import { formatCents, formatDate, formatTime } from '@/lib/format';
+import { formatCents, formatDate, formatTime, joinDetails } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { type AllowanceLine, getCategoryKey, sumAmountCents } from '@/models/shifts/allowances/lines';
 import { formatCsv, formatCsvNumber } from '@/models/shifts/csv';
-import { getCategoryLabel, getDeviationLabel, getShiftName, listMonthWarnings } from '@/models/shifts/labels';
+import {
+  getCategoryLabel,
+  getClockChangeLabel,
+  getDeviationLabel,
+  getShiftName,
+  listMonthWarnings,
+} from '@/models/shifts/labels';
 import { getWorkedRange } from '@/models/shifts/shift';
-import type { MonthSummary, StatementRow, Totals } from '@/models/shifts/summary';
+import { isSplitRow, type MonthSummary, type StatementRow, type Totals } from '@/models/shifts/summary';
 
 type Figures = Pick<StatementRow, 'workedMinutes' | 'overtimeMinutes' | 'allowanceLines'>;
 
@@ -31,7 +37,7 @@ function listRowCells(row: StatementRow, totals: Totals): string[] {
   return [
     formatDate(shift.date),
     getShiftName(shift),
-    getDeviationLabel(shift) ?? '',
+    joinDetails(getDeviationLabel(shift), getClockChangeLabel(shift), isSplitRow(row) && t('shifts.statement.partial')),
     range ? formatTime(range.start) : '',
     range ? formatTime(range.end) : '',
     ...listFigureCells(row, totals),

@@ -6,6 +6,7 @@ import {
   formatHours,
   formatTimeRange,
   getCategoryLabel,
+  getClockChangeLabel,
   getDeviationLabel,
   getShiftName,
   listMonthWarnings,
@@ -18,7 +19,7 @@ function listRowCells(row: StatementRow, hasRates: boolean): string[] {
   const range = getWorkedRange(shift);
   return [
     formatDateWithWeekday(shift.date),
-    joinDetails(getShiftName(shift), getDeviationLabel(shift)),
+    joinDetails(getShiftName(shift), getDeviationLabel(shift), getClockChangeLabel(shift)),
     range ? `${formatTimeRange(range)}${isSplitRow(row) ? ' *' : ''}` : '',
     range ? formatHours(workedMinutes) : '',
     overtimeMinutes > 0 ? formatHours(overtimeMinutes) : '',
@@ -87,10 +88,11 @@ function listNotes(condition: boolean, text: string): PdfBlock[] {
 export function buildStatementBlocks(summary: MonthSummary): PdfBlock[] {
   const hasPlannedTimes = summary.rows.some(({ shift }) => getWorkedRange(shift) && !shift.actualEnd);
   return [
+    ...listAllowanceBlocks(summary.totals),
+    ...listMonthWarnings(summary).map((text) => ({ kind: 'note' as const, text })),
+    { kind: 'heading', text: t('shifts.totals.shifts') },
     buildShiftTable(summary),
     ...listNotes(summary.rows.some(isSplitRow), `* ${t('shifts.statement.splitNote')}`),
     ...listNotes(hasPlannedTimes, t('shifts.statement.plannedTimesNote')),
-    ...listAllowanceBlocks(summary.totals),
-    ...listMonthWarnings(summary).map((text) => ({ kind: 'note' as const, text })),
   ];
 }

@@ -1,7 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { t } from '@/lib/i18n';
 
+import { DEMO_ADDRESSES } from '../../../../dev/demo-region/locations';
 import { renderApp } from '../../../../dev/testing/render-app';
 import { pressButton } from '../../../../dev/testing/screen-actions';
 import { toTimestamp } from '../../../../dev/testing/shift-builders';
@@ -91,6 +93,30 @@ it('keeps the shift and shows the cause when a day off cannot be stored', async 
 
   expect(await screen.findByText(t('common.errors.unexpected'))).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Frühdienst' })).toBeOnTheScreen();
+});
+
+it('shows the distance of an ended operation on the banner', async () => {
+  const { fakes, services } = await renderCalendarApp('/', '2027-01-12 06:00');
+  await pressButton('Dienst beginnen');
+  await screen.findByText('0 Einsätze');
+  await act(async () => {
+    await services.operations.startOperation({ address: DEMO_ADDRESSES.hauptstrasse12 });
+    router.navigate('/operations/active');
+    await fakes.locationProvider.drive(
+      [
+        { lat: 53.5, lng: 9.9 },
+        { lat: 53.5045, lng: 9.9 },
+      ],
+      200,
+    );
+  });
+
+  await pressButton('Einsatz beenden');
+  await screen.findByRole('button', { name: 'Abbrechen' });
+  await pressButton('Einsatz beenden');
+  await pressButton('Zurück');
+
+  expect(await screen.findByText(/^1 Einsatz · 500.m$/)).toBeOnTheScreen();
 });
 
 describe('rapid taps', () => {

@@ -24,7 +24,10 @@ import { MonthTotalsCard } from './month-totals-card';
 import { SetupCard } from './setup-card';
 import { TodayCard } from './today-card';
 
-const SWIPE_DISTANCE = 40;
+const ACTIVATION_DISTANCE = 24;
+/** A swipe must reach this distance, to which a flick adds what it would cover in `FLICK_SECONDS`. */
+const MIN_SWIPE_DISTANCE = 50;
+const FLICK_SECONDS = 0.1;
 
 interface MonthViewProps {
   calendar: CalendarMonth;
@@ -45,12 +48,12 @@ export function MonthView({ calendar, today, onQuickEntry, onStartQuickEntry, on
 
   const swipeGesture = Gesture.Pan()
     .runOnJS(true)
-    .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .failOffsetY([-SWIPE_DISTANCE / 2, SWIPE_DISTANCE / 2])
-    .onEnd(({ translationX }, isCompleted) => {
-      // A swipe that the system cancels, or that the finger takes back, keeps the month.
-      if (isCompleted && Math.abs(translationX) >= SWIPE_DISTANCE / 2) {
-        onMonthChange(addMonths(month, translationX < 0 ? 1 : -1));
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onEnd(({ translationX, velocityX }, isCompleted) => {
+      const distance = translationX + velocityX * FLICK_SECONDS;
+      if (isCompleted && Math.abs(distance) >= MIN_SWIPE_DISTANCE) {
+        onMonthChange(addMonths(month, distance < 0 ? 1 : -1));
       }
     });
 
@@ -78,6 +81,13 @@ export function MonthView({ calendar, today, onQuickEntry, onStartQuickEntry, on
           </View>
         </GestureDetector>
         {isEmpty ? null : <MonthTotalsCard summary={calendar} />}
+        {!isEmpty && settings.allowanceSchedules.length === 0 ? (
+          <Banner
+            tone="info"
+            message={t('shifts.allowances.unconfirmed')}
+            action={{ label: t('shifts.allowances.setUp'), onPress: () => router.navigate('/settings/allowances') }}
+          />
+        ) : null}
         {!isEmpty && isCurrentMonth && !onQuickEntry ? (
           <TodayCard days={days.filter(({ date }) => date >= today)} types={types} />
         ) : null}
@@ -106,13 +116,6 @@ export function MonthView({ calendar, today, onQuickEntry, onStartQuickEntry, on
             />
           </ChipRow>
         )}
-        {!isEmpty && settings.allowanceSchedules.length === 0 ? (
-          <Banner
-            tone="info"
-            message={t('shifts.allowances.unconfirmed')}
-            action={{ label: t('shifts.allowances.setUp'), onPress: () => router.navigate('/settings/allowances') }}
-          />
-        ) : null}
       </View>
       {onQuickEntry ? null : <CalendarMenu month={month} />}
       {shiftToSwap ? <SwapSheet shift={shiftToSwap} types={types} onClose={() => setShiftToSwap(null)} /> : null}

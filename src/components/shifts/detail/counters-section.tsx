@@ -46,7 +46,7 @@ export function CountersSection({ shift, counterKeys }: CountersSectionProps) {
           return (
             <View key={key} className="flex-row flex-wrap items-center justify-end gap-1 py-2">
               <Text className="shrink grow">{name}</Text>
-              <View className="-mr-2 flex-row items-center">
+              <View className="flex-row items-center">
                 <IconButton
                   icon={Minus}
                   variant="inset"

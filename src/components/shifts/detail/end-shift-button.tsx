@@ -58,6 +58,7 @@ export function EndShiftButton({ shift, plan, guardPress }: EndShiftButtonProps)
           onPress={() => handleEnd(plan.end)}
         />
         <Button variant="secondary" label={t('shifts.actions.endNow')} onPress={() => handleEnd(clock.getNow())} />
+        <Button variant="link" label={t('common.actions.cancel')} onPress={() => setIsAskingForTime(false)} />
       </Dialog>
     </>
   );

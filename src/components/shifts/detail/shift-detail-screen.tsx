@@ -29,7 +29,12 @@ function ShiftSections({ detail }: { detail: ShiftDetail }) {
   const { t } = useTranslation();
   const { shift, day } = detail;
   const plan = shift.absence ? null : shift.plan;
-  const counters = <CountersSection shift={shift} counterKeys={detail.counterKeys} />;
+  const entries = (
+    <>
+      {plan || shift.counters.length > 0 ? <CountersSection shift={shift} counterKeys={detail.counterKeys} /> : null}
+      <NotesForm shift={shift} recentPartners={detail.recentPartners} />
+    </>
+  );
 
   return (
     <>
@@ -42,13 +47,12 @@ function ShiftSections({ detail }: { detail: ShiftDetail }) {
         />
       ) : null}
       <ShiftHeaderCard detail={detail} />
-      {isRunning(shift) ? counters : null}
+      {isRunning(shift) ? entries : null}
       {plan ? <OperationsSection shift={shift} /> : null}
       {plan ? <TimesSection shift={shift} plan={plan} /> : null}
       <OvertimeSection shift={shift} />
       {plan ? <AllowanceSection shift={shift} lines={detail.allowanceLines} /> : null}
-      {!isRunning(shift) && (plan || shift.counters.length > 0) ? counters : null}
-      <NotesForm shift={shift} recentPartners={detail.recentPartners} />
+      {isRunning(shift) ? null : entries}
       {shift.kind === 'extra' ? <DeleteExtraShiftButton shift={shift} /> : null}
     </>
   );
@@ -79,8 +83,13 @@ export function ShiftDetailScreen({ shiftId }: ShiftDetailScreenProps) {
       />
     ) : null;
 
+  // Starting and ending reorder the sections, so the key resets the scroll position to the counters or the summary.
   return (
-    <Screen title={shift ? formatDateWithWeekday(shift.date) : t('shifts.detail.title')} footer={footer}>
+    <Screen
+      key={shift && isRunning(shift) ? 'running' : 'idle'}
+      title={shift ? formatDateWithWeekday(shift.date) : t('shifts.detail.title')}
+      footer={footer}
+    >
       <QueryState query={query}>
         {(detail) => (detail ? <ShiftSections key={detail.shift.id} detail={detail} /> : <NotFoundState />)}
       </QueryState>

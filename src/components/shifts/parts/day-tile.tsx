@@ -25,10 +25,12 @@ interface DayTileProps {
   labels: TileLabel[];
   isOutlined?: boolean;
   isHoliday?: boolean;
+  /** Leaves no room for markers. */
+  isCompact?: boolean;
   renderMarkers?(color: string): ReactNode;
 }
 
-export function DayTile({ dayNumber, labels, isOutlined, isHoliday, renderMarkers }: DayTileProps) {
+export function DayTile({ dayNumber, labels, isOutlined, isHoliday, isCompact, renderMarkers }: DayTileProps) {
   const colors = useThemeColors();
   const getTint = useShiftTint();
   const labelFontSize = useSafeAreaFrame().width < NARROW_FRAME_WIDTH ? 10 : 12;
@@ -37,7 +39,7 @@ export function DayTile({ dayNumber, labels, isOutlined, isHoliday, renderMarker
 
   return (
     <View
-      className="min-h-14 grow overflow-hidden rounded-lg pt-1"
+      className={`grow overflow-hidden rounded-lg pt-1 ${isCompact ? 'min-h-12' : 'min-h-14'}`}
       style={{ backgroundColor: mainTint?.backgroundColor }}
     >
       <Text

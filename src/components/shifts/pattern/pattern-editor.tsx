@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Banner } from '@/components/common/banner';
 import { DateTimeField } from '@/components/common/date-time-field';
@@ -13,6 +14,7 @@ import { Text } from '@/components/ui/text';
 import { useToday } from '@/hooks/shifts/use-today';
 import { useServices } from '@/hooks/use-app';
 import { useCommand } from '@/hooks/use-command';
+import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import type { IsoDate } from '@/lib/berlin-time';
 import { formatDate, joinDetails } from '@/lib/format';
 import type { CalendarSettings } from '@/models/shifts/calendar';
@@ -35,6 +37,7 @@ export function PatternEditor({ settings }: PatternEditorProps) {
   const { t } = useTranslation();
   const { shifts } = useServices();
   const today = useToday();
+  const isWide = useIsWideLayout();
   const [initialPattern] = useState(settings.patterns.at(-1) ?? { cycle: [], cycleStart: today });
   const [draft, setDraft] = useState(createCycleDraft(initialPattern.cycle));
   const [cycleStart, setCycleStart] = useState(initialPattern.cycleStart);
@@ -49,8 +52,10 @@ export function PatternEditor({ settings }: PatternEditorProps) {
   const lengthText = cycle.length > 0 && t('shifts.absence.dayCount', { count: cycle.length });
 
   const footer = (
-    <>
-      <CycleKeypad draft={draft} cycleStart={cycleStart} types={listActiveTypes(settings.types)} onEdit={setDraft} />
+    <View className={isWide ? 'flex-row items-end gap-4' : 'gap-2'}>
+      <View className={isWide ? 'flex-1 gap-2' : 'gap-2'}>
+        <CycleKeypad draft={draft} cycleStart={cycleStart} types={listActiveTypes(settings.types)} onEdit={setDraft} />
+      </View>
       <Button
         size="large"
         label={t('shifts.pattern.save')}
@@ -58,7 +63,7 @@ export function PatternEditor({ settings }: PatternEditorProps) {
         isLoading={saveCommand.isPending}
         onPress={() => saveCommand.run(pattern)}
       />
-    </>
+    </View>
   );
 
   return (
@@ -66,10 +71,14 @@ export function PatternEditor({ settings }: PatternEditorProps) {
       <Section
         title={joinDetails(t(isFirstPattern ? 'shifts.pattern.firstCycle' : 'shifts.pattern.cycle'), lengthText)}
       >
-        <DateTimeField mode="date" label={t('shifts.pattern.cycleStart')} value={cycleStart} onChange={setCycleStart} />
-        <Text variant="secondary" className="mt-2">
-          {t('shifts.pattern.cycleHint')}
-        </Text>
+        <DateTimeField
+          className="my-2"
+          mode="date"
+          label={t('shifts.pattern.cycleStart')}
+          value={cycleStart}
+          onChange={setCycleStart}
+        />
+        <Text variant="secondary">{t('shifts.pattern.cycleHint')}</Text>
         <CycleGrid
           draft={draft}
           cycleStart={cycleStart}

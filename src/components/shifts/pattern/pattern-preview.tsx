@@ -22,7 +22,7 @@ interface PatternPreviewProps {
 export function PatternPreview({ pattern, settings, today }: PatternPreviewProps) {
   const { t } = useTranslation();
   const [monthOffset, setMonthOffset] = useState(0);
-  const month = addMonths(getMonth(pattern.validFrom), monthOffset);
+  const month = addMonths(getMonth(pattern.validFrom > today ? pattern.validFrom : today), monthOffset);
   const previewSettings = { ...settings, patterns: insertVersion(settings.patterns, pattern) };
   const days = resolveDays(getMonthRange(month), previewSettings, { records: [], absences: new Map() });
 

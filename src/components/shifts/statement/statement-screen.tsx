@@ -1,4 +1,3 @@
-import CalendarX from 'lucide-react-native/icons/calendar-x';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
@@ -6,67 +5,37 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/common/banner';
-import { EmptyState } from '@/components/common/empty-state';
 import { QueryState } from '@/components/common/query-state';
 import { Screen } from '@/components/common/screen';
+import { MissingProfileBanner } from '@/components/documents/missing-profile-banner';
 import { Button } from '@/components/ui/button';
-import { ListGroup, ListRow } from '@/components/ui/list';
+import { ListGroup } from '@/components/ui/list';
 import { Section } from '@/components/ui/section';
 import { useCalendarMonth } from '@/hooks/shifts/use-shift-queries';
 import { useToday } from '@/hooks/shifts/use-today';
 import { useServices } from '@/hooks/use-app';
 import { useCommand } from '@/hooks/use-command';
-import { formatCents, formatDateWithWeekday, joinDetails } from '@/lib/format';
-import { sumAmountCents } from '@/models/shifts/allowances/lines';
 import { addMonths, getMonth, type IsoMonth } from '@/models/shifts/date-range';
-import {
-  describeShift,
-  formatHoursWithUnit,
-  formatMonth,
-  formatOvertime,
-  listMonthWarnings,
-} from '@/models/shifts/labels';
-import { isSplitRow, type MonthSummary, type StatementRow } from '@/models/shifts/summary';
+import { formatMonth, listMonthWarnings } from '@/models/shifts/labels';
+import type { MonthSummary } from '@/models/shifts/summary';
 
-import { openShiftDetail } from '../open-shift-detail';
 import { PeriodStepper } from '../parts/period-stepper';
+import { EmptyPeriod } from './empty-period';
+import { ShiftRow } from './shift-row';
 import { TotalsSections } from './totals-sections';
-
-function ShiftRow({ row, hasRates }: { row: StatementRow; hasRates: boolean }) {
-  const { t } = useTranslation();
-  const { shift, workedMinutes, overtimeMinutes, allowanceLines } = row;
-  const hours = joinDetails(
-    workedMinutes > 0 && formatHoursWithUnit(workedMinutes),
-    isSplitRow(row) && t('shifts.statement.partial'),
-    overtimeMinutes > 0 && `${t('shifts.totals.overtime')} ${formatOvertime(overtimeMinutes)}`,
-  );
-  return (
-    <ListRow
-      title={formatDateWithWeekday(shift.date)}
-      subtitle={[describeShift(shift), hours].filter(Boolean).join('\n')}
-      value={hasRates && workedMinutes > 0 ? formatCents(sumAmountCents(allowanceLines)) : undefined}
-      onPress={() => openShiftDetail(shift.id)}
-    />
-  );
-}
 
 function Statement({ summary }: { summary: MonthSummary }) {
   const { t } = useTranslation();
   const { rows, totals } = summary;
   if (rows.length === 0) {
-    return (
-      <EmptyState
-        icon={CalendarX}
-        title={t('shifts.statement.emptyTitle')}
-        message={t('shifts.statement.emptyMessage')}
-      />
-    );
+    return <EmptyPeriod />;
   }
   return (
     <>
       {listMonthWarnings(summary).map((message) => (
         <Banner key={message} message={message} />
       ))}
+      <MissingProfileBanner />
       <TotalsSections totals={totals} />
       <Section title={t('shifts.totals.shifts')} footnote={t('shifts.statement.plannedTimesNote')}>
         <ListGroup>

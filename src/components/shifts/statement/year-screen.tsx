@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/common/empty-state';
 import { QueryState } from '@/components/common/query-state';
 import { Screen } from '@/components/common/screen';
 import { ListGroup, ListRow } from '@/components/ui/list';
@@ -15,6 +13,7 @@ import { formatHoursWithUnit, formatOvertime } from '@/models/shifts/labels';
 import type { MonthSummary } from '@/models/shifts/summary';
 
 import { PeriodStepper } from '../parts/period-stepper';
+import { EmptyPeriod } from './empty-period';
 import { TotalsSections } from './totals-sections';
 
 function MonthRow({ summary: { month, totals, isBelowFederalThreshold } }: { summary: MonthSummary }) {
@@ -24,7 +23,7 @@ function MonthRow({ summary: { month, totals, isBelowFederalThreshold } }: { sum
       title={formatMonthName(Number(month.slice(5)))}
       subtitle={joinDetails(
         formatHoursWithUnit(totals.workedMinutes),
-        totals.overtimeMinutes > 0 && formatOvertime(totals.overtimeMinutes),
+        totals.overtimeMinutes > 0 && `${t('shifts.totals.overtime')} ${formatOvertime(totals.overtimeMinutes)}`,
         isBelowFederalThreshold && t('shifts.totals.belowThresholdShort'),
       )}
       value={totals.allowanceCents === null ? undefined : formatCents(totals.allowanceCents)}
@@ -49,11 +48,7 @@ export function YearScreen({ initialYear }: YearScreenProps) {
       <QueryState query={query}>
         {({ months, totals }) =>
           months.every(({ rows }) => rows.length === 0) ? (
-            <EmptyState
-              icon={CalendarX}
-              title={t('shifts.statement.emptyTitle')}
-              message={t('shifts.statement.emptyMessage')}
-            />
+            <EmptyPeriod />
           ) : (
             <>
               <TotalsSections totals={totals} />

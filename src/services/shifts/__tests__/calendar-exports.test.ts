@@ -1,5 +1,7 @@
 import { parse } from 'csv-parse/sync';
 
+import { swapShift } from '@/models/shifts/shift-edits';
+
 import { saveWeeklyCalendar } from '../../../../dev/testing/shift-calendar';
 import { startTestApp } from '../../../../dev/testing/test-app';
 
@@ -25,6 +27,16 @@ describe('CSV statement', () => {
 
     expect(findRow(await exportCsvRows('2026-12'))).toMatchObject({ Stunden: '4,00', 'Zulage in €': '6,00' });
     expect(findRow(await exportCsvRows('2027-01'))).toMatchObject({ Stunden: '6,00', 'Zulage in €': '34,50' });
+  });
+
+  it.each([
+    ['24.10.2026', 'Getauscht · Zeitumstellung'],
+    ['31.10.2026', 'Getauscht · Anteil dieses Monats'],
+  ])('explains why the hours of the night from %s differ from its clock times', async (date, expectedStatus) => {
+    const nightType = (await app.services.shifts.getSettings()).types.at(-1);
+    await app.services.shifts.editShift(date.split('.').reverse().join('-'), (shift) => swapShift(shift, nightType));
+
+    expect((await exportCsvRows('2026-10')).find(({ Datum }) => Datum === date).Status).toBe(expectedStatus);
   });
 
   it('ends with the sum of the amounts', async () => {
