@@ -27,7 +27,7 @@ const referenceRows = readCsv('offences/offence-reference.csv').filter(
   ({ code, status }) => /^\d{6}$/.test(code) && status === 'active',
 );
 const catalogue = buildCatalogue(createGroupDefinitions());
-const search = createOffenceSearch(catalogue, () => '2027-01-10');
+const searchOffences = createOffenceSearch(catalogue, () => '2027-01-10');
 
 function getFacts({ code, fineCents, points, drivingBanMonths, probationCategory, signIds, legalBasis }: Offence) {
   return { code, fineCents, points, drivingBanMonths, probationCategory, signIds, legalBasis };
@@ -61,7 +61,7 @@ it('has every active code of the reference once, and no other', () => {
 });
 
 it("finds each code first, with the reference's facts", () => {
-  const foundFacts = referenceRows.map(({ code }) => getFacts(search(code).offences[0]));
+  const foundFacts = referenceRows.map(({ code }) => getFacts(searchOffences(code).offences[0]));
 
   expect(foundFacts).toEqual(referenceRows.map(getReferenceFacts));
 });
@@ -135,7 +135,7 @@ it('ranks an expected offence in the top three for 90% of the sample queries', (
     .split('\n')
     .map((line) => JSON.parse(line));
   const hits = cases.filter(({ query, expectedCodes }) =>
-    search(query)
+    searchOffences(query)
       .offences.slice(0, 3)
       .some(({ code }) => expectedCodes.includes(code)),
   );

@@ -23,14 +23,14 @@ async function startAppAt(berlinDateTime) {
 /** Renders `element` until it is idle, and returns a mock that is called at each later commit within it. */
 async function renderWithProfiler({ fakes, services }, element) {
   const onRender = jest.fn();
-  const index = () => (
+  const ProfiledRoute = () => (
     <AppProviders dependencies={fakes} services={services}>
       <Profiler id="screen" onRender={onRender}>
         {element}
       </Profiler>
     </AppProviders>
   );
-  renderRouter({ index });
+  renderRouter({ index: ProfiledRoute });
   await screen.findByText('Tauschen');
   await act(() => jest.advanceTimersByTimeAsync(1000));
   return onRender.mockClear();

@@ -17,7 +17,7 @@ const federalSettings = buildCalendarSettings({
   allowanceSchedules: [{ validFrom: '2026-01-01', scheme: STATUTORY_FEDERAL_SCHEME }],
 });
 
-function summarize(month, settings, entries = buildEntries()) {
+function buildMonthSummary(month, settings, entries = buildEntries()) {
   return summarizeMonth(month, resolveDays(RANGE, settings, entries), createAllowanceContext(settings));
 }
 
@@ -28,7 +28,9 @@ function buildWorkedShift(start, end) {
 
 describe('a shift across a month end', () => {
   const entries = buildWorkedShift(toTimestamp('2026-12-31 18:00'), toTimestamp('2027-01-01 06:00'));
-  const [december, january] = ['2026-12', '2027-01'].map((month) => summarize(month, federalSettings, entries).totals);
+  const [december, january] = ['2026-12', '2027-01'].map(
+    (month) => buildMonthSummary(month, federalSettings, entries).totals,
+  );
 
   it('splits its hours', () => {
     expect([december.workedMinutes, january.workedMinutes]).toEqual([360, 360]);
@@ -50,7 +52,7 @@ describe('a shift across a month end', () => {
       fc.property(fc.integer({ min: 1, max: 700 }), fc.nat(700), (minutesBefore, minutesAfter) => {
         const [start, end] = [-minutesBefore, minutesAfter].map((minutes) => new Date(monthEndMs + minutes * 60_000));
         const shiftEntries = buildWorkedShift(start.toISOString(), end.toISOString());
-        const months = ['2026-11', '2026-12'].map((month) => summarize(month, federalSettings, shiftEntries));
+        const months = ['2026-11', '2026-12'].map((month) => buildMonthSummary(month, federalSettings, shiftEntries));
         const lines = calculateShiftAllowance(months[0].rows[0].shift, createAllowanceContext(federalSettings));
 
         expect(sumMonths(months)).toMatchObject({
@@ -69,18 +71,20 @@ it.each([
 ])('compares a month with night duty from 20:00 to %s with the five-hour threshold', (endTime, expectedFlag) => {
   const entries = buildWorkedShift(toTimestamp('2027-01-12 20:00'), toTimestamp(`2027-01-13 ${endTime}`));
 
-  expect(summarize('2027-01', federalSettings, entries).isBelowFederalThreshold).toBe(expectedFlag);
+  expect(buildMonthSummary('2027-01', federalSettings, entries).isBelowFederalThreshold).toBe(expectedFlag);
 });
 
 it('has no amount until rates are confirmed', () => {
-  expect(summarize('2027-01', buildCalendarSettings({ allowanceSchedules: [] })).totals.allowanceCents).toBeNull();
+  expect(
+    buildMonthSummary('2027-01', buildCalendarSettings({ allowanceSchedules: [] })).totals.allowanceCents,
+  ).toBeNull();
 });
 
 it.each(['leave', 'sickLeave', 'training'])('pays no allowance for a night shift during %s', (absence) => {
   const settings = buildCalendarSettings();
-  const fullCents = summarize('2027-01', settings).totals.allowanceCents;
+  const fullCents = buildMonthSummary('2027-01', settings).totals.allowanceCents;
 
-  const { totals } = summarize('2027-01', settings, buildEntries([], { '2027-01-14': absence }));
+  const { totals } = buildMonthSummary('2027-01', settings, buildEntries([], { '2027-01-14': absence }));
 
   expect(totals.allowanceCents).toBe(fullCents - 1500);
 });
@@ -88,7 +92,7 @@ it.each(['leave', 'sickLeave', 'training'])('pays no allowance for a night shift
 it('counts manual overtime on a day off', () => {
   const entries = buildEntries([buildShiftRecord('2027-01-11', { manualOvertimeMinutes: 90 })]);
 
-  expect(summarize('2027-01', buildCalendarSettings(), entries).totals.overtimeMinutes).toBe(90);
+  expect(buildMonthSummary('2027-01', buildCalendarSettings(), entries).totals.overtimeMinutes).toBe(90);
 });
 
 it.each([
@@ -97,5 +101,5 @@ it.each([
 ])('reports whether an extra %s shift overlaps the early shift', (typeId, expectedDates) => {
   const entries = buildEntries([buildShiftRecord('2027-01-12_id', { kind: 'extra', typeId })]);
 
-  expect(summarize('2027-01', buildCalendarSettings(), entries).overlapDates).toEqual(expectedDates);
+  expect(buildMonthSummary('2027-01', buildCalendarSettings(), entries).overlapDates).toEqual(expectedDates);
 });

@@ -9,10 +9,10 @@ import { formatOffenceTitle } from '../../offence';
 import { createOffenceSearch } from '../offence-search';
 
 const catalogue = buildCatalogue(createGroupDefinitions());
-const search = createOffenceSearch(catalogue, () => '2027-01-10');
+const searchOffences = createOffenceSearch(catalogue, () => '2027-01-10');
 
 function findFirstTitle(query: string) {
-  return formatOffenceTitle(search(query).offences[0]);
+  return formatOffenceTitle(searchOffences(query).offences[0]);
 }
 
 describe('words', () => {
@@ -33,16 +33,16 @@ describe('words', () => {
   });
 
   it('finds nothing for a word that resembles none', () => {
-    expect(search('xylophon').offences).toEqual([]);
+    expect(searchOffences('xylophon').offences).toEqual([]);
   });
 
   it('finds nothing for an unknown subject with only a weak word', () => {
-    expect(search('barfuß gefahren').offences).toEqual([]);
+    expect(searchOffences('barfuß gefahren').offences).toEqual([]);
   });
 
   it('finds each group among the first three by its title', () => {
     const missedGroups = catalogue.groups.filter((group) => {
-      const { offences, relatedOffences } = search(group.title);
+      const { offences, relatedOffences } = searchOffences(group.title);
       return [...offences, ...relatedOffences].slice(0, 3).every((offence) => offence.group !== group);
     });
 
@@ -83,16 +83,18 @@ describe('variants', () => {
 describe('references', () => {
   it('finds each TBNR first', () => {
     expect(
-      catalogue.offences.filter((offence) => search(offence.code).offences[0] !== offence).map(({ code }) => code),
+      catalogue.offences
+        .filter((offence) => searchOffences(offence.code).offences[0] !== offence)
+        .map(({ code }) => code),
     ).toEqual([]);
   });
 
   it.each(['TBNR 123624', '123 624', ' 123624 handy'])('reads the TBNR in %j', (query) => {
-    expect(search(query).offences[0].code).toBe('123624');
+    expect(searchOffences(query).offences[0].code).toBe('123624');
   });
 
   it('lists the codes with a prefix in ascending order', () => {
-    expect(search('14131').offences.map(({ code }) => code)).toEqual([
+    expect(searchOffences('14131').offences.map(({ code }) => code)).toEqual([
       '141310',
       '141311',
       '141312',
@@ -103,17 +105,17 @@ describe('references', () => {
   });
 
   it.each(['§ 23 Abs. 1a StVO', '§23 1a', '23 Ia stvo', 'StVO 23 (1a)'])('finds the provision %j', (query) => {
-    const legalBases = search(query).offences.map(({ legalBasis }) => legalBasis.slice(0, 12));
+    const legalBases = searchOffences(query).offences.map(({ legalBasis }) => legalBasis.slice(0, 12));
 
     expect(new Set(legalBases)).toEqual(new Set(['§ 23 Abs. 1a']));
   });
 
   it('tells the same section of two laws apart', () => {
-    expect(search('§ 29 StVZO').offences.filter(({ code }) => !code.startsWith('329'))).toEqual([]);
+    expect(searchOffences('§ 29 StVZO').offences.filter(({ code }) => !code.startsWith('329'))).toEqual([]);
   });
 
   it.each(['Zeichen 283', 'VZ283', 'z. 283', '283'])('finds the sign %j', (query) => {
-    expect(search(query).offences[0].signIds).toContain('283');
+    expect(searchOffences(query).offences[0].signIds).toContain('283');
   });
 });
 
@@ -128,14 +130,14 @@ describe('criminal offences', () => {
     ['§ 315c', '§ 315c StGB'],
     ['§ 6 PflVG', '§ 6 PflVG, § 30 PflVG'],
   ])('answers %j with the provision and no fine', (query, expectedProvision) => {
-    const { criminalOffences, offences } = search(query);
+    const { criminalOffences, offences } = searchOffences(query);
 
     expect(formatProvisions(criminalOffences[0].criminalOffence)).toBe(expectedProvision);
     expect(offences).toEqual([]);
   });
 
   it('shows both answers for "ohne führerschein"', () => {
-    const { criminalOffences, offences } = search('ohne führerschein');
+    const { criminalOffences, offences } = searchOffences('ohne führerschein');
 
     expect(criminalOffences.map(({ isCertain }) => isCertain)).toEqual([false]);
     expect(offences[0].code).toBe('204100');
@@ -144,7 +146,7 @@ describe('criminal offences', () => {
   it.each(['1,09 promille', 'führerschein nicht dabei', 'unfall', 'im straßenverkehr', 'nicht nötig', '§ 21'])(
     'names none for %j',
     (query) => {
-      expect(search(query).criminalOffences).toEqual([]);
+      expect(searchOffences(query).criminalOffences).toEqual([]);
     },
   );
 });
@@ -176,7 +178,7 @@ describe('any input', () => {
 
     fc.assert(
       fc.property(query, (text) => {
-        const { offences } = search(text, filter);
+        const { offences } = searchOffences(text, filter);
         return (
           new Set(offences).size === offences.length &&
           offences.every(({ fineCents }) => fineCents >= 5000 && fineCents <= 10000)
@@ -187,10 +189,10 @@ describe('any input', () => {
   });
 
   it('lists the whole catalogue for a blank query', () => {
-    expect(search('  ').offences.length).toBe(catalogue.offences.length);
+    expect(searchOffences('  ').offences.length).toBe(catalogue.offences.length);
   });
 
   it('ignores text beyond 200 characters', () => {
-    expect(search(`${'x'.repeat(100_000)} handy`).offences).toEqual([]);
+    expect(searchOffences(`${'x'.repeat(100_000)} handy`).offences).toEqual([]);
   });
 });
