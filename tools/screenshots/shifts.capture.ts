@@ -151,7 +151,8 @@ for (const [database, state] of [
   test(`${state} states`, async ({ page }) => {
     await openApp(page, '/offences', OPTIONS);
     await setConditions(page, { database });
-    const indicator = state === 'error' ? findText(page, 'Erneut versuchen') : page.getByRole('progressbar');
+    const indicator =
+      state === 'error' ? findText(page, 'Erneut versuchen', { exact: true }) : page.getByRole('progressbar');
     for (const [name, route] of Object.entries(ROUTES_BY_SCREEN)) {
       await openRoute(page, route);
       await page.waitForURL((url) => url.pathname + url.search === route);
