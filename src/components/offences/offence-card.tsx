@@ -39,10 +39,10 @@ export const OffenceCard = memo(function OffenceCard({ offence, showsVariantCoun
       {mainSignId ? <TrafficSign signId={mainSignId} size={44} /> : null}
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-start gap-3">
-          <Text variant="strong" className="flex-1">
+          <Text variant="strong" className="min-w-0 flex-1">
             {group.title}
           </Text>
-          <Text isTabular className="font-bold">
+          <Text isTabular className="shrink-0 font-bold">
             {formatFine(offence.fineCents)}
           </Text>
         </View>
