@@ -15,6 +15,12 @@ export interface DraftService {
   store: StoreApi<DraftState>;
   /** Updates the store at once and the database as soon as it is free. `undefined` removes the draft. */
   setDraft<Key extends keyof OperationDrafts>(key: Key, value: OperationDrafts[Key]): void;
+  /** Writes the database first, and rejects when that fails. */
+  saveDraft<Key extends keyof OperationDrafts>(
+    operationId: string,
+    key: Key,
+    value: NonNullable<OperationDrafts[Key]>,
+  ): Promise<void>;
   /** Resolves once all drafts have been written or their write has failed. */
   flushDrafts(): Promise<void>;
   loadDrafts(operationId: string): Promise<void>;
@@ -57,6 +63,10 @@ export function createDraftService({ database }: ServiceContext): DraftService {
       store.setState(({ drafts }) => ({ drafts: { ...drafts, [key]: value } }));
       unwrittenKeys.add(key);
       void flushDrafts();
+    },
+    async saveDraft(operationId, key, value) {
+      await upsertDraft(database, operationId, key, value);
+      store.setState(({ drafts }) => ({ drafts: { ...drafts, [key]: value } }));
     },
     async loadDrafts(operationId) {
       store.setState({ operationId, drafts: await findDrafts(database, operationId) });

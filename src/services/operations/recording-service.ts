@@ -115,7 +115,8 @@ export function createRecordingService(
     if (freeByteCount < MIN_FREE_BYTE_COUNT) {
       throw new StorageFullError(MIN_FREE_BYTE_COUNT, freeByteCount);
     }
-    drafts.setDraft('recordedSubject', subject);
+    // Without this row, a recording could not be recovered after process death.
+    await drafts.saveDraft(operationId, 'recordedSubject', subject);
     const handle = await audioRecorder.startRecording(handleInterruption).catch((cause) => {
       throw new UserError('audioRecorder.startRecording rejected', t('operations.errors.recordingFailed'), { cause });
     });
