@@ -33,6 +33,17 @@ function getFacts({ code, fineCents, points, drivingBanMonths, probationCategory
   return { code, fineCents, points, drivingBanMonths, probationCategory, signIds, legalBasis };
 }
 
+/** Removes footnote marks and "-- BKat", which stands for no BKat number, and corrects the reference's punctuation. */
+function normalizeLegalBasis(text: string): string {
+  return text
+    .replace(/ ?\*+\)|[;,] -- BKat/g, '')
+    .replace(/;$/, '')
+    .replace(/(\d)BKat/, '$1 BKat')
+    .replace('Abs, ', 'Abs. ')
+    .replace('Abs. 1. §', 'Abs. 1, §')
+    .replace(' , ', ', ');
+}
+
 function getReferenceFacts(row: CsvRow) {
   return {
     code: row.code,
@@ -41,8 +52,7 @@ function getReferenceFacts(row: CsvRow) {
     drivingBanMonths: Number(row.driving_ban_months),
     probationCategory: row.probation_category || null,
     signIds: [...new Set(`${row.sign_numbers}|${row.implied_sign_numbers}`.split('|').filter(Boolean))],
-    // The catalogue leaves out footnote marks, and "-- BKat", which stands for no BKat number.
-    legalBasis: row.legal_basis.replace(/ ?\*+\)|[;,] -- BKat/g, '').replace(/;$/, ''),
+    legalBasis: normalizeLegalBasis(row.legal_basis),
   };
 }
 

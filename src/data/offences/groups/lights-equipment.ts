@@ -9,7 +9,7 @@ export function createLightsEquipmentGroups(): OffenceGroupDefinition[] {
       synonyms: ['Licht defekt', 'Scheinwerfer defekt', 'Rücklicht defekt', 'Birne durchgebrannt', 'einäugig', 'Abblendlicht defekt', 'Lampe defekt', 'Glühbirne defekt', 'nur ein Scheinwerfer', 'Licht am Anhänger defekt'],
       rows: [
         ['123136', {}, 2000, 0, 0, null, [], ['§ 23 Abs. 1, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '107.4 BKat']],
-        ['123137', { consequence: 'danger' }, 2500, 0, 0, null, [], ['§ 23 Abs. 1, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '107.4.1BKat', '§ 19 OWiG']],
+        ['123137', { consequence: 'danger' }, 2500, 0, 0, null, [], ['§ 23 Abs. 1, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '107.4.1 BKat', '§ 19 OWiG']],
         ['123138', { consequence: 'accident' }, 3500, 0, 0, null, [], ['§ 23 Abs. 1, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '107.4.2 BKat', '§ 19 OWiG']],
       ],
     },

@@ -20,7 +20,7 @@ export function createParkingSignsGroups(): OffenceGroupDefinition[] {
       synonyms: ['im AHV gehalten', 'im abs. Haltverbot gehalten'],
       rows: [
         ['141310', {}, 2000, 0, 0, null, ['283'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '51 BKat']],
-        ['141311', { consequence: 'obstruction' }, 3500, 0, 0, null, ['283'], ['§ 41 Abs. 1 iVm Anlage 2 , § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '51.1 BKat, § 19 OWiG']],
+        ['141311', { consequence: 'obstruction' }, 3500, 0, 0, null, ['283'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '51.1 BKat, § 19 OWiG']],
       ],
     },
     {

@@ -24,9 +24,9 @@ export function createParkingStopsGroups(): OffenceGroupDefinition[] {
       synonyms: [],
       rows: [
         ['141421', {}, 5500, 0, 0, null, ['299', '224', '245'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4 BKat']],
-        ['141842', { consequence: 'obstruction' }, 7000, 0, 0, null, ['299', '224', '245'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.1BKat', '§ 19 OWiG']],
-        ['141843', { consequence: 'danger' }, 8000, 0, 0, null, ['299', '224', '245'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.2BKat', '§ 19 OWiG']],
-        ['141844', { consequence: 'accident' }, 10000, 0, 0, null, ['299', '224', '245'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.3BKat', '§ 19 OWiG']],
+        ['141842', { consequence: 'obstruction' }, 7000, 0, 0, null, ['299', '224', '245'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.1 BKat', '§ 19 OWiG']],
+        ['141843', { consequence: 'danger' }, 8000, 0, 0, null, ['299', '224', '245'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.2 BKat', '§ 19 OWiG']],
+        ['141844', { consequence: 'accident' }, 10000, 0, 0, null, ['299', '224', '245'], ['§ 41 Abs. 1 iVm Anlage 2, § 1 Abs. 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.3 BKat', '§ 19 OWiG']],
         ['141845', { duration: 'over180' }, 7000, 0, 0, null, ['299', '224', '245'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.4 BKat']],
         ['141846', { duration: 'over180', consequence: 'obstruction' }, 8000, 0, 0, null, ['299', '224', '245'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.4.1 BKat']],
         ['141847', { duration: 'over180', consequence: 'danger' }, 8000, 0, 0, null, ['299', '224', '245'], ['§ 41 Abs. 1 iVm Anlage 2, § 49 StVO', '§ 24 Abs. 1, 3 Nr. 5 StVG', '54.4.4.2 BKat']],

@@ -202,7 +202,7 @@ export function createRegistrationGroups(): OffenceGroupDefinition[] {
       ],
     },
     {
-      title: 'Änderung der Zulassungsbehörde nicht mitgeteilt',
+      title: 'Der Zulassungsbehörde eine Änderung nicht mitgeteilt',
       frequency: 'occasional',
       synonyms: ['nicht umgemeldet', 'Umzug', 'alte Adresse im Fahrzeugschein', 'Halterwechsel', 'Namensänderung', 'Ummeldung', 'Anschrift'],
       rows: [

@@ -71,7 +71,7 @@ export function createVehicleConditionGroups(): OffenceGroupDefinition[] {
       ],
     },
     {
-      title: 'Ungeeigneter Fahrer eingesetzt',
+      title: 'Ungeeigneten Fahrer eingesetzt',
       frequency: 'rare',
       synonyms: ['fahruntüchtigen Fahrer fahren lassen'],
       rows: [
