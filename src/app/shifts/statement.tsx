@@ -5,16 +5,9 @@ import { StatementScreen } from '@/components/shifts/statement/statement-screen'
 
 export { ErrorBoundary } from '@/components/common/route-error-boundary';
 
-export default function StatementRoute() {
+const monthSchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
+
+export default function ShiftStatementRoute() {
   const { month } = useLocalSearchParams();
-  return (
-    <StatementScreen
-      initialMonth={
-        z
-          .string()
-          .regex(/^\d{4}-(0[1-9]|1[0-2])$/)
-          .safeParse(month).data
-      }
-    />
-  );
+  return <StatementScreen initialMonth={monthSchema.safeParse(month).data} />;
 }

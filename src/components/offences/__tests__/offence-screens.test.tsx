@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { renderApp } from '../../../../dev/testing/render-app';
-import { typeText } from '../../../../dev/testing/screen-actions';
+import { pressButton, typeText } from '../../../../dev/testing/screen-actions';
 import { startTestApp } from '../../../../dev/testing/test-app';
 
 async function renderRoute(url: string) {
@@ -10,7 +10,7 @@ async function renderRoute(url: string) {
   return app;
 }
 
-async function pressControl(name: string | RegExp, role = 'button') {
+async function pressControl(name: string | RegExp, role: string) {
   fireEvent.press(await screen.findByRole(role, { name }));
 }
 
@@ -31,7 +31,7 @@ it('opens a search result with its legal basis', async () => {
   await renderRoute('/offences');
 
   await typeText('Tatbestand suchen', 'handy am steuer');
-  await pressControl(/123624/);
+  await pressButton(/123624/);
 
   expect(await screen.findByText(/23 Abs. 1a/)).toBeOnTheScreen();
 });
@@ -43,7 +43,7 @@ it('shows fines for a criminal offence only on request', async () => {
 
   expect(await screen.findByText('§ 316 StGB')).toBeOnTheScreen();
   expect(screen.queryByText('500 €')).toBeNull();
-  await pressControl('Verwandte Ordnungswidrigkeiten');
+  await pressButton('Verwandte Ordnungswidrigkeiten');
   expect(await screen.findByText('424606')).toBeOnTheScreen();
 });
 
@@ -60,7 +60,7 @@ it('offers to reset a filter that hides every result', async () => {
   await typeText('Tatbestand suchen', 'warnweste');
   await pressControl('Fahrverbot', 'checkbox');
 
-  await pressControl('Filter zurücksetzen');
+  await pressButton('Filter zurücksetzen');
 
   expect(await screen.findByText('Warnweste fehlt oder ist mangelhaft')).toBeOnTheScreen();
 });
@@ -93,12 +93,12 @@ it('switches to another variant', async () => {
 
 it('lists a favourite after going back', async () => {
   await renderRoute('/offences');
-  await pressControl('Abstand');
-  await pressControl(/Abstand zum Vordermann/);
+  await pressButton('Abstand');
+  await pressButton(/Abstand zum Vordermann/);
 
-  await pressControl('Als Favorit merken');
-  await pressControl('Zurück');
-  await pressControl('Zurück');
+  await pressButton('Als Favorit merken');
+  await pressButton('Zurück');
+  await pressButton('Zurück');
 
   expect(await screen.findByText('Favoriten')).toBeOnTheScreen();
 });
@@ -106,7 +106,7 @@ it('lists a favourite after going back', async () => {
 it('copies an offence for a report', async () => {
   const { fakes } = await renderRoute('/offences/123624');
 
-  await pressControl('Tatbestand kopieren');
+  await pressButton('Tatbestand kopieren');
 
   await screen.findByText('TBNR, Regelsatz und Rechtsgrundlage kopiert');
   expect(fakes.clipboard.copiedTexts[0]).toMatch(/^TBNR 123624\nHandy.*\n100.€ · 1 Punkt\n§ 23 Abs. 1a/);

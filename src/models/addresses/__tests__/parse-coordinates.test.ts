@@ -33,13 +33,13 @@ describe('parseCoordinates', () => {
   });
 
   it('reads back what the app shows', () => {
-    const point = fc.record({
+    const pointArbitrary = fc.record({
       lat: fc.double({ min: 47, max: 55, noNaN: true }),
       lng: fc.double({ min: 5, max: 16, noNaN: true }),
     });
 
     fc.assert(
-      fc.property(point, ({ lat, lng }) => {
+      fc.property(pointArbitrary, ({ lat, lng }) => {
         expect(parseCoordinates(formatCoordinates({ lat, lng }))).toEqual({
           lat: expect.closeTo(lat, 4),
           lng: expect.closeTo(lng, 4),

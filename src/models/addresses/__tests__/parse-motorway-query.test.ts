@@ -23,9 +23,11 @@ describe('parseMotorwayQuery', () => {
     });
   });
 
-  it('does not take the number of a lane for the kilometre or its decimals', () => {
-    expect(parseMotorwayQuery('A5 Ri Basel 2. Spur km 570')).toMatchObject({ kilometre: 570, detail: '2. Spur' });
-    expect(parseMotorwayQuery('A5 Ri Basel km 570, 2. Spur')).toMatchObject({ kilometre: 570, detail: '2. Spur' });
+  it.each([
+    ['the kilometre', 'A5 Ri Basel 2. Spur km 570'],
+    ["the kilometre's decimals", 'A5 Ri Basel km 570, 2. Spur'],
+  ])('does not read the number of a lane as %s', (_description, text) => {
+    expect(parseMotorwayQuery(text)).toMatchObject({ kilometre: 570, detail: '2. Spur' });
   });
 
   it('reads a compass adjective as the direction', () => {

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { getBoundsAround, isInsideBounds, offsetCoordinates } from '@/models/maps/coordinates';
 import { buildCellCondition, getCellBounds, getGridCell, getGridCells } from '@/models/maps/grid';
 
-const point = fc.record({
+const pointArbitrary = fc.record({
   lat: fc.integer({ min: 47e6, max: 55e6 }).map((units) => units / 1e6),
   lng: fc.integer({ min: 6e6, max: 15e6 }).map((units) => units / 1e6),
 });
@@ -11,7 +11,7 @@ const point = fc.record({
 describe('grid', () => {
   it('puts a point into a cell that contains it', () => {
     fc.assert(
-      fc.property(point, fc.integer({ min: 6, max: 18 }), (center, level) =>
+      fc.property(pointArbitrary, fc.integer({ min: 6, max: 18 }), (center, level) =>
         isInsideBounds(center, getCellBounds(getGridCell(center, level), level)),
       ),
       { seed: 1 },
@@ -19,10 +19,10 @@ describe('grid', () => {
   });
 
   it('lists the cell of every point inside the bounds', () => {
-    const offset = fc.integer({ min: -900, max: 900 });
+    const offsetArbitrary = fc.integer({ min: -900, max: 900 });
 
     fc.assert(
-      fc.property(point, offset, offset, (center, east, north) =>
+      fc.property(pointArbitrary, offsetArbitrary, offsetArbitrary, (center, east, north) =>
         getGridCells(getBoundsAround(center, 900)).includes(getGridCell(offsetCoordinates(center, east, north))),
       ),
       { seed: 1 },

@@ -73,7 +73,7 @@ describe('slider positions', () => {
     expect(FINE_STEPS_CENTS.map((cents) => getFineAtPosition(getFinePosition(cents)))).toEqual(FINE_STEPS_CENTS);
   });
 
-  it('places a typed amount between the neighbouring steps', () => {
+  it('interpolates a typed amount between the neighbouring steps', () => {
     expect(getFinePosition(9000)).toBeCloseTo((getFinePosition(8000) + getFinePosition(10000)) / 2);
   });
 

@@ -97,8 +97,14 @@ describe('decoding', () => {
     return decodeRealtimeFeed(writer.finish(), new Set(['trip']));
   }
 
-  it('reads the requested trips only, with a negative delay', () => {
-    const feed = decodeTrips({ 1: { 1: 'other' } }, { 1: { 1: 'trip', 3: '20270110' }, 2: { 1: 5, 3: { 1: -90 } } });
+  it('reads the requested trips only', () => {
+    const feed = decodeTrips({ 1: { 1: 'other' } }, { 1: { 1: 'trip', 3: '20270110' } });
+
+    expect(feed).toEqual(buildFeed([]));
+  });
+
+  it('reads a negative delay', () => {
+    const feed = decodeTrips({ 1: { 1: 'trip', 3: '20270110' }, 2: { 1: 5, 3: { 1: -90 } } });
 
     expect(feed).toEqual(buildFeed([{ stopSequence: 5, delaySeconds: -90 }]));
   });

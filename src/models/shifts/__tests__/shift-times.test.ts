@@ -24,7 +24,7 @@ describe('setActualStart', () => {
   it.each([
     ['19:30', '2027-01-14 19:30'],
     ['00:15', '2027-01-15 00:15'],
-  ])('places %s nearest to the planned start', (time, expected) => {
+  ])('resolves %s to the instant nearest to the planned start', (time, expected) => {
     expect(setActualStart(buildNightShift(), time, NEXT_WEEK).actualStart).toBe(toTimestamp(expected));
   });
 
@@ -48,7 +48,7 @@ describe('setActualEnd', () => {
     ['07:15', '2027-01-15 07:15'],
     ['23:00', '2027-01-14 23:00'],
     ['19:00', '2027-01-15 19:00'],
-  ])('places %s after the start', (time, expected) => {
+  ])('resolves %s to the first instant after the start', (time, expected) => {
     expect(setActualEnd(buildNightShift(), time).actualEnd).toBe(toTimestamp(expected));
   });
 });

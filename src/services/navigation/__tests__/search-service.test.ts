@@ -12,8 +12,8 @@ async function startSearch(vehicleCount, options) {
   const operation = await startOperationAt(app);
   const { navigation, operations } = app.services;
   const vehicles = [];
-  for (let number = 1; number <= vehicleCount; number += 1) {
-    vehicles.push(await operations.addVehicle(operation.id, `Peter 23/${number}`));
+  for (let vehicleNumber = 1; vehicleNumber <= vehicleCount; vehicleNumber += 1) {
+    vehicles.push(await operations.addVehicle(operation.id, `Peter 23/${vehicleNumber}`));
   }
   if (vehicleCount > 0) await navigation.divideSearchArea(operation.id, query);
   const { sectors } = await navigation.getSearchLog(operation.id);
@@ -149,7 +149,7 @@ describe('sectors', () => {
     await expect(navigation.assignOpenSectors(id)).rejects.toThrow('closed and read-only');
   });
 
-  it('are deleted with their operation, as are sightings', async () => {
+  it('leaves no search log when the operation is deleted', async () => {
     const { navigation, operations, id } = await startSearch(1);
     await navigation.addSighting(id, sighting);
     await navigation.assignOpenSectors(id);

@@ -53,11 +53,18 @@ describe('departures', () => {
     expect(board.stops.map(({ departures }) => departures[0].direction)).toEqual(['Schule', 'Ring']);
   });
 
-  it('lists no departure at the last stop or where boarding is not allowed', async () => {
+  it('lists no departure at the last stop', async () => {
     const tables = buildGtfsTables({ a: { Park: '10:05:00', Schule: '10:07:00', Markt: '10:09:00' } });
-    tables.stop_times[1].pickup_type = 1;
 
-    expect((await findBoard(tables)).stops).toEqual([]);
+    expect((await findBoard(tables)).stops.map(({ name }) => name)).toEqual(['Schule']);
+  });
+
+  it('lists no departure where boarding is not allowed', async () => {
+    const stopTimes = MORNING_TRIP.stop_times.with(1, { ...MORNING_TRIP.stop_times[1], pickup_type: 1 });
+
+    const board = await findBoard({ ...MORNING_TRIP, stop_times: stopTimes });
+
+    expect(board.stops.map(({ name }) => name)).toEqual(['Markt']);
   });
 
   it('keeps a departure until its minute ends', async () => {

@@ -188,7 +188,7 @@ describe('motorways', () => {
     expect(await findLabels(lookup, 551)).toEqual([]);
   });
 
-  it('finds both places of a value that occurs twice on one road', async () => {
+  it('finds both positions of a value that occurs twice on one road', async () => {
     const lookup = await createLookup(buildMarkerSources([1, 2, 3, 4, 5, 1, 2]));
 
     expect(await findLabels(lookup, 1.5, 'Flensburg')).toHaveLength(2);

@@ -3,6 +3,7 @@ import { addToCounter, markDayOff } from '@/models/shifts/shift-edits';
 import { endShift, startShift } from '@/models/shifts/shift-times';
 
 import { DEMO_ADDRESSES } from '../../../../dev/demo-region/locations';
+import { flushTasks } from '../../../../dev/testing/guidance-app';
 import { toTimestamp } from '../../../../dev/testing/shift-builders';
 import { saveWeeklyCalendar } from '../../../../dev/testing/shift-calendar';
 import { restartTestApp, startTestApp } from '../../../../dev/testing/test-app';
@@ -45,7 +46,7 @@ async function logOperation(berlinDateTime, path = []) {
 }
 
 async function getLockScreenText() {
-  await new Promise((resolve) => setTimeout(resolve, 50));
+  await flushTasks();
   return JSON.stringify(app.fakes.liveDisplay.store.getState().content);
 }
 
@@ -151,6 +152,7 @@ describe('lock screen', () => {
 
   it('is cleared at the first fix after a shift has been forgotten for 36 hours', async () => {
     await startShiftAt(FRIDAY, '2026-12-04 20:00');
+    expect(await getLockScreenText()).toContain('Nachtdienst');
     setTime('2026-12-06 08:01');
 
     await app.fakes.locationProvider.emitFix({ lat: 53.5, lng: 9.9 });
@@ -160,6 +162,7 @@ describe('lock screen', () => {
 
   it('is cleared when the shift ends', async () => {
     await startShiftAt(FRIDAY, '2026-12-04 20:00');
+    expect(await getLockScreenText()).toContain('Nachtdienst');
     await endShiftAt(FRIDAY, '2026-12-05 06:00');
 
     expect(await getLockScreenText()).toBe('null');

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { getBoundsAround } from '@/models/maps/coordinates';
+import { isInsideRings } from '@/models/maps/polygon';
 
 import { buildStreetMap, createStreet, toPosition } from '../../../../../dev/testing/street-map';
 import { buildPathNetwork, buildRoadGraph } from '../../../../../tools/packs/navigation/build-graphs';
@@ -12,17 +13,7 @@ const center = toPosition(0, 0);
 const createQuery = (fields) => ({ center, mode: 'foot', elapsedSeconds: 240, headingDegrees: null, ...fields });
 
 function isInside(polygons, east, north) {
-  const { lat, lng } = toPosition(east, north);
-  const crossings = polygons.flat().flatMap((ring) =>
-    ring.filter((from, index) => {
-      const to = ring[(index + 1) % ring.length];
-      return (
-        from.lat > lat !== to.lat > lat &&
-        lng < from.lng + ((to.lng - from.lng) * (lat - from.lat)) / (to.lat - from.lat)
-      );
-    }),
-  );
-  return crossings.length % 2 === 1;
+  return isInsideRings(toPosition(east, north), polygons.flat());
 }
 
 function measureSquareDegrees(polygons) {

@@ -152,7 +152,7 @@ describe('criminal offences', () => {
 });
 
 describe('any input', () => {
-  const word = fc.oneof(
+  const wordArbitrary = fc.oneof(
     fc.constantFrom(
       'parken',
       'zu schnell',
@@ -171,13 +171,13 @@ describe('any input', () => {
     fc.nat(300).map(String),
     fc.string({ unit: 'grapheme', maxLength: 12 }),
   );
-  const query = fc.array(word, { maxLength: 8 }).map((words) => words.join(' '));
+  const queryArbitrary = fc.array(wordArbitrary, { maxLength: 8 }).map((words) => words.join(' '));
 
   it('returns each offence once, and only within the fine range', () => {
     const filter = { ...EMPTY_FILTER, fineRange: { minCents: 5000, maxCents: 10000 } };
 
     fc.assert(
-      fc.property(query, (text) => {
+      fc.property(queryArbitrary, (text) => {
         const { offences } = searchOffences(text, filter);
         return (
           new Set(offences).size === offences.length &&
