@@ -48,6 +48,7 @@ export function createPositionService(
   const enqueueTask = createTaskQueue();
   let watcherCount = 0;
   let isBackgroundRunning = false;
+  let wasPromptDeclined = false;
   let stopWatcher: Unsubscribe | null = null;
   let unsubscribeLifecycle: Unsubscribe | null = null;
 
@@ -98,7 +99,9 @@ export function createPositionService(
 
   function refreshUpdates(): Promise<void> {
     return enqueueTask(async () => {
-      const access = await locationProvider.getAccess();
+      const reportedAccess = await locationProvider.getAccess();
+      // After a first refusal, Android reports "undetermined", because it would show the prompt once more.
+      const access = reportedAccess === 'undetermined' && wasPromptDeclined ? 'denied' : reportedAccess;
       store.setState(isLocationAvailable(access) ? { access } : { access, fix: null });
       await updateBackgroundTask();
       await updateWatcher();
@@ -123,6 +126,7 @@ export function createPositionService(
     async requestAccess() {
       if ((await locationProvider.getAccess()) === 'undetermined') {
         await locationProvider.requestAccess();
+        wasPromptDeclined = (await locationProvider.getAccess()) === 'undetermined';
         await refreshUpdates();
       }
     },
