@@ -9,6 +9,7 @@ import { createTaskQueue } from '@/lib/task-queue';
 import type { SubjectRef } from '@/models/operations/description';
 import { getDescriptionDraftKey } from '@/models/operations/drafts';
 import type { BackgroundService, ServiceContext } from '@/services/service-context';
+import { createPersistedStore } from '@/stores/create-persisted-store';
 
 import type { DescriptionService } from './description-service';
 import type { DraftService } from './draft-service';
@@ -60,6 +61,10 @@ export function createRecordingService(
     hasUnsavedClip: false,
     hasLostClip: false,
   }));
+  // Not in the database, because a failing database is what keeps an imported clip from being saved.
+  const importedClipStore = createPersistedStore(context.settingsStorage, 'imported-clip', {
+    clip: null as UnsavedClip | null,
+  });
   const enqueueTask = createTaskQueue();
   let running: (RecordingTarget & { handle: RunningRecording }) | null = null;
   let unsavedClip: UnsavedClip | null = null;
@@ -79,12 +84,15 @@ export function createRecordingService(
     }
   }
 
-  async function saveClip({ operationId, subject, uri, path, durationMs, wasInterrupted }: UnsavedClip): Promise<void> {
+  async function saveClip(clip: UnsavedClip): Promise<void> {
+    const { operationId, subject, uri, path, durationMs, wasInterrupted } = clip;
     if ((await fileStore.getByteCount(path)) === null) {
       await fileStore.importFile(uri, path);
     }
+    importedClipStore.setState({ clip });
     const content = drafts.store.getState().drafts[getDescriptionDraftKey(subject)]?.content;
     await descriptions.saveDescription(operationId, subject, { content, audio: { path, durationMs, wasInterrupted } });
+    importedClipStore.setState({ clip: null });
   }
 
   async function finishRecording(wasInterrupted: boolean): Promise<void> {
@@ -129,12 +137,22 @@ export function createRecordingService(
     if (unsavedClip !== null) {
       await fileStore.deletePath(unsavedClip.path);
       await audioRecorder.deleteUnfinishedRecording();
+      importedClipStore.setState({ clip: null });
       unsavedClip = null;
       store.setState({ hasUnsavedClip: false });
     }
   }
 
+  async function recoverImportedClip(): Promise<void> {
+    const { clip } = importedClipStore.getState();
+    if (clip !== null) {
+      await saveClip(clip).then(context.notifyDataChanged, () => store.setState({ hasLostClip: true }));
+      importedClipStore.setState({ clip: null });
+    }
+  }
+
   async function recoverRecording(): Promise<void> {
+    await recoverImportedClip();
     const file = await audioRecorder.findUnfinishedRecording();
     if (file === null) {
       return;

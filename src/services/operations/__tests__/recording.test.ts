@@ -56,6 +56,18 @@ it('adds a recording to its subject after process death', async () => {
   ]);
 });
 
+it('saves a clip at the next launch that the database had refused', async () => {
+  const app = await recordTenSeconds();
+  app.fakes.conditions.setState({ database: 'failing' });
+  await expect(app.operations.recorder.stopRecording()).rejects.toThrow();
+  app.fakes.conditions.setState({ database: 'working' });
+
+  await restartTestApp(app);
+
+  const [{ path }] = await app.fakes.fileStore.listFiles(`operations/${app.id}`);
+  expect(await app.getVersions()).toMatchObject([{ audio: { path, durationMs: 10_000 } }]);
+});
+
 it('reports an unplayable recording after process death', async () => {
   const app = await recordTenSeconds();
   app.fakes.audioRecorder.findUnfinishedRecording = async () => ({ uri: 'cache:///damaged', durationMs: 0 });
