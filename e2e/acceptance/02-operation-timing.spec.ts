@@ -1,15 +1,9 @@
-import { expect, fillField, freezeTime, openApp, pressButton, test } from '../support/app';
-import { endOperation } from '../support/operations';
+import { expect, freezeTime, openApp, pressButton, test } from '../support/app';
+import { endOperation, startOperationBySearch } from '../support/operations';
 
 test('the log shows the travel duration from the start to the tap on "Eingetroffen"', async ({ page }) => {
   await openApp(page, '/', { frozenTime: '2027-01-10T10:00:00+01:00' });
-  await pressButton(page, 'Einsatz starten');
-  await fillField(page, 'Adresssuche', 'haupt 12 alt');
-  await page
-    .getByRole('button', { name: /^Hauptstraße 12/ })
-    .first()
-    .click();
-  await expect(page.getByRole('tab', { name: 'Kräfte' })).toBeVisible();
+  await startOperationBySearch(page);
 
   await freezeTime(page, '2027-01-10T10:07:30+01:00');
   await pressButton(page, 'Eingetroffen');

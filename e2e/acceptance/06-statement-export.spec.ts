@@ -18,5 +18,8 @@ test('a signed statement exports as a PDF with its text and both signatures', as
   expect(pdf.text).toContain(TEXT);
   expect(pdf.text).toContain('Selbst gelesen, genehmigt und unterschrieben');
   const signatures = await Promise.all(extractImages(pdf).map((path) => sharp(path).stats()));
-  expect(signatures.map(({ channels }) => channels[0].min)).toEqual([0, 0]);
+  const [witness, officer] = signatures.map(({ channels }) => channels[0]);
+  const inkOnPaper = { channels: expect.arrayContaining([expect.objectContaining({ min: 0, max: 255 })]) };
+  expect(signatures).toMatchObject([inkOnPaper, inkOnPaper]);
+  expect(witness.mean).not.toBe(officer.mean);
 });

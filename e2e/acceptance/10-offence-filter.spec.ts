@@ -49,7 +49,7 @@ test('the fine filter 50–100 lists exactly the offences of the catalogue in th
 
   await setFineRange(page, '50', '100');
 
-  await expect(findText(page, `${expectedCount} Treffer`)).toBeVisible();
+  await expect(findText(page, `${expectedCount} Treffer`, { exact: true })).toBeVisible();
   const fines = await readAllFines(page, 20);
   expect(fines.length).toBeGreaterThanOrEqual(20);
   expect(fines.filter((euros) => euros < 50 || euros > 100)).toEqual([]);

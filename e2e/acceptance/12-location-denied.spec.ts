@@ -1,9 +1,9 @@
 import { expect, findText, freezeTime, openApp, pressButton, test } from '../support/app';
-import { endOperation, startOperation } from '../support/operations';
+import { endOperation, startOperationBySearch } from '../support/operations';
 
 test('without the location permission, an operation shows the banner and saves its times', async ({ page }) => {
   await openApp(page, '/', { frozenTime: '2027-01-10T10:00:00+01:00', conditions: { locationPermission: 'denied' } });
-  await startOperation(page);
+  await startOperationBySearch(page);
   await expect(findText(page, 'Kein Standortzugriff – Zeiten werden weiter protokolliert.')).toBeVisible();
 
   await freezeTime(page, '2027-01-10T10:04:10+01:00');

@@ -17,6 +17,17 @@ export async function startOperation(page: Page, address: AddressRef = DEMO_ADDR
   return id;
 }
 
+/** Starts an operation at Hauptstraße 12 from the map, as a user does. */
+export async function startOperationBySearch(page: Page) {
+  await pressButton(page, 'Einsatz starten');
+  await fillField(page, 'Adresssuche', 'haupt 12 alt');
+  await page
+    .getByRole('button', { name: /^Hauptstraße 12/ })
+    .first()
+    .click();
+  await expect(page.getByRole('tab', { name: 'Kräfte' })).toBeVisible();
+}
+
 /** Ends the operation on its screen, which leads to its log. */
 export async function endOperation(page: Page) {
   await pressButton(page, 'Einsatz beenden');
