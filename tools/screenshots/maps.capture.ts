@@ -33,8 +33,7 @@ test('home', async ({ page }) => {
   await expect(findText(page, 'Nachtdienst')).toBeVisible();
   await captureScreen(page, 'maps/home-shift-due');
   await pressButton(page, 'Dienst beginnen');
-  await expect(findText(page, 'Rückgängig')).toBeVisible();
-  await expect(findText(page, 'Rückgängig')).toBeHidden({ timeout: 20_000 });
+  await expect(findText(page, 'Nachtdienst · bis 06:00')).toBeVisible();
   await captureScreen(page, 'maps/home', { isMainScreen: true });
   await pressButton(page, 'Kartenebenen');
   await captureScreen(page, 'maps/layers');
