@@ -45,11 +45,11 @@ export function ToastHost() {
       <View
         role={toast.isError ? 'alert' : 'status'}
         style={styles.passThrough}
-        className={`min-h-12 w-full max-w-lg flex-row items-center self-center rounded-xl border px-4 shadow-lg ${toast.isError ? 'border-error bg-error-soft' : 'border-line-strong bg-panel'}`}
+        className={`min-h-12 w-full max-w-lg flex-row items-center self-center rounded-xl border px-4 shadow-lg ${toast.isError ? 'border-error bg-error-soft' : 'border-primary bg-primary'}`}
       >
         <View style={styles.inert} className="flex-1 flex-row items-center gap-3 py-3">
           {toast.isError ? <Icon as={CircleAlert} color="onErrorSoft" /> : null}
-          <Text variant="label" className={`flex-1 ${toast.isError ? 'text-on-error-soft' : 'text-on-panel'}`}>
+          <Text variant="label" className={`flex-1 ${toast.isError ? 'text-on-error-soft' : 'text-on-primary'}`}>
             {toast.message}
           </Text>
         </View>
@@ -57,7 +57,7 @@ export function ToastHost() {
           <Pressable onPress={handleAction} className="min-h-12 justify-center pl-4">
             <Text
               variant="label"
-              className={`font-bold underline ${toast.isError ? 'text-on-error-soft' : 'text-on-panel'}`}
+              className={`font-bold underline ${toast.isError ? 'text-on-error-soft' : 'text-on-primary'}`}
             >
               {toast.action.label}
             </Text>

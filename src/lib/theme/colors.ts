@@ -22,7 +22,7 @@ export const lightColors = {
   success: '#166534',
   successSoft: '#DCFCE7',
   highlight: '#FEF3C6',
-  /** The manoeuvre panel and toasts, dark slate in both themes. */
+  /** The manoeuvre panel, dark slate in both themes. */
   panel: '#0F172B',
   panelInset: '#1E2939',
   onPanel: '#FFFFFF',
