@@ -52,15 +52,26 @@ function ImportErrorBanner({ error }: { error: Error }) {
 
 interface PhotoFolderActionsProps {
   hasPhotos: boolean;
+  isAdding: boolean;
   isExporting: boolean;
   onAdd(source: PhotoSource): void;
   onExport(): void;
 }
 
-function PhotoFolderActions({ hasPhotos, isExporting, onAdd, onExport }: PhotoFolderActionsProps) {
+function PhotoFolderActions({ hasPhotos, isAdding, isExporting, onAdd, onExport }: PhotoFolderActionsProps) {
   const { t } = useTranslation();
-  const captureProps = { icon: Camera, label: t('documents.photoFolder.capture'), onPress: () => onAdd('camera') };
-  const pickProps = { icon: ImagePlus, label: t('documents.photoFolder.pick'), onPress: () => onAdd('library') };
+  const captureProps = {
+    icon: Camera,
+    label: t('documents.photoFolder.capture'),
+    isDisabled: isAdding,
+    onPress: () => onAdd('camera'),
+  };
+  const pickProps = {
+    icon: ImagePlus,
+    label: t('documents.photoFolder.pick'),
+    isDisabled: isAdding,
+    onPress: () => onAdd('library'),
+  };
 
   return hasPhotos ? (
     <View className="flex-row gap-2">
@@ -120,6 +131,7 @@ export function PhotoFolderBuilder({ photoFolder }: PhotoFolderBuilderProps) {
       ) : (
         <PhotoFolderActions
           hasPhotos={hasPhotos}
+          isAdding={addCommand.isPending}
           isExporting={exportCommand.isPending}
           onAdd={addCommand.run}
           onExport={exportCommand.run}
